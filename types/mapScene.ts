@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import type { LatLon } from './geo';
+
+export type MapCamera = {
+  /** The position at the centre of the view. */
+  center: LatLon;
+  /** Web Mercator zoom: the world is `256 * 2 ** zoom` points wide. */
+  zoom: number;
+  /** The true bearing that points up. */
+  headingTrueDeg: number;
+};
+
+/** A camera with the size of its view, in points. */
+export type MapViewport = { camera: MapCamera; width: number; height: number };
+
+export type MapPolygon = {
+  id: string;
+  ring: LatLon[];
+  holes?: LatLon[][];
+  fillColor: string;
+  strokeColor: string;
+  strokeWidth: number;
+};
+
+export type MapPolyline = {
+  id: string;
+  points: LatLon[];
+  color: string;
+  /** One colour per point; overrides `color`. */
+  pointColors?: string[];
+  width: number;
+  isDashed?: boolean;
+};
+
+export type MapMarker = {
+  id: string;
+  position: LatLon;
+  /** A fixed-size view, centred on `position`. */
+  content: ReactElement;
+  width: number;
+  height: number;
+  /** Changes whenever `content` looks different, because Android draws markers as bitmaps. */
+  contentKey: string;
+  /** Turns the top of the marker to this bearing. Without it the marker stays upright. */
+  rotationTrueDeg?: number;
+};
+
+/** The renderer redraws a layer only when the object's identity changes. */
+export type MapLayer = {
+  id: string;
+  polygons?: MapPolygon[];
+  polylines?: MapPolyline[];
+  markers?: MapMarker[];
+};
+
+/** `layers` are listed from bottom to top. */
+export type MapScene = { camera: MapCamera; layers: MapLayer[] };
