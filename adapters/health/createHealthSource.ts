@@ -1,0 +1,5 @@
+import type { HealthSource } from '@/services/health/HealthSource';
+
+export function createHealthSource(): HealthSource {
+  return {};
+}

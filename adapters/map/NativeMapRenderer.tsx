@@ -1,0 +1,3 @@
+export function NativeMapRenderer(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SpeechOutput } from '@/services/speech/SpeechOutput';
+
+export function createSpeechOutput(): SpeechOutput {
+  return { speak: () => undefined };
+}

@@ -1,0 +1,5 @@
+import type { TileSource } from '@/services/tiles/TileSource';
+
+export function createTileSource(): TileSource {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WatchInbox } from '@/services/watch/WatchInbox';
+
+export function createWatchInbox(): WatchInbox {
+  return {};
+}

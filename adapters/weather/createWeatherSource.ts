@@ -1,0 +1,5 @@
+import type { WeatherSource } from '@/services/weather/WeatherSource';
+
+export function createWeatherSource(): WeatherSource {
+  return {};
+}

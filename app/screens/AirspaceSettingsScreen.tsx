@@ -1,0 +1,3 @@
+export function AirspaceSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ApproachScreen(): null {
+  return null;
+}

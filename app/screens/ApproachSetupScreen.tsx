@@ -1,0 +1,3 @@
+export function ApproachSetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CockpitScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FlightDetailScreen(): null {
+  return null;
+}

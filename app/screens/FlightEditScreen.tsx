@@ -1,0 +1,3 @@
+export function FlightEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogbookScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MapSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanningScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReplayScreen(): null {
+  return null;
+}

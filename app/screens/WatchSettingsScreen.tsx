@@ -1,0 +1,3 @@
+export function WatchSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeatherDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type ColorToken, FONTS, MAX_FONT_SCALE } from '@/constants/theme';
+import { useTheme } from '@/providers/ThemeContext';
+
+export type TextVariant = keyof typeof styles;
+
+type Props = TextProps & { variant?: TextVariant; color?: ColorToken };
+
+export function AppText({ variant = 'body', color, style, ...textProps }: Props): ReactElement {
+  const { colors } = useTheme();
+  const defaultColor = variant === 'label' || variant === 'caption' ? 'secondaryText' : 'text';
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles[variant], { color: colors[color ?? defaultColor] }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
+  heading: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  captionStrong: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 19 },
+  label: {
+    fontFamily: FONTS.semibold,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+  mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 20 },
+});

@@ -1,0 +1,50 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/constants/theme';
+import { useTheme } from '@/providers/ThemeContext';
+
+import { AppText } from './AppText';
+
+type Props = PropsWithChildren<{
+  title: string;
+  message?: string;
+  /** Called for Android's back button and for a press outside the dialog. */
+  onDismiss(): void;
+  testID?: string;
+}>;
+
+/** A modal card. It is shown for as long as it is mounted. */
+export function Dialog({ title, message, onDismiss, children, testID }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+        <Pressable accessible={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <View style={[styles.card, { backgroundColor: colors.surface }]} testID={testID}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 20 },
+  card: { width: '100%', maxWidth: 420, maxHeight: '86%', borderRadius: RADIUS.panel },
+  content: { gap: 12, padding: 20 },
+});

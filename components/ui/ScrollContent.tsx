@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { PAGE_MARGIN } from '@/constants/theme';
+
+/** The scrolling body of a `Screen`, with the page margin and the gap between cards. */
+export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: PAGE_MARGIN, paddingBottom: 24 },
+});

@@ -1,0 +1,22 @@
+import { AppRoot } from '@/app/AppRoot';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import type { Preview } from './createPreview';
+import { DevPanel } from './panel/DevPanel';
+
+type Props = { preview: Preview };
+
+export function PreviewRoot({ preview }: Props): ReactElement {
+  const [isPrepared, setIsPrepared] = useState(false);
+
+  useEffect(() => {
+    void preview.prepare().finally(() => setIsPrepared(true));
+  }, [preview]);
+
+  return (
+    <>
+      {preview.hasPanel && <DevPanel preview={preview} />}
+      {isPrepared && <AppRoot services={preview.services} />}
+    </>
+  );
+}

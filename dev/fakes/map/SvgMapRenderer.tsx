@@ -1,0 +1,3 @@
+export function SvgMapRenderer(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from './PanelControls';
+
+export function ApproachSection(_props: SectionProps): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from './PanelControls';
+
+export function FlightSection(_props: SectionProps): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from './PanelControls';
+
+export function WeatherSection(_props: SectionProps): null {
+  return null;
+}

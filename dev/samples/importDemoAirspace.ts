@@ -1,0 +1,3 @@
+import type { Services } from '@/services/Services';
+
+export async function importDemoAirspace(_services: Services): Promise<void> {}

@@ -1,0 +1,3 @@
+export function FlightComputerView(): null {
+  return null;
+}

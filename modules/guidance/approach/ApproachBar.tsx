@@ -1,0 +1,5 @@
+type Props = { onOpen(): void };
+
+export function ApproachBar(_props: Props): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthPermissionCard(): null {
+  return null;
+}

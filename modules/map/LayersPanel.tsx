@@ -1,0 +1,5 @@
+type Props = { onClose(): void };
+
+export function LayersPanel(_props: Props): null {
+  return null;
+}

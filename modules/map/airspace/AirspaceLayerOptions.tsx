@@ -1,0 +1,3 @@
+export function AirspaceLayerOptions(): null {
+  return null;
+}

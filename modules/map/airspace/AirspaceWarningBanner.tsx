@@ -1,0 +1,3 @@
+export function AirspaceWarningBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GpsStatusNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingTransfers(): null {
+  return null;
+}

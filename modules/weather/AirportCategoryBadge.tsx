@@ -1,0 +1,7 @@
+import type { Airport } from '@/types/airport';
+
+type Props = { airport: Airport };
+
+export function AirportCategoryBadge(_props: Props): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Inspector } from './Inspector';
+
+export const inspectWeather: Inspector = async () => ({});

@@ -1,0 +1,17 @@
+import { Database } from 'node-sqlite3-wasm';
+
+import type { SqlConnection, SqlValue } from '@/services/database/SqlDatabase';
+
+/** Opens a SQLite file in Node, for scripts and tests. */
+export function openNodeConnection(filePath: string): SqlConnection {
+  const database = new Database(filePath);
+  // The driver has no shared memory, without which WAL mode needs exclusive locking.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return {
+    execute: async (sql) => database.exec(sql),
+    run: async (sql, parameters) => ({ changeCount: database.run(sql, parameters).changes }),
+    getAll: async <Row>(sql: string, parameters?: SqlValue[]) =>
+      database.all(sql, parameters) as Row[],
+    close: async () => database.close(),
+  };
+}

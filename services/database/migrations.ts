@@ -1,0 +1,35 @@
+import { AIRSPACE_SCHEMA } from './schema/airspace';
+import { APPROACH_SCHEMA } from './schema/approach';
+import { LOGBOOK_SCHEMA } from './schema/logbook';
+import { PREFERENCES_SCHEMA } from './schema/preferences';
+import { RECORDING_SCHEMA } from './schema/recording';
+import { WATCH_SCHEMA } from './schema/watch';
+import { WEATHER_SCHEMA } from './schema/weather';
+import type { SqlDatabase } from './SqlDatabase';
+
+/**
+ * The entry at index `i` takes the user database from version `i` to `i + 1`. A released entry
+ * never changes, and `schema/` is the first one: append an entry to change a table.
+ */
+export const USER_DATABASE_MIGRATIONS = [
+  [
+    PREFERENCES_SCHEMA,
+    RECORDING_SCHEMA,
+    LOGBOOK_SCHEMA,
+    AIRSPACE_SCHEMA,
+    APPROACH_SCHEMA,
+    WEATHER_SCHEMA,
+    WATCH_SCHEMA,
+  ].join('\n'),
+];
+
+export async function migrateDatabase(database: SqlDatabase, migrations: string[]): Promise<void> {
+  const [{ user_version: storedVersion }] = await database.getAll<{ user_version: number }>(
+    'PRAGMA user_version'
+  );
+  for (let version = storedVersion; version < migrations.length; version++) {
+    await database.runTransaction((transaction) =>
+      transaction.execute(`${migrations[version]}; PRAGMA user_version = ${version + 1}`)
+    );
+  }
+}

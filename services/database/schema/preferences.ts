@@ -1,0 +1,3 @@
+export const PREFERENCES_SCHEMA = `
+  CREATE TABLE preferences (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+`;

@@ -1,0 +1,17 @@
+export const RECORDING_SCHEMA = `
+  CREATE TABLE recordings (
+    id TEXT PRIMARY KEY,
+    startedAt INTEGER NOT NULL,
+    isStopped INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE TABLE recordedPoints (
+    recordingId TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
+    t INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    altMsl REAL,
+    speedKt REAL,
+    trackDeg REAL,
+    PRIMARY KEY (recordingId, t)
+  ) WITHOUT ROWID;
+`;

@@ -1,0 +1,3 @@
+import type { EpochMs } from '@/types/time';
+
+export type Clock = { now(): EpochMs };

@@ -1,0 +1,3 @@
+import type { ComponentType } from 'react';
+
+export type DateTimePicker = ComponentType<Record<string, never>>;

@@ -1,0 +1,1 @@
+export type HealthSource = Record<string, never>;

@@ -1,0 +1,20 @@
+// Hermes has no Intl.PluralRules, and i18next would fall back to English plurals silently.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import en from '@/locales/en';
+import type { Language } from '@/types/settings';
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React renders text, not HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

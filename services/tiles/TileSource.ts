@@ -1,0 +1,1 @@
+export type TileSource = Record<string, never>;

@@ -1,0 +1,1 @@
+export type WatchInbox = Record<string, never>;

@@ -1,0 +1,1 @@
+export type WeatherSource = Record<string, never>;

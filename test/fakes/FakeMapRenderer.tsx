@@ -1,0 +1,3 @@
+export function FakeMapRenderer(): null {
+  return null;
+}

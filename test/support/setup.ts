@@ -1,0 +1,20 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+// FlashList's own Jest set-up is broken. Without a measured size it renders every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureWindow = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureWindow,
+    measureFirstChildLayout: measureWindow,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 90 }),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
