@@ -11,8 +11,15 @@ export type MapCamera = {
   headingTrueDeg: number;
 };
 
+/** In points from the top left corner of the view. */
+export type ScreenPoint = { x: number; y: number };
+
+export type ViewSize = { width: number; height: number };
+
+export type EdgeInsets = { top: number; right: number; bottom: number; left: number };
+
 /** A camera with the size of its view, in points. */
-export type MapViewport = { camera: MapCamera; width: number; height: number };
+export type MapViewport = ViewSize & { camera: MapCamera };
 
 export type MapPolygon = {
   id: string;
@@ -54,5 +61,5 @@ export type MapLayer = {
   markers?: MapMarker[];
 };
 
-/** `layers` are listed from bottom to top. */
+/** `layers` are listed from bottom to top. Every marker is above every polygon and polyline. */
 export type MapScene = { camera: MapCamera; layers: MapLayer[] };

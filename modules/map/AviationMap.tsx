@@ -1,25 +1,67 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '@/providers/ServicesContext';
+import { useTheme } from '@/providers/ThemeContext';
 import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
-import type { MapCamera, MapLayer } from '@/types/mapScene';
+import type { EdgeInsets, MapCamera, MapLayer, ViewSize } from '@/types/mapScene';
+
+import { useAirspaceLayer } from './airspace/useAirspaceLayer';
+import { useSettledViewport } from './useSettledViewport';
 
 type Props = {
   camera: MapCamera;
   /** Drawn above the tiles, the airspace and the symbols. */
   layers: MapLayer[];
-  /** The distance from the bottom edge at which the credit and the scale stay visible. */
-  bottomInset?: number;
+  /** Gets the highlight ring. A waypoint there is shown at every zoom. */
+  selectedPosition?: LatLon | null;
+  /** A waypoint there is shown at every zoom. */
+  targetPosition?: LatLon | null;
+  /** The edges that overlays cover. The scale and the credits stay inside them. */
+  insets?: Partial<EdgeInsets>;
   /** `waypoint` is the symbol under the press, if there is one. */
   onPress?(position: LatLon, waypoint: Waypoint | null): void;
   onLongPress?(position: LatLon): void;
   onGestureStart?(): void;
+  /** Called when a gesture ends. Pass the camera back in `camera`. */
   onCameraChange?(camera: MapCamera): void;
+  onSizeChange?(size: ViewSize): void;
 };
 
 /** The map that every screen shares. It fills its parent. */
-export function AviationMap({ camera, layers }: Props): ReactElement {
+export function AviationMap({
+  camera,
+  layers,
+  onPress,
+  onLongPress,
+  onGestureStart,
+  onCameraChange,
+  onSizeChange,
+}: Props): ReactElement {
   const { MapRenderer } = useServices();
-  return <MapRenderer scene={{ camera, layers }} />;
+  const { colors } = useTheme();
+  const window = useWindowDimensions();
+  const [size, setSize] = useState<ViewSize>({ width: window.width, height: window.height });
+  const airspaceLayer = useAirspaceLayer(useSettledViewport({ ...size, camera }));
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { width, height } = layout;
+    setSize({ width, height });
+    onSizeChange?.({ width, height });
+  }
+
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapGround }]}>
+      <MapRenderer
+        scene={{ camera, layers: [airspaceLayer, ...layers] }}
+        onPress={(position) => onPress?.(position, null)}
+        onLongPress={onLongPress}
+        onGestureStart={onGestureStart}
+        onCameraChange={onCameraChange}
+      />
+    </View>
+  );
 }
