@@ -1,5 +1,76 @@
-import type { SectionProps } from './PanelControls';
+import type { LocationAccess } from '@/types/position';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
-export function FlightSection(_props: SectionProps): null {
-  return null;
+import { PanelButton, PanelSection, type SectionProps } from './PanelControls';
+import { isScenarioName, SCENARIOS } from '../simulation/scenarios';
+
+const RATES = [1, 4, 16, 64];
+const ACCESS_LABELS: [LocationAccess, string][] = [
+  ['denied', 'Location denied'],
+  ['approximate', 'Approximate only'],
+  ['disabled', 'Location off'],
+];
+
+export function FlightSection({ preview: { player, services } }: SectionProps): ReactElement {
+  const { network, location, device } = services;
+  const scenarioName = useStore(player.store, (state) => state.scenarioName);
+  const rate = useStore(player.store, (state) => state.rate);
+  const isGpsLost = useStore(player.store, (state) => state.isGpsLost);
+  const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
+  const [access, setAccess] = useState<LocationAccess>('precise');
+
+  function toggleAccess(value: LocationAccess): void {
+    const nextAccess = access === value ? 'precise' : value;
+    setAccess(nextAccess);
+    location.setAccess(nextAccess);
+    device.enterForeground();
+  }
+
+  return (
+    <>
+      <PanelSection title="Flight">
+        {Object.keys(SCENARIOS)
+          .filter(isScenarioName)
+          .map((name) => (
+            <PanelButton
+              key={name}
+              label={SCENARIOS[name].label}
+              isSelected={name === scenarioName}
+              onPress={() => player.playScenario(name)}
+            />
+          ))}
+      </PanelSection>
+      <PanelSection title="Playback rate">
+        {RATES.map((value) => (
+          <PanelButton
+            key={value}
+            label={`×${value}`}
+            isSelected={value === rate}
+            onPress={() => player.setRate(value)}
+          />
+        ))}
+      </PanelSection>
+      <PanelSection title="Phone">
+        <PanelButton
+          label="Offline"
+          isSelected={!isOnline}
+          onPress={() => network.setOnline(!isOnline)}
+        />
+        <PanelButton
+          label="GPS lost"
+          isSelected={isGpsLost}
+          onPress={() => player.setGpsLost(!isGpsLost)}
+        />
+        {ACCESS_LABELS.map(([value, label]) => (
+          <PanelButton
+            key={value}
+            label={label}
+            isSelected={value === access}
+            onPress={() => toggleAccess(value)}
+          />
+        ))}
+      </PanelSection>
+    </>
+  );
 }
