@@ -1,12 +1,23 @@
-import type { Flight, FlightSource } from '@/types/flight';
-import type { TrackPoint } from '@/types/track';
+import type { Aircraft, Flight, FlightRecord, FlightSource } from '@/types/flight';
+import type { AnalyzedFlight, TrackPoint } from '@/types/track';
 
 import type { AviationRepository } from '../aviation-data/AviationRepository';
-import type { Unsubscribe } from '../createEmitter';
+import { createEmitter, type Unsubscribe } from '../createEmitter';
+import { createEmptySummary, createFlightRecord } from './createFlightRecord';
+import { findDuplicateIds } from './duplicateFlights';
+import {
+  insertFlight,
+  isFlightDeleted,
+  removeFlight,
+  replaceFlight,
+  selectFlight,
+  selectTrack,
+} from './flightTables';
 import type { Preferences } from '../database/Preferences';
-import type { SqlDatabase } from '../database/SqlDatabase';
+import { getFirstRow, type SqlDatabase, type SqlExecutor } from '../database/SqlDatabase';
 import type { Clock } from '../device/Clock';
 import type { FileStore } from '../files/FileStore';
+import { analyzeTrack } from '../tracks/analyzeTrack';
 
 export type NewTrack = { id: string; source: FlightSource; points: TrackPoint[] };
 
@@ -16,32 +27,158 @@ export type AddTrackResult =
   | { status: 'duplicate' }
   | { status: 'noFlight' };
 
+export type FlightChanges = Partial<
+  Omit<FlightRecord, 'id' | 'source' | 'createdAt' | 'updatedAt'>
+>;
+
+/** `outdated`: the logbook holds later edits of the flight, and keeps them. */
+export type PutFlightResult = 'added' | 'updated' | 'unchanged' | 'outdated';
+
 export type LogbookChange = { kind: 'saved' | 'deleted'; flightIds: string[] };
 
 export type Logbook = {
-  /** Analyses the track and commits all its flights in one transaction. */
+  /**
+   * Analyses the track and commits all its flights in one transaction. The first has the track's
+   * id, and later ones `<id>-2`, `<id>-3`. Only the source `import` brings a deleted flight back.
+   */
   addTrack(track: NewTrack): Promise<AddTrackResult>;
   /** Stores a track that holds no flight as an entry without takeoffs or landings. */
   addTrackWithoutFlight(track: NewTrack): Promise<AddTrackResult>;
+  /** Stores a complete record, from a backup or entered by hand, even if it was deleted before. */
+  putFlight(record: FlightRecord, points: TrackPoint[]): Promise<PutFlightResult>;
+  updateFlight(id: string, changes: FlightChanges): Promise<void>;
+  /** Makes this recording the one that counts, in place of its duplicates. */
+  chooseFlight(id: string): Promise<void>;
+  deleteFlight(id: string): Promise<void>;
   getFlight(id: string): Promise<Flight | null>;
+  /** Returns the other recordings of the same flight. */
+  getDuplicates(flight: Flight): Promise<Flight[]>;
   getTrack(flightId: string): Promise<TrackPoint[]>;
   subscribe(listener: (change: LogbookChange) => void): Unsubscribe;
 };
 
 export type LogbookDependencies = {
   database: SqlDatabase;
-  preferences: Preferences;
+  preferences?: Preferences;
   aviation: AviationRepository;
-  files: FileStore;
+  files?: FileStore;
   clock: Clock;
 };
 
-export function createLogbook(_dependencies: LogbookDependencies): Logbook {
+/** A record that was never edited is older than any edit, whenever it was logged. */
+function getEditTime({ createdAt, updatedAt }: FlightRecord): number {
+  return updatedAt > createdAt ? updatedAt : 0;
+}
+
+async function selectFlights(executor: SqlExecutor, ids: string[]): Promise<Flight[]> {
+  const flights = await Promise.all(ids.map((id) => selectFlight(executor, id)));
+  return flights.filter((flight) => flight !== null);
+}
+
+function selectLatestAircraft(
+  executor: SqlExecutor
+): Promise<(Aircraft & Pick<Flight, 'role'>) | null> {
+  return getFirstRow(
+    executor,
+    `SELECT registration, aircraftType, role FROM flights
+     WHERE registration IS NOT NULL ORDER BY departedAt DESC LIMIT 1`
+  );
+}
+
+export function createLogbook({ database, aviation, clock }: LogbookDependencies): Logbook {
+  const changeEvents = createEmitter<LogbookChange>();
+
+  async function addFlights(
+    track: NewTrack,
+    analyzedFlights: AnalyzedFlight[]
+  ): Promise<AddTrackResult> {
+    const isImport = track.source === 'import';
+    const flights = await database.runTransaction(async (transaction) => {
+      // An imported track may be years old, so the current aircraft says nothing about it.
+      const aircraft = isImport ? null : await selectLatestAircraft(transaction);
+      const addedIds: string[] = [];
+      for (const [index, { summary, points }] of analyzedFlights.entries()) {
+        const id = index === 0 ? track.id : `${track.id}-${index + 1}`;
+        if (await selectFlight(transaction, id)) continue;
+        if (!isImport && (await isFlightDeleted(transaction, id))) continue;
+        const record = createFlightRecord(summary, {
+          id,
+          source: track.source,
+          createdAt: clock.now(),
+        });
+        await insertFlight(transaction, { ...record, ...aircraft }, points);
+        addedIds.push(id);
+      }
+      return selectFlights(transaction, addedIds);
+    });
+    if (flights.length === 0) return { status: 'duplicate' };
+    changeEvents.emit({ kind: 'saved', flightIds: flights.map(({ id }) => id) });
+    return { status: 'added', flights };
+  }
+
+  async function updateFlight(id: string, changes: FlightChanges): Promise<void> {
+    await database.runTransaction(async (transaction) => {
+      const stored = await selectFlight(transaction, id);
+      if (!stored) throw new Error(`Flight ${id} does not exist`);
+      // An edit is later than the previous one even after the clock was set back.
+      const updatedAt = Math.max(clock.now(), stored.updatedAt + 1);
+      await replaceFlight(transaction, stored, { ...stored, ...changes, updatedAt });
+    });
+    changeEvents.emit({ kind: 'saved', flightIds: [id] });
+  }
+
+  async function getDuplicates(flight: Flight): Promise<Flight[]> {
+    return selectFlights(database, await findDuplicateIds(database, flight));
+  }
+
   return {
-    addTrack: async () => ({ status: 'noFlight' }),
-    addTrackWithoutFlight: async () => ({ status: 'noFlight' }),
-    getFlight: async () => null,
-    getTrack: async () => [],
-    subscribe: () => () => undefined,
+    async addTrack(track) {
+      const analyzedFlights = await analyzeTrack(track.points, aviation);
+      if (analyzedFlights.length > 0) return addFlights(track, analyzedFlights);
+      const isKnown =
+        (await selectFlight(database, track.id)) || (await isFlightDeleted(database, track.id));
+      return { status: isKnown ? 'duplicate' : 'noFlight' };
+    },
+    addTrackWithoutFlight(track) {
+      const { points } = track;
+      const startedAt = points[0]?.t ?? clock.now();
+      const summary = createEmptySummary(startedAt, points.at(-1)?.t ?? startedAt);
+      return addFlights(track, [{ summary, points }]);
+    },
+    async putFlight(record, points) {
+      const result = await database.runTransaction<PutFlightResult>(async (transaction) => {
+        const stored = await selectFlight(transaction, record.id);
+        if (!stored) {
+          await insertFlight(transaction, record, points);
+          return 'added';
+        }
+        if (getEditTime(record) === getEditTime(stored)) return 'unchanged';
+        if (getEditTime(record) < getEditTime(stored)) return 'outdated';
+        await replaceFlight(transaction, stored, record);
+        return 'updated';
+      });
+      if (result === 'added' || result === 'updated') {
+        changeEvents.emit({ kind: 'saved', flightIds: [record.id] });
+      }
+      return result;
+    },
+    updateFlight,
+    async chooseFlight(id) {
+      const flight = await selectFlight(database, id);
+      const duplicates = flight ? await getDuplicates(flight) : [];
+      const earliestTimes = duplicates.map(({ chosenAt }) => (chosenAt ?? 0) + 1);
+      await updateFlight(id, { chosenAt: Math.max(clock.now(), ...earliestTimes) });
+    },
+    async deleteFlight(id) {
+      await database.runTransaction(async (transaction) => {
+        const stored = await selectFlight(transaction, id);
+        if (stored) await removeFlight(transaction, stored);
+      });
+      changeEvents.emit({ kind: 'deleted', flightIds: [id] });
+    },
+    getFlight: (id) => selectFlight(database, id),
+    getDuplicates,
+    getTrack: (flightId) => selectTrack(database, flightId),
+    subscribe: changeEvents.subscribe,
   };
 }

@@ -1,0 +1,91 @@
+import type { Flight, FlightRecord } from '@/types/flight';
+import type { TrackPoint } from '@/types/track';
+
+import { createThumbnail } from './createThumbnail';
+import { updateCountedFlights } from './duplicateFlights';
+import {
+  convertRecordToColumns,
+  convertRowToFlight,
+  FLIGHT_COLUMNS,
+  type FlightRow,
+} from './flightRows';
+import { getDepartureTime } from './flightTimes';
+import { decodeTrack, encodeTrack } from './trackCodec';
+import { getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
+
+export async function selectFlight(executor: SqlExecutor, id: string): Promise<Flight | null> {
+  const row = await getFirstRow<FlightRow>(
+    executor,
+    `SELECT ${FLIGHT_COLUMNS} FROM flights WHERE id = ?`,
+    [id]
+  );
+  return row && convertRowToFlight(row);
+}
+
+export async function selectTrack(executor: SqlExecutor, flightId: string): Promise<TrackPoint[]> {
+  const row = await getFirstRow<{ points: Uint8Array }>(
+    executor,
+    'SELECT points FROM tracks WHERE flightId = ?',
+    [flightId]
+  );
+  return row ? decodeTrack(row.points) : [];
+}
+
+export async function isFlightDeleted(executor: SqlExecutor, id: string): Promise<boolean> {
+  return (await getFirstRow(executor, 'SELECT 1 FROM deletedFlights WHERE id = ?', [id])) !== null;
+}
+
+/** The row commits together with the change, so that no crash can leave a backup outdated. */
+async function queueBackup(transaction: SqlExecutor, flightId: string): Promise<void> {
+  await transaction.run('INSERT OR REPLACE INTO pendingBackups (flightId) VALUES (?)', [flightId]);
+}
+
+export async function insertFlight(
+  transaction: SqlExecutor,
+  record: FlightRecord,
+  points: TrackPoint[]
+): Promise<void> {
+  const columns = {
+    ...convertRecordToColumns(record),
+    pointCount: points.length,
+    thumbnail: createThumbnail(points),
+  };
+  const names = Object.keys(columns);
+  await transaction.run(
+    `INSERT INTO flights (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})`,
+    Object.values(columns)
+  );
+  if (points.length > 0) {
+    await transaction.run('INSERT INTO tracks (flightId, points) VALUES (?, ?)', [
+      record.id,
+      encodeTrack(points),
+    ]);
+  }
+  await transaction.run('DELETE FROM deletedFlights WHERE id = ?', [record.id]);
+  await updateCountedFlights(transaction, getDepartureTime(record));
+  await queueBackup(transaction, record.id);
+}
+
+/** Replaces the record of `stored`, and keeps its track. */
+export async function replaceFlight(
+  transaction: SqlExecutor,
+  stored: Flight,
+  record: FlightRecord
+): Promise<void> {
+  const columns = { ...convertRecordToColumns(record), isCounted: 1 };
+  const assignments = Object.keys(columns).map((name) => `${name} = ?`);
+  await transaction.run(`UPDATE flights SET ${assignments.join(', ')} WHERE id = ?`, [
+    ...Object.values(columns),
+    stored.id,
+  ]);
+  await updateCountedFlights(transaction, stored.departedAt);
+  await updateCountedFlights(transaction, getDepartureTime(record));
+  await queueBackup(transaction, stored.id);
+}
+
+export async function removeFlight(transaction: SqlExecutor, stored: Flight): Promise<void> {
+  await transaction.run('DELETE FROM flights WHERE id = ?', [stored.id]);
+  await transaction.run('INSERT OR IGNORE INTO deletedFlights (id) VALUES (?)', [stored.id]);
+  await updateCountedFlights(transaction, stored.departedAt);
+  await queueBackup(transaction, stored.id);
+}
