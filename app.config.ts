@@ -1,0 +1,81 @@
+import type { ExpoConfig } from 'expo/config';
+
+import common from './locales/en/common.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.flarepath';
+const BRAND_COLOR = '#852C3A';
+
+const config: ExpoConfig = {
+  name: 'Flarepath',
+  slug: 'flarepath',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: [
+      // expo-task-manager schedules persisted jobs, and crashes without it.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.health.READ_HEART_RATE',
+      'android.permission.health.READ_HEART_RATE_VARIABILITY',
+      'android.permission.health.READ_OXYGEN_SATURATION',
+      'android.permission.health.READ_SKIN_TEMPERATURE',
+    ],
+    // Expo's template and libraries declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/mark.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: common.permissions.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/images/notification-icon.png',
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    [
+      '@kingstinct/react-native-healthkit',
+      { NSHealthShareUsageDescription: common.permissions.health, background: false },
+    ],
+    'react-native-health-connect',
+    '@react-native-community/datetimepicker',
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    './plugins/withRequiredMapsKey',
+    ['@bacons/apple-targets', { root: './native' }],
+    './plugins/withWearApp',
+  ],
+};
+
+export default config;
