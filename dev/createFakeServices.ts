@@ -1,7 +1,6 @@
 import type { DatabaseFiles } from '@/services/database/DatabaseFiles';
 import type { FileStore } from '@/services/files/FileStore';
 import type { MapRenderer } from '@/services/map/MapRenderer';
-import { appendFixes } from '@/services/recording/appendFixes';
 import type { Services } from '@/services/Services';
 import { createStorageOpener } from '@/services/Storage';
 import type { LocationAccess } from '@/types/position';
@@ -46,7 +45,7 @@ type Options = {
 export function createFakeServices(options: Options): FakeServices {
   const { clock, databaseFiles, files, MapRenderer, languageTag, locationAccess } = options;
   const network = createFakeNetworkStatus();
-  const openStorage = createStorageOpener({ databaseFiles, files, clock });
+  const openStorage = createStorageOpener({ databaseFiles, clock });
   const environment = { clock, network };
   return {
     openStorage,
@@ -55,8 +54,8 @@ export function createFakeServices(options: Options): FakeServices {
     network,
     files,
     device: createFakeDevice(languageTag),
-    location: createFakeLocationSource(locationAccess, (fixes) =>
-      appendFixes({ openStorage, clock }, fixes)
+    location: createFakeLocationSource(locationAccess, async (fixes) =>
+      (await openStorage()).recorder.appendFixes(fixes)
     ),
     speech: createFakeSpeechOutput(),
     tiles: createFakeTileSource(environment),

@@ -8,8 +8,8 @@ import { openUserDatabase } from './database/openUserDatabase';
 import { loadPreferences, type Preferences } from './database/Preferences';
 import type { SqlDatabase } from './database/SqlDatabase';
 import type { Clock } from './device/Clock';
-import type { FileStore } from './files/FileStore';
 import { createLogbook, type Logbook } from './logbook/Logbook';
+import { createRecorder, type Recorder } from './recording/Recorder';
 
 /** The open databases, and the repositories that several features share. */
 export type Storage = {
@@ -18,17 +18,19 @@ export type Storage = {
   preferences: Preferences;
   aviation: AviationRepository;
   logbook: Logbook;
+  recorder: Recorder;
 };
 
-type Dependencies = { databaseFiles: DatabaseFiles; files: FileStore; clock: Clock };
+type Dependencies = { databaseFiles: DatabaseFiles; clock: Clock };
 
-async function openStorage({ databaseFiles, files, clock }: Dependencies): Promise<Storage> {
+async function openStorage({ databaseFiles, clock }: Dependencies): Promise<Storage> {
   const aviationDatabase = await openAviationDatabase(databaseFiles);
   const userDatabase = await openUserDatabase(databaseFiles);
   const preferences = await loadPreferences(userDatabase);
   const aviation = createAviationRepository(aviationDatabase);
-  const logbook = createLogbook({ database: userDatabase, preferences, aviation, files, clock });
-  return { userDatabase, aviationDatabase, preferences, aviation, logbook };
+  const logbook = createLogbook({ database: userDatabase, aviation, clock });
+  const recorder = createRecorder({ database: userDatabase, logbook, clock });
+  return { userDatabase, aviationDatabase, preferences, aviation, logbook, recorder };
 }
 
 /**

@@ -4,6 +4,7 @@ export const RECORDING_SCHEMA = `
     startedAt INTEGER NOT NULL,
     isStopped INTEGER NOT NULL DEFAULT 0
   );
+  -- The rowid keeps the order of arrival, which t does not when the clock jumps.
   CREATE TABLE recordedPoints (
     recordingId TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
     t INTEGER NOT NULL,
@@ -12,6 +13,6 @@ export const RECORDING_SCHEMA = `
     altMsl REAL,
     speedKt REAL,
     trackDeg REAL,
-    PRIMARY KEY (recordingId, t)
-  ) WITHOUT ROWID;
+    UNIQUE (recordingId, t, lat, lon)
+  );
 `;

@@ -1,0 +1,72 @@
+import type { EpochMs } from '@/types/time';
+import type { TrackPoint } from '@/types/track';
+
+import { getFirstRow, type SqlDatabase, type SqlExecutor } from '../database/SqlDatabase';
+
+export type Recording = { id: string; startedAt: EpochMs };
+
+export type RecordingRepository = {
+  create(recording: Recording, initialPoints: TrackPoint[]): Promise<void>;
+  getActive(): Promise<Recording | null>;
+  getLastPointTime(id: string): Promise<EpochMs | null>;
+  /** Does nothing when no recording is active. */
+  appendToActive(points: TrackPoint[]): Promise<void>;
+  markStopped(id: string): Promise<void>;
+  getStoppedIds(): Promise<string[]>;
+  /** In their order of arrival. */
+  getPoints(id: string): Promise<TrackPoint[]>;
+  delete(id: string): Promise<void>;
+};
+
+/** One statement for the whole batch, since every call crosses to the native side. */
+async function appendToActive(executor: SqlExecutor, points: TrackPoint[]): Promise<void> {
+  await executor.run(
+    `INSERT OR IGNORE INTO recordedPoints (recordingId, t, lat, lon, altMsl, speedKt, trackDeg)
+     SELECT recordings.id, value ->> 't', value ->> 'lat', value ->> 'lon', value ->> 'altMsl',
+       value ->> 'speedKt', value ->> 'trackDeg'
+     FROM recordings, json_each(?) WHERE NOT isStopped ORDER BY key`,
+    [JSON.stringify(points)]
+  );
+}
+
+export function createRecordingRepository(database: SqlDatabase): RecordingRepository {
+  return {
+    create: ({ id, startedAt }, initialPoints) =>
+      database.runTransaction(async (transaction) => {
+        await transaction.run('UPDATE recordings SET isStopped = 1');
+        await transaction.run('INSERT INTO recordings (id, startedAt) VALUES (?, ?)', [
+          id,
+          startedAt,
+        ]);
+        await appendToActive(transaction, initialPoints);
+      }),
+    getActive: () =>
+      getFirstRow<Recording>(database, 'SELECT id, startedAt FROM recordings WHERE NOT isStopped'),
+    async getLastPointTime(id) {
+      const [{ lastPointTime }] = await database.getAll<{ lastPointTime: EpochMs | null }>(
+        'SELECT MAX(t) AS lastPointTime FROM recordedPoints WHERE recordingId = ?',
+        [id]
+      );
+      return lastPointTime;
+    },
+    appendToActive: (points) => appendToActive(database, points),
+    async markStopped(id) {
+      await database.run('UPDATE recordings SET isStopped = 1 WHERE id = ?', [id]);
+    },
+    async getStoppedIds() {
+      const rows = await database.getAll<{ id: string }>(
+        'SELECT id FROM recordings WHERE isStopped ORDER BY startedAt'
+      );
+      return rows.map(({ id }) => id);
+    },
+    getPoints: (id) =>
+      database.getAll<TrackPoint>(
+        `SELECT t, lat, lon, altMsl, NULL AS groundElev, speedKt, trackDeg
+         FROM recordedPoints WHERE recordingId = ? ORDER BY rowid`,
+        [id]
+      ),
+    async delete(id) {
+      await database.run('DELETE FROM recordings WHERE id = ?', [id]);
+    },
+  };
+}
