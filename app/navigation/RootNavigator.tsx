@@ -14,6 +14,7 @@ import { CockpitScreen } from '../screens/CockpitScreen';
 import { DebriefScreen } from '../screens/DebriefScreen';
 import { FlightDetailScreen } from '../screens/FlightDetailScreen';
 import { FlightEditScreen } from '../screens/FlightEditScreen';
+import { LegalScreen } from '../screens/LegalScreen';
 import { MapSettingsScreen } from '../screens/MapSettingsScreen';
 import { ReplayScreen } from '../screens/ReplayScreen';
 import { WatchSettingsScreen } from '../screens/WatchSettingsScreen';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="BackupSettings" component={BackupSettingsScreen} />
         <Stack.Screen name="WatchSettings" component={WatchSettingsScreen} />
         <Stack.Screen name="MapSettings" component={MapSettingsScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -27,6 +27,7 @@ export type StackRoutes = {
   BackupSettings: undefined;
   WatchSettings: undefined;
   MapSettings: undefined;
+  Legal: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
