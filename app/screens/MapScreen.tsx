@@ -1,3 +1,76 @@
-export function MapScreen(): null {
-  return null;
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { usePosition } from '@/modules/position/positionStore';
+import { useTheme } from '@/providers/ThemeContext';
+import type { Waypoint } from '@/types/airport';
+import type { LatLon } from '@/types/geo';
+
+import { DIRECT_TO_SEARCH_MODE, FLIGHT_MODE } from './map/mapMode';
+import { MapOverlays } from './map/MapOverlays';
+import { MapScreenProviders } from './map/MapScreenProviders';
+import { MovingMap } from './map/MovingMap';
+import { useMapMode } from './map/useMapMode';
+import type { TabScreenProps } from '../navigation/routes';
+
+/** From a fast walk upwards, so that the map also stays lit while taxiing. */
+const MIN_AWAKE_SPEED_KT = 5;
+const UNMEASURED_AREA: LayoutRectangle = { x: 0, y: 0, width: 0, height: 0 };
+
+type Props = TabScreenProps<'Map'>;
+
+export function MapScreen(props: Props): ReactElement {
+  // `lastFix` keeps the screen awake through a GPS outage.
+  useScreenAwake(usePosition(({ lastFix }) => (lastFix?.speedKt ?? 0) >= MIN_AWAKE_SPEED_KT));
+  return (
+    <MapScreenProviders>
+      <MapScreenContent {...props} />
+    </MapScreenProviders>
+  );
 }
+
+function MapScreenContent({ navigation, route }: Props): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [mode, changeMode] = useMapMode();
+  const [{ width, height }, setScreenArea] = useState(UNMEASURED_AREA);
+  const [clearArea, setClearArea] = useState(UNMEASURED_AREA);
+  const frame = useMemo(() => ({ width, height, clearArea }), [width, height, clearArea]);
+  const opensSearch = route.params?.opensSearch;
+
+  useEffect(() => {
+    if (!opensSearch) return;
+    changeMode(DIRECT_TO_SEARCH_MODE);
+    navigation.setParams({ opensSearch: false });
+  }, [opensSearch, changeMode, navigation]);
+
+  function handleMapPress(position: LatLon, waypoint: Waypoint | null): void {
+    if (waypoint) changeMode(waypoint);
+    else changeMode(mode.kind === 'flight' ? { kind: 'airspace', position } : FLIGHT_MODE);
+  }
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setScreenArea(nativeEvent.layout)}
+      style={[styles.screen, { backgroundColor: colors.mapGround }]}
+      testID="map-screen">
+      <MovingMap
+        mode={mode}
+        frame={frame}
+        onPress={handleMapPress}
+        onLongPress={(position) => changeMode({ kind: 'point', position })}
+      />
+      <View
+        style={[styles.statusBarScrim, { height: insets.top, backgroundColor: colors.mapGround }]}
+      />
+      <MapOverlays mode={mode} onChangeMode={changeMode} onClearAreaChange={setClearArea} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.8 },
+});

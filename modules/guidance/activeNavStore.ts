@@ -26,6 +26,10 @@ export function createActiveNavStore(preferences: Preferences): StoreApi<ActiveN
   );
 }
 
+export function selectDirectToTarget({ activeNav }: ActiveNavState): NavTarget | null {
+  return activeNav.mode === 'direct' ? activeNav.target : null;
+}
+
 export const {
   StoreProvider: ActiveNavStoreProvider,
   useSelector: useActiveNav,

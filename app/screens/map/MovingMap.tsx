@@ -1,0 +1,52 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { useApproachLayer } from '@/modules/guidance/approach/useApproachLayer';
+import { useDirectToLayer } from '@/modules/guidance/direct-to/useDirectToLayer';
+import { AviationMap } from '@/modules/map/AviationMap';
+import type { MapFrame } from '@/modules/map/ownship/cameraAnchor';
+import { useCamera } from '@/modules/map/ownship/cameraStore';
+import { CompassRose } from '@/modules/map/ownship/CompassRose';
+import { useDisplayedCamera } from '@/modules/map/ownship/useDisplayedCamera';
+import { useOwnshipLayer } from '@/modules/map/ownship/useOwnshipLayer';
+import { useSelectionLayer } from '@/modules/map/waypoints/useSelectionLayer';
+import type { Waypoint } from '@/types/airport';
+import type { LatLon } from '@/types/geo';
+
+import { getSelectedPosition, type MapMode } from './mapMode';
+
+type Props = {
+  mode: MapMode;
+  frame: MapFrame;
+  onPress(position: LatLon, waypoint: Waypoint | null): void;
+  onLongPress(position: LatLon): void;
+};
+
+/** Subscribes to the position, so that a fix does not re-render the screen around it. */
+export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactElement {
+  const camera = useDisplayedCamera(frame);
+  const beginGesture = useCamera((state) => state.beginGesture);
+  const endGesture = useCamera((state) => state.endGesture);
+
+  const approachLayer = useApproachLayer();
+  const directToLayer = useDirectToLayer();
+  const selectionLayer = useSelectionLayer(useMemo(() => getSelectedPosition(mode), [mode]));
+  const ownshipLayer = useOwnshipLayer();
+  const { clearArea } = frame;
+
+  return (
+    <>
+      <AviationMap
+        camera={camera}
+        layers={[approachLayer, directToLayer, selectionLayer, ownshipLayer]}
+        bottomInset={frame.height - clearArea.y - clearArea.height}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        onGestureStart={() => beginGesture(camera)}
+        onCameraChange={endGesture}
+      />
+      {mode.kind === 'flight' && (
+        <CompassRose frame={frame} mapHeadingTrueDeg={camera.headingTrueDeg} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Readout } from '@/components/Readout';
+import { Card } from '@/components/ui/Card';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import {
+  selectHeadingMagneticDeg,
+  selectHeadingSource,
+} from '@/modules/position/positionSelectors';
+import { usePosition } from '@/modules/position/positionStore';
+import { useFormatter } from '@/providers/FormatterContext';
+import { useTheme } from '@/providers/ThemeContext';
+
+const ALTITUDE_STEP = 10;
+
+const HEADING_LABEL_KEYS = {
+  gps: 'navigation.instruments.headingFromGps',
+  compass: 'navigation.instruments.headingFromCompass',
+  none: 'navigation.instruments.heading',
+} as const;
+
+export function InstrumentStrip(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
+  const formatter = useFormatter();
+  const fix = usePosition((state) => state.fix);
+  const headingMagneticDeg = usePosition(selectHeadingMagneticDeg);
+  const headingSource = usePosition(selectHeadingSource);
+
+  const instruments = [
+    {
+      testID: 'ground-speed',
+      label: t('navigation.instruments.groundSpeed'),
+      quantity: formatter.formatSpeed(fix?.speedKt ?? null),
+      flex: 1,
+    },
+    {
+      testID: 'altitude',
+      label: t('navigation.instruments.altitude'),
+      quantity: formatter.formatAltitude(fix?.altMslFt ?? null, ALTITUDE_STEP),
+      flex: 1.2,
+    },
+    {
+      testID: 'track',
+      label: t('navigation.instruments.track'),
+      quantity: formatter.formatBearing(fix?.trackTrueDeg ?? null, 'true'),
+      flex: 0.95,
+    },
+    {
+      testID: 'heading',
+      label: t(HEADING_LABEL_KEYS[headingSource ?? 'none']),
+      quantity: formatter.formatBearing(headingMagneticDeg, 'magnetic'),
+      flex: 1.05,
+    },
+  ];
+
+  return (
+    <Card
+      isFloating
+      style={[styles.strip, { backgroundColor: colors.instrument }]}
+      testID="instrument-strip">
+      {instruments.map(({ flex, ...readoutProps }, index) => (
+        <Readout
+          key={readoutProps.testID}
+          isCentered
+          color="onInstrument"
+          secondaryColor="onInstrumentSecondary"
+          fontSize={isNarrow ? 20 : 24}
+          style={[{ flex, borderColor: colors.instrumentDivider }, index > 0 && styles.divided]}
+          {...readoutProps}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: 0, paddingHorizontal: 2, paddingVertical: 8 },
+  divided: { borderLeftWidth: 1 },
+});

@@ -1,0 +1,4 @@
+import type { LayoutChangeEvent } from 'react-native';
+
+/** What the map screen passes through a panel to its `BottomPanel`. */
+export type PanelProps = { onClose(): void; onLayout(event: LayoutChangeEvent): void };

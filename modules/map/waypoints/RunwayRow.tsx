@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { toMagneticBearing } from '@/aviation/declination';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/providers/FormatterContext';
+import { useTheme } from '@/providers/ThemeContext';
+import type { Runway } from '@/types/airport';
+
+import { joinDetails } from './waypointText';
+
+type Props = PropsWithChildren<{ runway: Runway; declinationDeg: number | null }>;
+
+/** `children` form the second line. */
+export function RunwayRow({ runway, declinationDeg, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isNight } = useTheme();
+  const formatter = useFormatter();
+  const { endIdent, trueHdg, isHeadingSurveyed, lengthM, surface } = runway;
+  const heading = formatter.formatBearing(toMagneticBearing(trueHdg, declinationDeg), 'magnetic');
+  const isEstimate = trueHdg !== null && !isHeadingSurveyed;
+  const backgroundColor = isNight ? colors.instrumentDivider : colors.instrument;
+  return (
+    <View style={styles.row} testID={`runway-${endIdent}`}>
+      <View style={[styles.designator, { backgroundColor }]}>
+        <AppText variant="bodyStrong" color="onInstrument">
+          {endIdent}
+        </AppText>
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">
+          {joinDetails([
+            isEstimate ? `≈${heading.text}` : heading.text,
+            formatter.formatRunwayLength(lengthM).text,
+            surface && surface !== 'other' ? t(`navigation.airport.surfaces.${surface}`) : null,
+          ])}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  designator: { minWidth: 46, alignItems: 'center', padding: 7, borderRadius: 8 },
+  texts: { flex: 1 },
+});
