@@ -27,7 +27,12 @@ type Props = PanelProps & {
   onDirectTo(selection: MapSelection): void;
 };
 
-export function MapPanel({ mode, onSelect, onDirectTo, ...panelProps }: Props): ReactElement | null {
+export function MapPanel({
+  mode,
+  onSelect,
+  onDirectTo,
+  ...panelProps
+}: Props): ReactElement | null {
   const navigation = useMapNavigation();
 
   function openApproachSetup(airportIdent: string): void {

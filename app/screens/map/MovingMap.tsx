@@ -1,14 +1,14 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { selectDirectToTarget, useActiveNav } from '@/modules/guidance/activeNavStore';
 import { useApproachLayer } from '@/modules/guidance/approach/useApproachLayer';
 import { useDirectToLayer } from '@/modules/guidance/direct-to/useDirectToLayer';
 import { AviationMap } from '@/modules/map/AviationMap';
-import type { MapFrame } from '@/modules/map/ownship/cameraAnchor';
+import { getCoveredInsets, type MapFrame } from '@/modules/map/ownship/cameraAnchor';
 import { useCamera } from '@/modules/map/ownship/cameraStore';
 import { CompassRose } from '@/modules/map/ownship/CompassRose';
 import { useDisplayedCamera } from '@/modules/map/ownship/useDisplayedCamera';
 import { useOwnshipLayer } from '@/modules/map/ownship/useOwnshipLayer';
-import { useSelectionLayer } from '@/modules/map/waypoints/useSelectionLayer';
 import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 
@@ -29,16 +29,19 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
 
   const approachLayer = useApproachLayer();
   const directToLayer = useDirectToLayer();
-  const selectionLayer = useSelectionLayer(useMemo(() => getSelectedPosition(mode), [mode]));
   const ownshipLayer = useOwnshipLayer();
-  const { clearArea } = frame;
+  const targetPosition = useActiveNav(selectDirectToTarget);
+  const selectedPosition = useMemo(() => getSelectedPosition(mode), [mode]);
+  const insets = useMemo(() => getCoveredInsets(frame), [frame]);
 
   return (
     <>
       <AviationMap
         camera={camera}
-        layers={[approachLayer, directToLayer, selectionLayer, ownshipLayer]}
-        bottomInset={frame.height - clearArea.y - clearArea.height}
+        layers={[approachLayer, directToLayer, ownshipLayer]}
+        selectedPosition={selectedPosition}
+        targetPosition={targetPosition}
+        insets={insets}
         onPress={onPress}
         onLongPress={onLongPress}
         onGestureStart={() => beginGesture(camera)}

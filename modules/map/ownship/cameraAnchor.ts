@@ -1,9 +1,7 @@
 import type { LayoutRectangle } from 'react-native';
 
-import { toDegrees, toRadians } from '@/aviation/angles';
-import { getDestination, NM_PER_DEGREE } from '@/aviation/geodesy';
 import { clamp } from '@/aviation/math';
-import type { MapCamera } from '@/types/mapScene';
+import type { EdgeInsets, ScreenPoint, ViewSize } from '@/types/mapScene';
 
 import type { MapOrientation } from './cameraStore';
 
@@ -13,11 +11,18 @@ const MAX_ROSE_RADIUS = 130;
 const ROSE_BOTTOM_MARGIN = 28;
 
 /** The size of the map, and the part of it that no control covers, in points. */
-export type MapFrame = { width: number; height: number; clearArea: LayoutRectangle };
+export type MapFrame = ViewSize & { clearArea: LayoutRectangle };
 
-export type Anchor = { x: number; y: number };
+export function getCoveredInsets({ width, height, clearArea }: MapFrame): EdgeInsets {
+  return {
+    top: clearArea.y,
+    right: width - clearArea.x - clearArea.width,
+    bottom: height - clearArea.y - clearArea.height,
+    left: clearArea.x,
+  };
+}
 
-export function getCenterAnchor({ x, y, width, height }: LayoutRectangle): Anchor {
+export function getCenterAnchor({ x, y, width, height }: LayoutRectangle): ScreenPoint {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
@@ -28,25 +33,13 @@ export function getRoseRadius({ width, height }: LayoutRectangle): number | null
 }
 
 /** In track-up the ownship is low in the view, so that most of the map lies ahead of it. */
-export function getOwnshipAnchor(clearArea: LayoutRectangle, orientation: MapOrientation): Anchor {
+export function getOwnshipAnchor(
+  clearArea: LayoutRectangle,
+  orientation: MapOrientation
+): ScreenPoint {
   const center = getCenterAnchor(clearArea);
   if (orientation === 'northUp') return center;
   const roseClearance = (getRoseRadius(clearArea) ?? 0) + ROSE_BOTTOM_MARGIN;
   const bottomDistance = clamp(roseClearance, clearArea.height / 4, clearArea.height / 2);
   return { x: center.x, y: clearArea.y + clearArea.height - bottomDistance };
-}
-
-/** Moves `camera` so that the position at its centre appears at `anchor`. */
-export function computeAnchoredCamera(
-  camera: MapCamera,
-  anchor: Anchor,
-  { width, height }: { width: number; height: number }
-): MapCamera {
-  const right = width / 2 - anchor.x;
-  const up = anchor.y - height / 2;
-  const nmPerPoint =
-    (360 * NM_PER_DEGREE * Math.cos(toRadians(camera.center.lat))) / (256 * 2 ** camera.zoom);
-  const bearingTrueDeg = camera.headingTrueDeg + toDegrees(Math.atan2(right, up));
-  const center = getDestination(camera.center, bearingTrueDeg, Math.hypot(right, up) * nmPerPoint);
-  return { ...camera, center };
 }

@@ -1,15 +1,11 @@
 import { useEffect, useMemo } from 'react';
 
 import { getDistanceNm } from '@/aviation/geodesy';
+import { anchorCamera } from '@/aviation/mercator';
 import { usePosition } from '@/modules/position/positionStore';
 import type { MapCamera } from '@/types/mapScene';
 
-import {
-  computeAnchoredCamera,
-  getCenterAnchor,
-  getOwnshipAnchor,
-  type MapFrame,
-} from './cameraAnchor';
+import { getCenterAnchor, getOwnshipAnchor, type MapFrame } from './cameraAnchor';
 import { useCamera, useCameraStore } from './cameraStore';
 import { selectOwnshipTrueDeg } from './ownshipGeometry';
 
@@ -37,7 +33,8 @@ export function useDisplayedCamera(frame: MapFrame): MapCamera {
     const anchor = hasFocus
       ? getCenterAnchor(frame.clearArea)
       : getOwnshipAnchor(frame.clearArea, orientation);
-    return computeAnchoredCamera({ center: position, zoom, headingTrueDeg }, anchor, frame);
+    const camera = { center: position, zoom, headingTrueDeg };
+    return anchorCamera(position, anchor, { camera, width: frame.width, height: frame.height });
   }, [position, hasFocus, zoom, headingTrueDeg, orientation, frame]);
 
   useEffect(() => {

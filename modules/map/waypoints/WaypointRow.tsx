@@ -42,7 +42,8 @@ export function WaypointRow({
     onPress: () => onShowDetails(waypoint),
     testID: `details-${ident}`,
   } as const;
-  const [row, button] = rowAction === 'directTo' ? [directTo, showDetails] : [showDetails, directTo];
+  const [row, button] =
+    rowAction === 'directTo' ? [directTo, showDetails] : [showDetails, directTo];
 
   return (
     <View style={styles.row} testID="waypoint-row">
