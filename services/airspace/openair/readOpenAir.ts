@@ -1,0 +1,109 @@
+import { type AirspaceKind, type AltitudeUnit, ICAO_CLASSES } from '@/types/airspace';
+
+import { type AirspaceFile, AirspaceFileError, type ReadOptions } from '../AirspaceFile';
+import {
+  addRecord,
+  type AirspaceFields,
+  findFrequencyMhz,
+  type ReadResult,
+} from '../createAirspaces';
+import { findDefaultUnit } from './findDefaultUnit';
+import { parseLimit, resolveLimit, type WrittenLimit } from './parseLimit';
+import { readBoundaries } from './readBoundaries';
+import { readHeader } from './readHeader';
+import { removeOverlayGraphics } from './removeOverlayGraphics';
+import { type OpenAirRecord, splitRecords } from './splitRecords';
+
+const BOUNDARY_LINES_PER_PROGRESS_STEP = 1000;
+/** The share of the reading time that splitting the lines into records takes. */
+const SPLITTING_SHARE = 0.25;
+
+/** The codes of AY, which older files put in AC. GP bars only gliders, and W is a wave window. */
+const CODES_BY_KIND: [AirspaceKind, string[]][] = [
+  ['CTR', ['CTR', 'MCTR', 'CZ']],
+  ['TMA', ['TMA', 'MTMA', 'CTA', 'TCA']],
+  ['prohibited', ['P', 'PROHIBITED']],
+  ['restricted', ['R', 'RESTRICTED', 'TFR']],
+  ['danger', ['Q', 'DANGER']],
+  ['RMZ', ['RMZ']],
+  ['TMZ', ['TMZ']],
+  ['other', ['GP', 'W', 'WAVE', 'GSEC', 'GLIDING', 'ASRA', 'ATZ', 'MATZ', 'FIR', 'UIR', 'FIS']],
+];
+const INFORMATION_REGION_CODES = ['FIR', 'UIR', 'FIS'];
+
+function findKind(code: string): AirspaceKind | null {
+  return CODES_BY_KIND.find(([, codes]) => codes.includes(code))?.[0] ?? null;
+}
+
+function normalizeCode(text = ''): string {
+  return text.toUpperCase().replace(/^CLASS\s*/, '');
+}
+
+function readFields(
+  record: OpenAirRecord,
+  readLimit: (text?: string) => WrittenLimit | null,
+  defaultUnit: AltitudeUnit
+): AirspaceFields {
+  const name = (record.name ?? '').replace(/\s+/g, ' ');
+  const classCode = normalizeCode(record.classCode);
+  const typeCode = normalizeCode(record.typeCode);
+  const hasClass = !INFORMATION_REGION_CODES.includes(typeCode);
+  return {
+    name,
+    // D is a danger area in AY, but class D in AC.
+    statedKind: typeCode === 'D' ? 'danger' : (findKind(typeCode) ?? findKind(classCode)),
+    icaoClass: ICAO_CLASSES.find((icaoClass) => hasClass && icaoClass === classCode) ?? null,
+    frequencyMhz: findFrequencyMhz(record.frequency ?? name),
+    isByNotam: /NOTAM/i.test(`${name} ${record.floor} ${record.ceiling}`),
+    floor: resolveLimit(readLimit(record.floor), defaultUnit),
+    ceiling: resolveLimit(readLimit(record.ceiling), defaultUnit),
+    polygons: readBoundaries(record.boundaryLines).map((boundary) => [boundary]),
+  };
+}
+
+/** Returns `parseLimit` with a cache, since a file repeats few distinct limits many times. */
+function createLimitReader(): (text?: string) => WrittenLimit | null {
+  const limitsByText = new Map<string, WrittenLimit | null>();
+  return (text = '') => {
+    if (!limitsByText.has(text)) limitsByText.set(text, parseLimit(text));
+    return limitsByText.get(text) ?? null;
+  };
+}
+
+export async function readOpenAir(
+  text: string,
+  { altitudeUnit, onProgress }: ReadOptions
+): Promise<AirspaceFile> {
+  const lines = text.split(/\r\n|\r|\n/);
+  const records = await splitRecords(lines, (fraction) => onProgress?.(fraction * SPLITTING_SHARE));
+  if (records.length === 0) {
+    throw new AirspaceFileError(
+      'unknownFormat',
+      'The file is neither OpenAIR (it has no AC record) nor openAIP GeoJSON.'
+    );
+  }
+
+  const readLimit = createLimitReader();
+  const limits = records
+    .flatMap(({ floor, ceiling }) => [readLimit(floor), readLimit(ceiling)])
+    .filter((limit) => limit !== null);
+  const defaultUnit = findDefaultUnit(limits, altitudeUnit);
+
+  const result: ReadResult = { airspaces: [], skippedRecords: [] };
+  let unreportedLineCount = 0;
+  for (const record of records) {
+    addRecord(result, record.name || `Line ${record.lineNumber}`, () =>
+      readFields(record, readLimit, defaultUnit)
+    );
+    unreportedLineCount += record.boundaryLines.length;
+    if (unreportedLineCount >= BOUNDARY_LINES_PER_PROGRESS_STEP) {
+      unreportedLineCount = 0;
+      const fraction = record.lineNumber / lines.length;
+      await onProgress?.(SPLITTING_SHARE + fraction * (1 - SPLITTING_SHARE));
+    }
+  }
+  return {
+    ...removeOverlayGraphics(result),
+    ...readHeader(lines.slice(0, records[0].lineNumber - 1)),
+  };
+}

@@ -1,0 +1,67 @@
+import type { ProgressListener } from '../AirspaceFile';
+
+const LINES_PER_PROGRESS_STEP = 5000;
+/** A command, and its argument without the inline comment. */
+const LINE_PATTERN = /^\s*(A[CYNLHF]|D[PABCY]|V|T[OC])(?:[\s:]+|$|(?=\d))([^*]*)/i;
+
+const PROPERTIES_BY_COMMAND = {
+  AC: 'classCode',
+  AY: 'typeCode',
+  AN: 'name',
+  AL: 'floor',
+  AH: 'ceiling',
+  AF: 'frequency',
+} as const;
+
+type PropertyCommand = keyof typeof PROPERTIES_BY_COMMAND;
+type Property = (typeof PROPERTIES_BY_COMMAND)[PropertyCommand];
+
+export type BoundaryLine = { command: string; argument: string; lineNumber: number };
+
+/** One airspace's lines, not yet interpreted. */
+export type OpenAirRecord = Partial<Record<Property, string>> & {
+  lineNumber: number;
+  boundaryLines: BoundaryLine[];
+};
+
+function isPropertyCommand(command: string): command is PropertyCommand {
+  return command in PROPERTIES_BY_COMMAND;
+}
+
+/** AC usually opens a record, but some files put AN first or leave AC out. */
+function startsNewRecord(record: OpenAirRecord, command: PropertyCommand): boolean {
+  const hasBoundary = record.boundaryLines.length > 0;
+  if (command === 'AC') return record.classCode !== undefined || hasBoundary;
+  return command === 'AN' && record.name !== undefined && hasBoundary;
+}
+
+/** Groups lines into records. Comments, styles and unknown commands are ignored. */
+export async function splitRecords(
+  lines: string[],
+  onProgress: ProgressListener
+): Promise<OpenAirRecord[]> {
+  const records: OpenAirRecord[] = [];
+  let record: OpenAirRecord | null = null;
+  for (let index = 0; index < lines.length; index++) {
+    if (index % LINES_PER_PROGRESS_STEP === 0) await onProgress(index / lines.length);
+    const match = LINE_PATTERN.exec(lines[index]);
+    if (!match) continue;
+    const command = match[1].toUpperCase();
+    const argument = match[2].trim();
+    const lineNumber = index + 1;
+
+    if (isPropertyCommand(command)) {
+      if (!record || startsNewRecord(record, command)) {
+        record = { lineNumber, boundaryLines: [] };
+        records.push(record);
+      }
+      record[PROPERTIES_BY_COMMAND[command]] = argument;
+    } else if (command === 'TO' || command === 'TC') {
+      // The points that follow draw terrain.
+      record = null;
+    } else {
+      record?.boundaryLines.push({ command, argument, lineNumber });
+    }
+  }
+  return records.filter(({ classCode, boundaryLines }) => classCode || boundaryLines.length > 0);
+}
