@@ -9,8 +9,11 @@ import { useDirectToRequest } from '@/modules/guidance/direct-to/useDirectToRequ
 import { CameraButtons } from '@/modules/map/ownship/CameraButtons';
 import { useCamera } from '@/modules/map/ownship/cameraStore';
 import { InstrumentStrip } from '@/modules/map/ownship/InstrumentStrip';
+import { findTargetSelection } from '@/modules/map/waypoints/findTargetSelection';
 import { type MapSelection, toNavTarget } from '@/modules/map/waypoints/toNavTarget';
 import { WaypointSearch } from '@/modules/map/waypoints/WaypointSearch';
+import { useStorage } from '@/providers/ServicesContext';
+import type { NavTarget } from '@/types/navigation';
 
 import { MapBanners } from './MapBanners';
 import { DIRECT_TO_SEARCH_MODE, FLIGHT_MODE, type MapMode } from './mapMode';
@@ -28,6 +31,7 @@ type Props = {
 export function MapOverlays({ mode, onChangeMode, onClearAreaChange }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useMapNavigation();
+  const { aviation } = useStorage();
   const followOwnship = useCamera((state) => state.followOwnship);
   const [panelFrame, setPanelFrame] = useState<LayoutRectangle | null>(null);
   const isFlightMode = mode.kind === 'flight';
@@ -39,6 +43,10 @@ export function MapOverlays({ mode, onChangeMode, onClearAreaChange }: Props): R
     followOwnship();
   });
   const flyDirectTo = (selection: MapSelection): void => requestDirectTo(toNavTarget(selection));
+
+  async function showTarget(target: NavTarget): Promise<void> {
+    onChangeMode(await findTargetSelection(aviation, target));
+  }
 
   return (
     <>
@@ -62,7 +70,7 @@ export function MapOverlays({ mode, onChangeMode, onClearAreaChange }: Props): R
         bars={
           isFlightMode && (
             <>
-              <DirectToBar onShowTarget={(position) => onChangeMode({ kind: 'point', position })} />
+              <DirectToBar onShowTarget={showTarget} />
               <ApproachBar onOpen={() => navigation.navigate('Approach')} />
               <MapToolbar onOpenDirectTo={() => onChangeMode(DIRECT_TO_SEARCH_MODE)} />
             </>

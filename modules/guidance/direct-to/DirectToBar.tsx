@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { usePosition } from '@/modules/position/positionStore';
 import { useFormatter } from '@/providers/FormatterContext';
@@ -19,24 +19,14 @@ type Props = { onShowTarget(target: NavTarget): void };
 
 export function DirectToBar({ onShowTarget }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { isNarrow } = useWindowLayout();
   const target = useActiveNav(selectDirectToTarget);
   const cancelNavigation = useActiveNav((state) => state.cancelNavigation);
   if (!target) return null;
-
-  const fontSize = isNarrow ? 16 : 20;
   return (
     <Card isFloating style={styles.bar} testID="direct-to-bar">
-      <Touchable onPress={() => onShowTarget(target)} style={styles.target} testID="show-target">
-        <Readout
-          label={t('navigation.directTo.target')}
-          quantity={target.ident ?? t('navigation.directTo.point')}
-          color="course"
-          fontSize={fontSize}
-          testID="direct-to-target"
-        />
+      <Touchable onPress={() => onShowTarget(target)} style={styles.guidance} testID="show-target">
+        <GuidanceReadouts target={target} />
       </Touchable>
-      <GuidanceReadouts target={target} fontSize={fontSize} />
       <RoundButton
         icon="close"
         variant="neutral"
@@ -48,44 +38,60 @@ export function DirectToBar({ onShowTarget }: Props): ReactElement | null {
   );
 }
 
-type GuidanceReadoutsProps = { target: NavTarget; fontSize: number };
-
-function GuidanceReadouts({ target, fontSize }: GuidanceReadoutsProps): ReactElement {
+function GuidanceReadouts({ target }: { target: NavTarget }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const formatter = useFormatter();
   const fix = usePosition((state) => state.fix);
   const declinationDeg = usePosition((state) => state.declinationDeg);
   const guidance = fix && computeDirectToGuidance(fix, target, declinationDeg);
+  const readoutProps = { fontSize: isNarrow ? 16 : 20, style: styles.readout };
   return (
-    <View style={styles.readouts}>
-      <Readout
-        label={t('navigation.directTo.course')}
-        quantity={formatter.formatBearing(guidance?.courseMagneticDeg ?? null, 'magnetic')}
-        fontSize={fontSize}
-        style={styles.readout}
-        testID="direct-to-course"
-      />
-      <Readout
-        label={t('navigation.directTo.distance')}
-        quantity={formatter.formatDistance(guidance?.distanceNm ?? null)}
-        fontSize={fontSize}
-        style={styles.readout}
-        testID="direct-to-distance"
-      />
-      <Readout
-        label={t('navigation.directTo.ete')}
-        quantity={formatter.formatDuration(guidance?.eteMin ?? null)}
-        fontSize={fontSize}
-        style={styles.readout}
-        testID="direct-to-ete"
-      />
-    </View>
+    <>
+      <View style={styles.row}>
+        <Readout
+          label={t('navigation.directTo.target')}
+          quantity={target.ident ?? t('navigation.directTo.point')}
+          color="course"
+          testID="direct-to-target"
+          {...readoutProps}
+        />
+        <Readout
+          label={t('navigation.directTo.course')}
+          quantity={formatter.formatBearing(guidance?.courseMagneticDeg ?? null, 'magnetic')}
+          testID="direct-to-course"
+          {...readoutProps}
+        />
+        <Readout
+          label={t('navigation.directTo.distance')}
+          quantity={formatter.formatDistance(guidance?.distanceNm ?? null)}
+          testID="direct-to-distance"
+          {...readoutProps}
+        />
+        <Readout
+          label={t('navigation.directTo.ete')}
+          quantity={formatter.formatDuration(guidance?.eteMin ?? null)}
+          testID="direct-to-ete"
+          {...readoutProps}
+        />
+      </View>
+      <View style={styles.row}>
+        <AppText variant="caption" numberOfLines={1} style={[styles.footnote, styles.name]}>
+          {target.name}
+        </AppText>
+        <AppText variant="caption" style={styles.footnote} testID="direct-to-eta">
+          {t('navigation.directTo.eta', { time: formatter.formatTime(guidance?.eta ?? null).text })}
+        </AppText>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 6, paddingLeft: 14 },
-  target: { maxWidth: '26%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  readouts: { flex: 1, flexDirection: 'row', justifyContent: 'space-around', gap: 6 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 7, paddingLeft: 14 },
+  guidance: { flex: 1 },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
   readout: { flexShrink: 1 },
+  footnote: { fontSize: 12, lineHeight: 15, fontVariant: ['tabular-nums'] },
+  name: { flex: 1 },
 });

@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+
+import type { Fix } from '@/types/position';
+
+import type { Scene } from '../Scene';
+
+/** 11 NM south of Stuttgart, heading for the airport. */
+const CRUISE_FIX: Omit<Fix, 't'> = {
+  lat: 48.505,
+  lon: 9.147,
+  altMslFt: 3250,
+  speedKt: 104,
+  trackTrueDeg: 15,
+  horizontalAccuracyM: 5,
+  verticalAccuracyFt: 15,
+};
+
+async function holdFix(page: Page, changes: Partial<Fix> = {}): Promise<void> {
+  await page.evaluate((fix) => window.preview.player.hold(fix), { ...CRUISE_FIX, ...changes });
+  await page.getByTestId('compass-rose').waitFor({ state: 'attached' });
+}
+
+async function startDirectTo(page: Page, ident: string): Promise<void> {
+  await page.getByTestId('open-direct-to').click();
+  await page.getByTestId('search-input').fill(ident);
+  await page.getByTestId(`direct-to-${ident}`).click();
+}
+
+async function showDetails(page: Page, ident: string): Promise<void> {
+  await page.getByTestId('open-direct-to').click();
+  await page.getByTestId('search-input').fill(ident);
+  await page.getByTestId(`details-${ident}`).first().click();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'map-flight',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await holdFix(page);
+      await startDirectTo(page, 'EDDS');
+      await capture('direct-to');
+      await page.getByTestId('toggle-orientation').click();
+      await capture('north-up');
+      await page.getByTestId('toggle-orientation').click();
+      await holdFix(page, { lat: 48.57, lon: 9.173, altMslFt: 2800 });
+      await capture('warning');
+      await page.evaluate(() => window.preview.player.setGpsLost(true));
+      await page.getByTestId('compass-rose').waitFor({ state: 'detached', timeout: 20_000 });
+      await capture('gps-lost');
+    },
+  },
+  {
+    name: 'map-panels',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await holdFix(page, { lat: 48.4, lon: 9.1 });
+      await page.getByTestId('open-nearest').click();
+      await capture('nearest');
+      await page.getByTestId('close-panel').click();
+      await showDetails(page, 'EDDS');
+      await capture('airport');
+      await page.getByTestId('close-panel').click();
+      await showDetails(page, 'LBU');
+      await capture('navaid');
+      await page.getByTestId('close-panel').click();
+      const rose = page.getByTestId('compass-rose');
+      await rose.click({ force: true, delay: 900, position: { x: 60, y: 60 } });
+      await capture('point');
+    },
+  },
+  {
+    name: 'map-search',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await holdFix(page);
+      await page.getByTestId('open-direct-to').click();
+      await capture('nearest');
+      await page.getByTestId('search-input').fill('zurich');
+      await capture('results');
+      await page.getByTestId('search-input').fill('qqqqq');
+      await capture('empty');
+    },
+  },
+  {
+    name: 'map-no-position',
+    parameters: 'onboarded&scenario=none&access=denied',
+    async run(page, capture) {
+      await capture('denied');
+      await startDirectTo(page, 'EDDF');
+      await capture('direct-to');
+    },
+  },
+];
