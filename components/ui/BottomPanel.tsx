@@ -13,7 +13,7 @@ import { RoundButton } from './RoundButton';
 
 type Props = PropsWithChildren<{
   title?: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Shown beside the title. */
   badge?: ReactNode;
   onClose?(): void;
