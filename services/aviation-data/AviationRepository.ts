@@ -1,7 +1,10 @@
 import type { Airport, AirportSummary, Navaid, Waypoint } from '@/types/airport';
 import type { GeoBounds, LatLon } from '@/types/geo';
 
-import type { SqlDatabase } from '../database/SqlDatabase';
+import { getAirports } from './getAirports';
+import { searchWaypoints } from './searchWaypoints';
+import { findAirportsInBounds, findNavaidsInBounds, findNearestAirports } from './spatialQueries';
+import type { SqlExecutor } from '../database/SqlDatabase';
 
 export type AviationDataInfo = {
   version: string;
@@ -13,6 +16,7 @@ export type AviationDataInfo = {
 
 export type AviationRepository = {
   getInfo(): Promise<AviationDataInfo>;
+  /** Runways come longest first, and frequencies with the one to call first. */
   getAirport(ident: string): Promise<Airport | null>;
   /** Loads runways and frequencies for many airports at once, in the order of `idents`. */
   getAirports(idents: string[]): Promise<Airport[]>;
@@ -26,14 +30,14 @@ export type AviationRepository = {
   findNavaidsInBounds(bounds: GeoBounds, limit: number): Promise<Navaid[]>;
 };
 
-export function createAviationRepository(_database: SqlDatabase): AviationRepository {
+export function createAviationRepository(database: SqlExecutor): AviationRepository {
   return {
-    getInfo: async () => ({ version: '', dataDate: '', airportCount: 0, navaidCount: 0 }),
-    getAirport: async () => null,
-    getAirports: async () => [],
-    searchWaypoints: async () => [],
-    findNearestAirports: async () => [],
-    findAirportsInBounds: async () => [],
-    findNavaidsInBounds: async () => [],
+    getInfo: async () => (await database.getAll<AviationDataInfo>('SELECT * FROM dataInfo'))[0],
+    getAirport: async (ident) => (await getAirports(database, [ident]))[0] ?? null,
+    getAirports: (idents) => getAirports(database, idents),
+    searchWaypoints: (query, origin, limit) => searchWaypoints(database, query, origin, limit),
+    findNearestAirports: (position, limit) => findNearestAirports(database, position, limit),
+    findAirportsInBounds: (bounds, limit) => findAirportsInBounds(database, bounds, limit),
+    findNavaidsInBounds: (bounds, limit) => findNavaidsInBounds(database, bounds, limit),
   };
 }

@@ -51,3 +51,8 @@ export async function getFirstRow<Row>(
   const [row] = await executor.getAll<Row>(sql, parameters);
   return row ?? null;
 }
+
+/** Returns `?, ?, ?` for three values. */
+export function createPlaceholders(values: unknown[]): string {
+  return values.map(() => '?').join(', ');
+}
