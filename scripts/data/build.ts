@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { buildDatabase } from './buildDatabase';
 import { BUNDLED_DATABASE_PATH } from './paths';
+import { writeGeoidGrid } from './writeGeoidGrid';
 import { runCommand } from '../runCommand';
 
 const USAGE =
@@ -21,4 +22,5 @@ runCommand(async () => {
     outputFile: values['output-file'],
     altitudeUnit: values['altitude-unit'],
   });
+  if (values['output-file'] === BUNDLED_DATABASE_PATH) writeGeoidGrid();
 });
