@@ -1,5 +1,6 @@
 import manifest from '@/assets/data/aviation.json';
 
+import { passesIntegrityCheck } from '../database/corruption';
 import type { DatabaseFiles } from '../database/DatabaseFiles';
 import {
   createSqlDatabase,
@@ -32,8 +33,7 @@ async function isIntact(files: DatabaseFiles, fileName: string): Promise<boolean
   const connection = await openIfCurrent(files, fileName);
   if (!connection) return false;
   try {
-    const result = await getFirstRow<{ quick_check: string }>(connection, 'PRAGMA quick_check(1)');
-    return result?.quick_check === 'ok';
+    return await passesIntegrityCheck(connection);
   } finally {
     await connection.close();
   }

@@ -23,11 +23,14 @@ export const USER_DATABASE_MIGRATIONS = [
   ].join('\n'),
 ];
 
+export async function getSchemaVersion(database: SqlDatabase): Promise<number> {
+  const [row] = await database.getAll<{ user_version: number }>('PRAGMA user_version');
+  return row.user_version;
+}
+
+/** Each step commits together with its version number, so a crash repeats at most that step. */
 export async function migrateDatabase(database: SqlDatabase, migrations: string[]): Promise<void> {
-  const [{ user_version: storedVersion }] = await database.getAll<{ user_version: number }>(
-    'PRAGMA user_version'
-  );
-  for (let version = storedVersion; version < migrations.length; version++) {
+  for (let version = await getSchemaVersion(database); version < migrations.length; version++) {
     await database.runTransaction((transaction) =>
       transaction.execute(`${migrations[version]}; PRAGMA user_version = ${version + 1}`)
     );
