@@ -8,3 +8,6 @@ export const TILE_SIZE = 256;
 export const DASH_PATTERN = [7, 5];
 
 export const CAMERA_ANIMATION_MS = 300;
+
+/** The OpenStreetMap tile policy asks for at least seven days. */
+export const TILE_MAX_AGE_DAYS = 14;

@@ -61,5 +61,33 @@ export type MapLayer = {
   markers?: MapMarker[];
 };
 
-/** `layers` are listed from bottom to top. Every marker is above every polygon and polyline. */
-export type MapScene = { camera: MapCamera; layers: MapLayer[] };
+export type MapTileLayer = {
+  id: string;
+  /** Contains `{z}`, `{x}` and `{y}`. */
+  urlTemplate: string;
+  cacheDirectory: string;
+  minZoom: number;
+  /** Beyond this zoom, tiles are enlarged. */
+  maxZoom: number;
+  tileSizePx: number;
+  opacity: number;
+};
+
+export type MapBackground = {
+  /** From bottom to top. */
+  tileLayers: MapTileLayer[];
+  /** A translucent colour over all tiles, which mutes them by day and dims them at night. */
+  tintColor: string;
+  isNight: boolean;
+  /** When true, only cached tiles are shown. */
+  isOffline: boolean;
+};
+
+export type MapScene = {
+  camera: MapCamera;
+  background: MapBackground;
+  /** From bottom to top. Markers are above all shapes; on Android, polylines are above all polygons. */
+  layers: MapLayer[];
+  /** The distance from the bottom edge that keeps the map vendor's logo visible. */
+  logoInset: number;
+};

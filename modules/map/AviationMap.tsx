@@ -7,7 +7,10 @@ import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 import type { EdgeInsets, MapCamera, MapLayer, ViewSize } from '@/types/mapScene';
 
-import { useAirspaceLayer } from './airspace/useAirspaceLayer';
+import { FOOTER_HEIGHT, MapFooter } from './MapFooter';
+import { findWaypointAt } from './symbols/layoutSymbols';
+import { useMapBackground } from './tiles/useMapBackground';
+import { useAviationLayers } from './useAviationLayers';
 import { useSettledViewport } from './useSettledViewport';
 
 type Props = {
@@ -33,6 +36,9 @@ type Props = {
 export function AviationMap({
   camera,
   layers,
+  selectedPosition = null,
+  targetPosition = null,
+  insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   onPress,
   onLongPress,
   onGestureStart,
@@ -43,10 +49,21 @@ export function AviationMap({
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const [size, setSize] = useState<ViewSize>({ width: window.width, height: window.height });
-  const airspaceLayer = useAirspaceLayer(useSettledViewport({ ...size, camera }));
+  const viewport = useSettledViewport({ ...size, camera });
+  const insets = { top, right, bottom, left };
+  const logoInset = bottom + FOOTER_HEIGHT;
+  const { background, credits, chartGap } = useMapBackground(camera);
+  const aviation = useAviationLayers({
+    viewport,
+    insets: { ...insets, bottom: logoInset },
+    selectedPosition,
+    targetPosition,
+  });
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const { width, height } = layout;
+    // A screen that is covered or detached can report an empty layout.
+    if (width === 0 || height === 0) return;
     setSize({ width, height });
     onSizeChange?.({ width, height });
   }
@@ -56,12 +73,13 @@ export function AviationMap({
       onLayout={handleLayout}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapGround }]}>
       <MapRenderer
-        scene={{ camera, layers: [airspaceLayer, ...layers] }}
-        onPress={(position) => onPress?.(position, null)}
+        scene={{ camera, background, logoInset, layers: [...aviation.layers, ...layers] }}
+        onPress={(position) => onPress?.(position, findWaypointAt(position, aviation.layout))}
         onLongPress={onLongPress}
         onGestureStart={onGestureStart}
         onCameraChange={onCameraChange}
       />
+      <MapFooter camera={camera} insets={insets} credits={credits} chartGap={chartGap} />
     </View>
   );
 }

@@ -1,5 +1,22 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
-export function MapLayersProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { useStorage } from '@/providers/ServicesContext';
+
+import { createMapLayersStore, MapLayersStoreProvider } from './mapLayersStore';
+import { useTileCachePruning } from './tiles/useTileCache';
+
+function TileCachePruner(): null {
+  useTileCachePruning();
+  return null;
+}
+
+export function MapLayersProvider({ children }: PropsWithChildren): ReactElement {
+  const { preferences } = useStorage();
+  const [store] = useState(() => createMapLayersStore(preferences));
+  return (
+    <MapLayersStoreProvider value={store}>
+      <TileCachePruner />
+      {children}
+    </MapLayersStoreProvider>
+  );
 }

@@ -5,7 +5,7 @@ import { getPointOffset } from '@/aviation/mercator';
 import type { MapViewport } from '@/types/mapScene';
 
 const MAX_DRIFT_PT = 48;
-const MAX_ZOOM_DRIFT = 0.25;
+const MAX_ZOOM_DRIFT = 0.1;
 const MAX_HEADING_DRIFT_DEG = 10;
 
 function hasDrifted(settled: MapViewport, current: MapViewport): boolean {

@@ -7,6 +7,7 @@ import Svg from 'react-native-svg';
 
 import { attachMapGestures } from './attachMapGestures';
 import { SvgShapes } from './SvgShapes';
+import { TileBackground } from './TileBackground';
 import { useAnimatedCamera } from './useAnimatedCamera';
 
 type MarkerProps = { marker: MapMarker; viewport: MapViewport };
@@ -51,6 +52,7 @@ export function SvgMapRenderer({ scene, ...handlers }: MapRendererProps): ReactE
       style={styles.map}
       testID="map">
       <View style={styles.content}>
+        <TileBackground background={scene.background} viewport={viewport} />
         <Svg {...size} style={StyleSheet.absoluteFill}>
           {scene.layers.map((layer) => (
             <SvgShapes key={layer.id} layer={layer} viewport={viewport} />

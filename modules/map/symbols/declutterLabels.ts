@@ -1,0 +1,34 @@
+import { toScreenPoint } from '@/aviation/mercator';
+import type { EdgeInsets, MapMarker } from '@/types/mapScene';
+
+import { createCollisionIndex } from './CollisionIndex';
+import { getOccupiedBoxes, type SymbolLayout } from './layoutSymbols';
+
+export const MAX_LABEL_COUNT = 14;
+
+/**
+ * Keeps the `candidates` that are wholly in view and clear of the symbols and of each other.
+ * Candidates that share an id are alternative positions, of which the first that fits is kept.
+ */
+export function declutterLabels(
+  candidates: MapMarker[],
+  layout: SymbolLayout,
+  insets: EdgeInsets
+): MapMarker[] {
+  const { viewport } = layout;
+  const index = createCollisionIndex(getOccupiedBoxes(layout));
+  const labels = new Map<string, MapMarker>();
+  for (const candidate of candidates) {
+    if (labels.size === MAX_LABEL_COUNT) break;
+    if (labels.has(candidate.id)) continue;
+    const { x, y } = toScreenPoint(candidate.position, viewport);
+    const { width, height } = candidate;
+    const isInView =
+      x - width / 2 >= insets.left &&
+      x + width / 2 <= viewport.width - insets.right &&
+      y - height / 2 >= insets.top &&
+      y + height / 2 <= viewport.height - insets.bottom;
+    if (isInView && index.tryInsert({ x, y, width, height })) labels.set(candidate.id, candidate);
+  }
+  return [...labels.values()];
+}

@@ -1,0 +1,38 @@
+import type { AirportSize, AirportSummary, Navaid, Waypoint } from '@/types/airport';
+import type { LatLon } from '@/types/geo';
+
+/** A waypoint with what decluttering needs to know about it. */
+export type MapSymbol = {
+  id: string;
+  waypoint: Waypoint;
+  position: LatLon;
+  label: string;
+  minZoom: number;
+};
+
+const AIRPORT_MIN_ZOOM: Record<AirportSize, number> = { large: 5, medium: 7, small: 8.5 };
+const NAVAID_MIN_ZOOM: Record<Navaid['type'], number> = { VOR: 7.5, NDB: 8.75 };
+
+export const MIN_SYMBOL_ZOOM = AIRPORT_MIN_ZOOM.large;
+
+export function createAirportSymbol(airport: AirportSummary): MapSymbol {
+  return {
+    id: `airport-${airport.ident}`,
+    waypoint: { kind: 'airport', airport },
+    position: { lat: airport.lat, lon: airport.lon },
+    label: airport.ident,
+    minZoom: AIRPORT_MIN_ZOOM[airport.size],
+  };
+}
+
+export function createNavaidSymbol(navaid: Navaid): MapSymbol {
+  // Charts print frequencies with a decimal point in every language.
+  const frequency = navaid.type === 'VOR' ? navaid.freq.toFixed(2) : String(navaid.freq);
+  return {
+    id: `navaid-${navaid.id}`,
+    waypoint: { kind: 'navaid', navaid },
+    position: { lat: navaid.lat, lon: navaid.lon },
+    label: `${navaid.ident} ${frequency}`,
+    minZoom: NAVAID_MIN_ZOOM[navaid.type],
+  };
+}

@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import type { LatLon } from '@/types/geo';
+
+import type { Scene } from '../Scene';
+
+const WHEEL_PIXELS_PER_ZOOM = 300;
+
+async function parkAt(page: Page, position: LatLon): Promise<void> {
+  await page.evaluate(
+    (center) =>
+      window.preview.player.hold({
+        ...center,
+        altMslFt: 1280,
+        speedKt: 0,
+        trackTrueDeg: null,
+        horizontalAccuracyM: 5,
+        verticalAccuracyFt: 15,
+      }),
+    position
+  );
+  await page.getByTestId('compass-rose').waitFor({ state: 'attached' });
+}
+
+async function zoomBy(page: Page, zoomChange: number): Promise<void> {
+  await page.getByTestId('marker-ownship').hover({ force: true });
+  await page.mouse.wheel(0, -zoomChange * WHEEL_PIXELS_PER_ZOOM);
+  await page.waitForTimeout(1000);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'basemap-zoom',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await parkAt(page, { lat: 47.452, lon: 8.562 });
+      await page.getByTestId('marker-airport-LSZH').waitFor();
+      await capture('area');
+      await zoomBy(page, -2.5);
+      await capture('overview');
+      await zoomBy(page, 5);
+      await capture('runways');
+      await zoomBy(page, 2.5);
+      await capture('centrelines');
+    },
+  },
+  {
+    name: 'basemap-layers',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await parkAt(page, { lat: 48.505, lon: 9.147 });
+      await page.getByTestId('open-layers').click();
+      await capture('panel');
+      await page.getByTestId('layer-chart').click();
+      await page.evaluate(() => window.preview.services.network.setOnline(false));
+      await page.getByTestId('report-chart-error').scrollIntoViewIfNeeded();
+      await capture('chart-offline');
+      await page.getByTestId('close-panel').click();
+      await parkAt(page, { lat: 51.28, lon: -0.78 });
+      await page.getByTestId('chart-message').waitFor();
+      await capture('no-chart');
+    },
+  },
+  {
+    name: 'basemap-storage',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await page.getByTestId('tab-settings').click();
+      await page.evaluate(() => window.preview.services.tiles.setCacheSizeBytes(86_400_000));
+      await page.getByTestId('settings-mapCache').click();
+      await capture('used');
+      await page.getByTestId('clear-cache').click();
+      await capture('confirm');
+      await page.getByTestId('dialog-confirm').click();
+      await capture('cleared');
+    },
+  },
+];
