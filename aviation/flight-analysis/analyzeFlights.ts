@@ -1,0 +1,111 @@
+// The steps: clean the track, smooth it into samples, find the stops, keep the segments between
+// them that were flown (legs), find the approaches within each leg, and group the legs into flights.
+import { MS_PER_MINUTE } from '@/constants/time';
+import type { Airport } from '@/types/airport';
+import type { AnalyzedFlight, FlightSummary, TrackPoint } from '@/types/track';
+
+import { createAirfieldIndex } from './airfields';
+import { countPatterns } from './countPatterns';
+import type { ApproachContext } from './findApproaches';
+import { findLegs } from './findLegs';
+import { findRunwayEvents, type RunwayEvent, toFlightEvent } from './findRunwayEvents';
+import { TAXI_SPEED_KT } from './findTaxiLimit';
+import { getLegEnd, getLegStart, groupLegs, type LegGroup } from './groupLegs';
+import {
+  measureDistanceNm,
+  measureExtremes,
+  measureNightMin,
+  measureSpeedBands,
+} from './measurements';
+import { createSamples, type Sample, sliceByTime } from './samples';
+import { MIN_PARKED_DURATION_MS } from './thresholds';
+
+/** Half the shortest parking time, so that two flights share no point. */
+const PARKED_MARGIN_MS = MIN_PARKED_DURATION_MS / 2 - 1;
+/** The ground roll on each side of a touch-and-go's slowest point. */
+const GROUND_ROLL_HALF_DURATION_MS = 8_000;
+
+/** Returns the points of the block time, and the stationary ones just before and after it. */
+function selectPoints({ blockOff, blockOn }: LegGroup, points: TrackPoint[]): TrackPoint[] {
+  const takeWhileParked = (candidates: TrackPoint[]): TrackPoint[] => {
+    const movingIndex = candidates.findIndex(({ speedKt }) => (speedKt ?? 0) > 2 * TAXI_SPEED_KT);
+    return movingIndex === -1 ? candidates : candidates.slice(0, movingIndex);
+  };
+  const before = sliceByTime(points, blockOff - PARKED_MARGIN_MS, blockOff).reverse();
+  const after = sliceByTime(points, blockOn, blockOn + PARKED_MARGIN_MS);
+  return sliceByTime(
+    points,
+    takeWhileParked(before).at(-1)?.t ?? blockOff,
+    takeWhileParked(after).at(-1)?.t ?? blockOn
+  );
+}
+
+function removeGroundRolls(samples: Sample[], events: RunwayEvent[]): Sample[] {
+  const rollSamples = new Set(
+    events
+      .filter(({ kind }) => kind === 'touchAndGo')
+      .flatMap(({ sample: { t } }) =>
+        sliceByTime(samples, t - GROUND_ROLL_HALF_DURATION_MS, t + GROUND_ROLL_HALF_DURATION_MS)
+      )
+  );
+  return samples.filter((sample) => !rollSamples.has(sample));
+}
+
+function summarizeFlight(
+  { legs, blockOff, blockOn }: LegGroup,
+  points: TrackPoint[],
+  context: ApproachContext
+): FlightSummary {
+  const events = legs.flatMap((leg) => findRunwayEvents(leg, context));
+  const liftoffs = events.filter(({ kind }) => kind === 'takeoff' || kind === 'touchAndGo');
+  const landings = events.filter(({ kind }) => kind === 'fullStop' || kind === 'touchAndGo');
+  const legSamples = legs.map(({ samples }) => samples);
+  const flightSamples = legSamples.flat();
+  const flightMs = legs.reduce((sum, leg) => sum + getLegEnd(leg) - getLegStart(leg), 0);
+  const blockMs = blockOn - blockOff;
+
+  return {
+    startedAt: Math.min(points[0].t, blockOff),
+    endedAt: Math.max(points[points.length - 1].t, blockOn),
+    blockOff,
+    blockOn,
+    takeoffAt: legs[0].liftoff?.t ?? null,
+    landingAt: landings.at(-1)?.sample.t ?? null,
+    taxiMin: (blockMs - flightMs) / MS_PER_MINUTE,
+    flightMin: flightMs / MS_PER_MINUTE,
+    blockMin: blockMs / MS_PER_MINUTE,
+    nightMin: measureNightMin(sliceByTime(points, blockOff, blockOn)),
+    takeoffs: liftoffs.length,
+    landings: landings.length,
+    patternCount: countPatterns(events, flightSamples),
+    distanceNm: legSamples.reduce((sum, samples) => sum + measureDistanceNm(samples), 0),
+    ...measureExtremes(removeGroundRolls(flightSamples, events)),
+    fromIdent: legs[0].departure?.airport?.ident ?? null,
+    toIdent: landings.at(-1)?.airport?.ident ?? null,
+    events: events.map(toFlightEvent),
+    speedBandSeconds: measureSpeedBands(legSamples),
+  };
+}
+
+/**
+ * Returns the flights in a track, in time order. `cleanPoints` come from `cleanTrack`, and
+ * `airports` are those within `AIRFIELD_SEARCH_RADIUS_NM` of them.
+ */
+export function analyzeFlights(cleanPoints: TrackPoint[], airports: Airport[]): AnalyzedFlight[] {
+  const airfields = createAirfieldIndex(airports);
+  const points = cleanPoints.map((point) => ({
+    ...point,
+    groundElev: point.groundElev ?? airfields.getGroundElevationFt(point),
+  }));
+  const samples = createSamples(points);
+  const legs = findLegs(samples, airfields);
+  const groundSites = legs
+    .flatMap(({ departure, arrival }) => [departure, arrival])
+    .filter((site) => site !== null);
+
+  return groupLegs(legs, samples, airfields).map((group) => {
+    const flightPoints = selectPoints(group, points);
+    const summary = summarizeFlight(group, flightPoints, { airfields, groundSites });
+    return { summary, points: flightPoints };
+  });
+}

@@ -1,0 +1,100 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/constants/time';
+
+import { getDistanceNm } from '../geodesy';
+import type { AirfieldIndex } from './airfields';
+import { findRunwayTransition } from './findRunwayTransition';
+import {
+  getArrivalEnd,
+  getDepartureEnd,
+  isFlightSegment,
+  risesFromSite,
+  type Segment,
+} from './flightEvidence';
+import { getAltitudes, type Sample, sliceByTime } from './samples';
+import { getMinimum, splitBetween } from './series';
+import { findStops, type Stop } from './stops';
+import { LANDING_SPEED_KT, MIN_PARKED_DURATION_MS } from './thresholds';
+
+/** A gap this long between two airborne points separates two recordings. */
+const MIN_INTERRUPTION_MS = 30 * MS_PER_MINUTE;
+/** Away from airfields, a stop is on the ground if nothing this close in time is lower. */
+const OUTLANDING_WINDOW_MS = 2 * MS_PER_MINUTE;
+const OUTLANDING_ALTITUDE_TOLERANCE_FT = 100;
+
+/** From one liftoff to the next full stop. `samples` hold that part only. */
+export type Leg = Segment & {
+  /** `null` when the track starts in the air. */
+  liftoff: Sample | null;
+  /** `null` when the track ends in the air. */
+  touchdown: Sample | null;
+};
+
+function isInterruption(previous: Sample, next: Sample): boolean {
+  const gapMs = next.t - previous.t;
+  return (
+    gapMs >= MIN_INTERRUPTION_MS &&
+    Math.min(previous.speedKt, next.speedKt) >= LANDING_SPEED_KT &&
+    (getDistanceNm(previous, next) / gapMs) * MS_PER_HOUR < LANDING_SPEED_KT
+  );
+}
+
+function isLanding({ start, end, durationMs }: Stop, samples: Sample[]): boolean {
+  if (start.airport) return true;
+  if (start.altitudeFt === null) return durationMs >= MIN_PARKED_DURATION_MS;
+
+  const stopTime = start.sample.t;
+  const before = sliceByTime(samples, stopTime - OUTLANDING_WINDOW_MS, stopTime);
+  const after = sliceByTime(samples, stopTime, stopTime + OUTLANDING_WINDOW_MS);
+  const lowestFt = getMinimum(getAltitudes([...before, ...after])) ?? start.altitudeFt;
+  const isLowest = start.altitudeFt - lowestFt <= OUTLANDING_ALTITUDE_TOLERANCE_FT;
+  const isLevel =
+    Math.abs((end.altitudeFt ?? start.altitudeFt) - start.altitudeFt) <=
+    OUTLANDING_ALTITUDE_TOLERANCE_FT;
+  return durationMs >= MIN_PARKED_DURATION_MS
+    ? isLowest || isLevel
+    : isLowest && isLevel && risesFromSite(getArrivalEnd(start, before));
+}
+
+function createLeg(segment: Segment): Leg {
+  const { samples, arrival } = segment;
+  const departureEnd = segment.departure && getDepartureEnd(segment.departure, samples);
+  // Away from airfields, a stop without a climb after it is slow flight at the start of the track.
+  const isTakeoff = departureEnd && (departureEnd.site.airport || risesFromSite(departureEnd));
+  const liftoff = isTakeoff ? findRunwayTransition(departureEnd) : null;
+  const touchdown = arrival && findRunwayTransition(getArrivalEnd(arrival, samples));
+  return {
+    samples: sliceByTime(samples, liftoff?.t ?? -Infinity, touchdown?.t ?? Infinity),
+    departure: isTakeoff ? departureEnd.site : null,
+    arrival,
+    liftoff,
+    touchdown,
+  };
+}
+
+function findRecordingLegs(samples: Sample[], airfields: AirfieldIndex): Leg[] {
+  const legs: Leg[] = [];
+  let lastGroundStop: Stop | null = null;
+  let isAirborne = false;
+
+  for (const stop of [...findStops(samples, airfields), null]) {
+    if (isAirborne && stop && !isLanding(stop, samples)) continue;
+    const segment: Segment = {
+      samples: samples.slice(lastGroundStop?.lastIndex, stop ? stop.firstIndex + 1 : undefined),
+      departure: lastGroundStop?.end ?? null,
+      arrival: stop?.start ?? null,
+    };
+    if (isAirborne || isFlightSegment(segment)) {
+      isAirborne = stop !== null && !isLanding(stop, samples);
+      if (isAirborne) continue;
+      legs.push(createLeg(segment));
+    }
+    lastGroundStop = stop;
+  }
+  return legs;
+}
+
+export function findLegs(samples: Sample[], airfields: AirfieldIndex): Leg[] {
+  return splitBetween(samples, isInterruption)
+    .flatMap((recording) => findRecordingLegs(recording, airfields))
+    .filter((leg) => leg.samples.length > 1);
+}

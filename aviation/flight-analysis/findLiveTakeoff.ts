@@ -1,0 +1,55 @@
+import type { Airport } from '@/types/airport';
+import type { EpochMs } from '@/types/time';
+import type { TrackPoint } from '@/types/track';
+
+import { createAirfieldIndex } from './airfields';
+import { cleanTrack } from './cleanTrack';
+import { findRunwayTransition } from './findRunwayTransition';
+import { findTaxiLimit } from './findTaxiLimit';
+import {
+  getDepartureEnd,
+  hasAircraftVerticalSpeed,
+  risesFromSite,
+  usesRunway,
+} from './flightEvidence';
+import { createSamples, getAltitudes, getSpeeds, sliceByTime } from './samples';
+import { getMinimum } from './series';
+import { findStops } from './stops';
+import { LANDING_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
+
+/** A takeoff is reported for this long after the start of its roll. */
+const MAX_TAKEOFF_AGE_MS = 180_000;
+
+export type LiveTakeoff = { liftoffAt: EpochMs; taxiStartAt: EpochMs };
+
+/** A cheap precondition of `findLiveTakeoff`: the last minutes hold a slow point and a climb. */
+export function canEndInTakeoff(points: TrackPoint[]): boolean {
+  const last = points.at(-1);
+  if (!last || last.altMsl === null) return false;
+  const recentPoints = sliceByTime(points, last.t - MAX_TAKEOFF_AGE_MS, last.t);
+  return (
+    last.altMsl - (getMinimum(getAltitudes(recentPoints)) ?? Infinity) >= MIN_CLIMB_FT &&
+    (getMinimum(getSpeeds(recentPoints)) ?? 0) < LANDING_SPEED_KT
+  );
+}
+
+/** Returns the takeoff that `points` end in: a roll along a runway, then a climb. */
+export function findLiveTakeoff(points: TrackPoint[], airports: Airport[]): LiveTakeoff | null {
+  const airfields = createAirfieldIndex(airports);
+  const samples = createSamples(cleanTrack(points));
+  const stop = findStops(samples, airfields).at(-1);
+  if (!stop || samples[samples.length - 1].t - stop.end.sample.t > MAX_TAKEOFF_AGE_MS) return null;
+
+  const departure = getDepartureEnd(stop.end, samples.slice(stop.lastIndex));
+  const isFromAirfield =
+    usesRunway(departure) ||
+    (stop.end.airport !== null && hasAircraftVerticalSpeed(departure.samples));
+  if (!isFromAirfield || !risesFromSite(departure)) return null;
+
+  const liftoff = findRunwayTransition(departure);
+  const groundSamples = sliceByTime(samples, -Infinity, liftoff.t).reverse();
+  return {
+    liftoffAt: liftoff.t,
+    taxiStartAt: findTaxiLimit(liftoff, groundSamples, airfields).time,
+  };
+}

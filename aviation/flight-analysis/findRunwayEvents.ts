@@ -1,0 +1,34 @@
+import type { FlightEvent, FlightEventKind } from '@/types/track';
+
+import { isNight } from '../daylight';
+import { findRunwayEndIdent } from './airfields';
+import { type ApproachContext, findApproaches } from './findApproaches';
+import type { Leg } from './findLegs';
+import type { Site } from './stops';
+
+export type RunwayEvent = Site & { kind: FlightEventKind };
+
+/** Returns the events of a leg in time order. */
+export function findRunwayEvents(leg: Leg, context: ApproachContext): RunwayEvent[] {
+  const { liftoff, departure, touchdown, arrival } = leg;
+  const events: RunwayEvent[] = findApproaches(leg, context);
+  if (liftoff && departure) {
+    events.unshift({ kind: 'takeoff', sample: liftoff, airport: departure.airport });
+  }
+  if (touchdown && arrival) {
+    events.push({ kind: 'fullStop', sample: touchdown, airport: arrival.airport });
+  }
+  return events;
+}
+
+export function toFlightEvent({ kind, sample, airport }: RunwayEvent): FlightEvent {
+  return {
+    kind,
+    t: sample.t,
+    lat: sample.lat,
+    lon: sample.lon,
+    airportIdent: airport?.ident ?? null,
+    runwayEndIdent: airport && findRunwayEndIdent(airport, sample, sample.trackDeg),
+    isNight: isNight(sample, sample.t),
+  };
+}

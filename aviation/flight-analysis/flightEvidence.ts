@@ -1,0 +1,107 @@
+// Separates flying from driving, rail travel and fast taxiing, which reach the same speeds.
+import { MS_PER_MINUTE } from '@/constants/time';
+
+import { canBeOnRunway } from './airfields';
+import {
+  findTakeoffSpeedSample,
+  getAltitudes,
+  getDurationMs,
+  getSpeeds,
+  type Sample,
+} from './samples';
+import { getMaximum, getMedian } from './series';
+import { isSameAirfield, type StopSite } from './stops';
+import { LANDING_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
+
+/** At 60 kt this is a 7.5% gradient, which roads and railways built for that speed do not have. */
+const MIN_AIRCRAFT_VERTICAL_SPEED_FPM = 450;
+/** Two in a row, since one step in the altitude of a receiver leaving a tunnel fills only one. */
+const VERTICAL_SPEED_INTERVAL_MS = 30_000;
+const MAX_VERTICAL_SPEED_INTERVAL_MS = 90_000;
+/** The time in which even a weak climb or a shallow approach covers `MIN_CLIMB_FT`. */
+const CLIMB_WINDOW_MS = 90_000;
+/** Without altitude, only a whole flight between runways counts: at least the shortest circuit. */
+const MIN_FLIGHT_DURATION_MS = 2 * MS_PER_MINUTE;
+const MIN_CRUISE_SPEED_KT = 50;
+
+/** The samples between two stops, from the last of one to the first of the next. */
+export type Segment = {
+  samples: Sample[];
+  /** `null` when the track starts within the segment. */
+  departure: StopSite | null;
+  /** `null` when the track ends within the segment. */
+  arrival: StopSite | null;
+};
+
+/** One end of a segment. `samples` lead away from `site`, so backwards in time at an arrival. */
+export type SegmentEnd = { site: StopSite; samples: Sample[] };
+
+export function getDepartureEnd(site: StopSite, samples: Sample[]): SegmentEnd {
+  return { site, samples };
+}
+
+export function getArrivalEnd(site: StopSite, samples: Sample[]): SegmentEnd {
+  return { site, samples: [...samples].reverse() };
+}
+
+/** True for a climb after a departure, and for a descent before an arrival. */
+export function risesFromSite({ site, samples }: SegmentEnd): boolean {
+  const fastSample = findTakeoffSpeedSample(samples);
+  if (!fastSample || site.altitudeFt === null) return false;
+  const nearSamples = samples.filter(({ t }) => Math.abs(t - fastSample.t) <= CLIMB_WINDOW_MS);
+  return (getMaximum(getAltitudes(nearSamples)) ?? -Infinity) - site.altitudeFt >= MIN_CLIMB_FT;
+}
+
+export function usesRunway({ site, samples }: SegmentEnd): boolean {
+  const trackDeg = findTakeoffSpeedSample(samples)?.trackDeg ?? null;
+  return site.airport !== null && canBeOnRunway(site.airport, trackDeg);
+}
+
+export function hasAircraftVerticalSpeed(samples: Sample[]): boolean {
+  let intervalStart: { t: number; altMsl: number } | null = null;
+  let previousDirection = 0;
+  for (const { t, altMsl, speedKt } of samples) {
+    if (altMsl === null) continue;
+    if (!intervalStart || speedKt < LANDING_SPEED_KT) {
+      intervalStart = { t, altMsl };
+      previousDirection = 0;
+    }
+    const intervalMs = t - intervalStart.t;
+    if (intervalMs < VERTICAL_SPEED_INTERVAL_MS) continue;
+
+    const verticalSpeedFpm = ((altMsl - intervalStart.altMsl) / intervalMs) * MS_PER_MINUTE;
+    const isSteep =
+      Math.abs(verticalSpeedFpm) >= MIN_AIRCRAFT_VERTICAL_SPEED_FPM &&
+      intervalMs <= MAX_VERTICAL_SPEED_INTERVAL_MS;
+    const direction = isSteep ? Math.sign(verticalSpeedFpm) : 0;
+    if (direction !== 0 && direction === previousDirection) return true;
+    previousDirection = direction;
+    intervalStart = { t, altMsl };
+  }
+  return false;
+}
+
+/** Sources drop the altitude of single fixes; a track counts as without when most lack it. */
+export function hasAltitudeProfile(samples: Sample[]): boolean {
+  return getAltitudes(samples).length > samples.length / 2;
+}
+
+export function isFlightSegment({ samples, departure, arrival }: Segment): boolean {
+  if (!findTakeoffSpeedSample(samples)) return false;
+  const ends = [
+    departure && getDepartureEnd(departure, samples),
+    arrival && getArrivalEnd(arrival, samples),
+  ].filter((end) => end !== null);
+
+  if (hasAltitudeProfile(samples)) {
+    const isRoundTrip =
+      departure !== null && arrival !== null && isSameAirfield(departure, arrival);
+    const hasRunwayEnd = isRoundTrip || ends.some(usesRunway);
+    return hasAircraftVerticalSpeed(samples) || (hasRunwayEnd && ends.every(risesFromSite));
+  }
+  return (
+    ends.filter(usesRunway).length === 2 &&
+    getDurationMs(samples) >= MIN_FLIGHT_DURATION_MS &&
+    (getMedian(getSpeeds(samples)) ?? 0) >= MIN_CRUISE_SPEED_KT
+  );
+}

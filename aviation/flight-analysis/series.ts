@@ -1,0 +1,89 @@
+/** A range of array indexes, both ends included. */
+export type IndexRange = { firstIndex: number; lastIndex: number };
+
+export function getMedian(values: number[]): number | null {
+  if (values.length === 0) return null;
+  const sortedValues = Float64Array.from(values).sort();
+  return sortedValues[sortedValues.length >> 1];
+}
+
+export function getMinimum(values: number[]): number | null {
+  return values.length === 0 ? null : values.reduce((a, b) => Math.min(a, b));
+}
+
+export function getMaximum(values: number[]): number | null {
+  return values.length === 0 ? null : values.reduce((a, b) => Math.max(a, b));
+}
+
+/** Returns the first item with the smallest value. `items` must not be empty. */
+export function findMinimumBy<Item>(items: Item[], getValue: (item: Item) => number): Item {
+  return items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best));
+}
+
+/** Splits `items` between every two neighbours for which `isBoundary` holds. */
+export function splitBetween<Item>(
+  items: Item[],
+  isBoundary: (previous: Item, next: Item) => boolean
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index === 0 || isBoundary(items[index - 1], item)) groups.push([]);
+    groups[groups.length - 1].push(item);
+  });
+  return groups;
+}
+
+/** Returns the maximal ranges of consecutive items that satisfy `predicate`. */
+export function findRuns<Item>(items: Item[], predicate: (item: Item) => boolean): IndexRange[] {
+  const runs: IndexRange[] = [];
+  items.forEach((item, index) => {
+    if (!predicate(item)) return;
+    const lastRun = runs.at(-1);
+    if (lastRun?.lastIndex === index - 1) lastRun.lastIndex = index;
+    else runs.push({ firstIndex: index, lastIndex: index });
+  });
+  return runs;
+}
+
+export function sliceRange<Item>(items: Item[], { firstIndex, lastIndex }: IndexRange): Item[] {
+  return items.slice(firstIndex, lastIndex + 1);
+}
+
+/** Widens `index` in both directions for as long as the items satisfy `predicate`. */
+export function expandRange<Item>(
+  items: Item[],
+  index: number,
+  predicate: (item: Item) => boolean
+): IndexRange {
+  let firstIndex = index;
+  let lastIndex = index;
+  while (firstIndex > 0 && predicate(items[firstIndex - 1])) firstIndex--;
+  while (lastIndex < items.length - 1 && predicate(items[lastIndex + 1])) lastIndex++;
+  return { firstIndex, lastIndex };
+}
+
+/**
+ * Returns the index of every minimum from which `values` rise by `minDepth` on both sides. Where
+ * `values` end during the rise, `minFinalRise` is enough.
+ */
+export function findValleys(values: number[], minDepth: number, minFinalRise = minDepth): number[] {
+  const valleyIndexes: number[] = [];
+  let peak = -Infinity;
+  let valleyIndex: number | null = null;
+  for (const [index, value] of values.entries()) {
+    if (valleyIndex === null) {
+      peak = Math.max(peak, value);
+      if (value <= peak - minDepth) valleyIndex = index;
+    } else if (value < values[valleyIndex]) {
+      valleyIndex = index;
+    } else if (value >= values[valleyIndex] + minDepth) {
+      valleyIndexes.push(valleyIndex);
+      valleyIndex = null;
+      peak = value;
+    }
+  }
+  if (valleyIndex !== null && values[values.length - 1] >= values[valleyIndex] + minFinalRise) {
+    valleyIndexes.push(valleyIndex);
+  }
+  return valleyIndexes;
+}
