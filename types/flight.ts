@@ -11,9 +11,10 @@ export type PilotRole = (typeof PILOT_ROLES)[number];
 export const FUEL_TYPES = ['100LL', 'Jet A-1', 'UL91', 'Mogas', 'other'] as const;
 export type FuelType = (typeof FUEL_TYPES)[number];
 
-export type FuelEntry = { amount: number; unit: FuelUnit; type: FuelType };
+/** Exclusive. */
+export const FUEL_AMOUNT_LIMIT = 10_000;
 
-export type Aircraft = { registration: string | null; aircraftType: string | null };
+export type FuelEntry = { amount: number; unit: FuelUnit; type: FuelType };
 
 /** Parts of `takeoffs` and `landings`. What is not by night is by day. */
 export type MovementCounts = {
@@ -25,13 +26,16 @@ export type MovementCounts = {
 
 /** A flight as a backup holds it. Durations are whole minutes, so that totals add up as shown. */
 export type FlightRecord = FlightSummary &
-  MovementCounts &
-  Aircraft & {
+  MovementCounts & {
     id: string;
     source: FlightSource;
+    registration: string | null;
+    aircraftType: string | null;
     role: PilotRole | null;
     fuel: FuelEntry | null;
     notes: string;
+    /** True when the pilot entered the night time and counts, which an edit then never recomputes. */
+    isNightCorrected: boolean;
     /** When the pilot chose this over another recording of the same flight. */
     chosenAt: EpochMs | null;
     createdAt: EpochMs;

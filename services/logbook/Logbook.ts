@@ -1,4 +1,4 @@
-import type { Aircraft, Flight, FlightRecord, FlightSource } from '@/types/flight';
+import type { Flight, FlightRecord, FlightSource } from '@/types/flight';
 import type { AnalyzedFlight, TrackPoint } from '@/types/track';
 
 import type { AviationRepository } from '../aviation-data/AviationRepository';
@@ -6,6 +6,7 @@ import { createEmitter, type Unsubscribe } from '../createEmitter';
 import { createEmptySummary, createFlightRecord } from './createFlightRecord';
 import { findDuplicateIds } from './duplicateFlights';
 import {
+  insertDeletedIds,
   insertFlight,
   isFlightDeleted,
   removeFlight,
@@ -13,10 +14,10 @@ import {
   selectFlight,
   selectTrack,
 } from './flightTables';
-import type { Preferences } from '../database/Preferences';
-import { getFirstRow, type SqlDatabase, type SqlExecutor } from '../database/SqlDatabase';
+import { getEditTime } from './flightTimes';
+import { getRecentAircraft } from './logbookQueries';
+import type { SqlDatabase, SqlExecutor } from '../database/SqlDatabase';
 import type { Clock } from '../device/Clock';
-import type { FileStore } from '../files/FileStore';
 import { analyzeTrack } from '../tracks/analyzeTrack';
 
 export type NewTrack = { id: string; source: FlightSource; points: TrackPoint[] };
@@ -50,6 +51,8 @@ export type Logbook = {
   /** Makes this recording the one that counts, in place of its duplicates. */
   chooseFlight(id: string): Promise<void>;
   deleteFlight(id: string): Promise<void>;
+  /** Takes over another phone's deletions, so that the watch cannot bring those flights back. */
+  rememberDeletedIds(ids: string[]): Promise<void>;
   getFlight(id: string): Promise<Flight | null>;
   /** Returns the other recordings of the same flight. */
   getDuplicates(flight: Flight): Promise<Flight[]>;
@@ -59,30 +62,13 @@ export type Logbook = {
 
 export type LogbookDependencies = {
   database: SqlDatabase;
-  preferences?: Preferences;
   aviation: AviationRepository;
-  files?: FileStore;
   clock: Clock;
 };
-
-/** A record that was never edited is older than any edit, whenever it was logged. */
-function getEditTime({ createdAt, updatedAt }: FlightRecord): number {
-  return updatedAt > createdAt ? updatedAt : 0;
-}
 
 async function selectFlights(executor: SqlExecutor, ids: string[]): Promise<Flight[]> {
   const flights = await Promise.all(ids.map((id) => selectFlight(executor, id)));
   return flights.filter((flight) => flight !== null);
-}
-
-function selectLatestAircraft(
-  executor: SqlExecutor
-): Promise<(Aircraft & Pick<Flight, 'role'>) | null> {
-  return getFirstRow(
-    executor,
-    `SELECT registration, aircraftType, role FROM flights
-     WHERE registration IS NOT NULL ORDER BY departedAt DESC LIMIT 1`
-  );
 }
 
 export function createLogbook({ database, aviation, clock }: LogbookDependencies): Logbook {
@@ -95,7 +81,7 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
     const isImport = track.source === 'import';
     const flights = await database.runTransaction(async (transaction) => {
       // An imported track may be years old, so the current aircraft says nothing about it.
-      const aircraft = isImport ? null : await selectLatestAircraft(transaction);
+      const [aircraft] = isImport ? [] : await getRecentAircraft(transaction, 1);
       const addedIds: string[] = [];
       for (const [index, { summary, points }] of analyzedFlights.entries()) {
         const id = index === 0 ? track.id : `${track.id}-${index + 1}`;
@@ -176,6 +162,7 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
       });
       changeEvents.emit({ kind: 'deleted', flightIds: [id] });
     },
+    rememberDeletedIds: (ids) => insertDeletedIds(database, ids),
     getFlight: (id) => selectFlight(database, id),
     getDuplicates,
     getTrack: (flightId) => selectTrack(database, flightId),

@@ -61,6 +61,7 @@ export function createFlightRecord(summary: FlightSummary, origin: Origin): Flig
     role: null,
     fuel: null,
     notes: '',
+    isNightCorrected: false,
     chosenAt: null,
     updatedAt: origin.createdAt,
   };

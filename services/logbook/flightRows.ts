@@ -46,13 +46,17 @@ const PLAIN_COLUMNS = [
 ] as const satisfies (keyof FlightRecord)[];
 
 export const FLIGHT_COLUMNS = `
-  ${PLAIN_COLUMNS.join(', ')}, departedAt, isCounted, pointCount, thumbnail,
+  ${PLAIN_COLUMNS.join(', ')}, departedAt, isCounted, isNightCorrected, pointCount, thumbnail,
   fuelAmount, fuelUnit, fuelType, eventsJson,
   json_array(${SPEED_BAND_COLUMNS.join(', ')}) AS speedBandsJson`;
 
 /** A result row of `FLIGHT_COLUMNS`. */
-export type FlightRow = Omit<Flight, 'isCounted' | 'fuel' | 'events' | 'speedBandSeconds'> & {
+export type FlightRow = Omit<
+  Flight,
+  'isCounted' | 'isNightCorrected' | 'fuel' | 'events' | 'speedBandSeconds'
+> & {
   isCounted: number;
+  isNightCorrected: number;
   fuelAmount: number | null;
   fuelUnit: FuelUnit;
   fuelType: FuelType;
@@ -61,12 +65,13 @@ export type FlightRow = Omit<Flight, 'isCounted' | 'fuel' | 'events' | 'speedBan
 };
 
 export function convertRowToFlight(row: FlightRow): Flight {
-  const { isCounted, fuelAmount, fuelUnit, fuelType, eventsJson, speedBandsJson, ...fields } = row;
+  const { fuelAmount, fuelUnit, fuelType, eventsJson, speedBandsJson, ...fields } = row;
   const speedBandSeconds: number[] = JSON.parse(speedBandsJson);
   while (speedBandSeconds.at(-1) === 0) speedBandSeconds.pop();
   return {
     ...fields,
-    isCounted: isCounted === 1,
+    isCounted: row.isCounted === 1,
+    isNightCorrected: row.isNightCorrected === 1,
     fuel: fuelAmount === null ? null : { amount: fuelAmount, unit: fuelUnit, type: fuelType },
     events: JSON.parse(eventsJson),
     speedBandSeconds,
@@ -86,6 +91,7 @@ export function convertRecordToColumns(record: FlightRecord): Record<string, Sql
     ...Object.fromEntries(PLAIN_COLUMNS.map((column) => [column, record[column]])),
     ...convertSpeedBandsToColumns(record.speedBandSeconds),
     departedAt: getDepartureTime(record),
+    isNightCorrected: Number(record.isNightCorrected),
     fuelAmount: record.fuel?.amount ?? null,
     fuelUnit: record.fuel?.unit ?? null,
     fuelType: record.fuel?.type ?? null,

@@ -35,6 +35,20 @@ export async function isFlightDeleted(executor: SqlExecutor, id: string): Promis
   return (await getFirstRow(executor, 'SELECT 1 FROM deletedFlights WHERE id = ?', [id])) !== null;
 }
 
+export async function selectDeletedIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.getAll<{ id: string }>('SELECT id FROM deletedFlights');
+  return rows.map(({ id }) => id);
+}
+
+/** Skips the ids of flights that exist. */
+export async function insertDeletedIds(executor: SqlExecutor, ids: string[]): Promise<void> {
+  await executor.run(
+    `INSERT OR IGNORE INTO deletedFlights (id)
+     SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM flights)`,
+    [JSON.stringify(ids)]
+  );
+}
+
 /** The row commits together with the change, so that no crash can leave a backup outdated. */
 async function queueBackup(transaction: SqlExecutor, flightId: string): Promise<void> {
   await transaction.run('INSERT OR REPLACE INTO pendingBackups (flightId) VALUES (?)', [flightId]);
@@ -85,7 +99,7 @@ export async function replaceFlight(
 
 export async function removeFlight(transaction: SqlExecutor, stored: Flight): Promise<void> {
   await transaction.run('DELETE FROM flights WHERE id = ?', [stored.id]);
-  await transaction.run('INSERT OR IGNORE INTO deletedFlights (id) VALUES (?)', [stored.id]);
+  await insertDeletedIds(transaction, [stored.id]);
   await updateCountedFlights(transaction, stored.departedAt);
   await queueBackup(transaction, stored.id);
 }

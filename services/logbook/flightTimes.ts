@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@/constants/time';
+import type { FlightRecord } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 import type { FlightSummary } from '@/types/track';
 
@@ -55,4 +56,9 @@ function getIntermediateGroundMin({
 
 export function roundMinutes(durationMin: number | null): number | null {
   return durationMin === null ? null : Math.round(durationMin);
+}
+
+/** A record that was never edited is older than any edit, whenever it was logged. */
+export function getEditTime({ createdAt, updatedAt }: FlightRecord): EpochMs {
+  return updatedAt > createdAt ? updatedAt : 0;
 }

@@ -47,6 +47,7 @@ export const LOGBOOK_SCHEMA = `
     nightLandings INTEGER NOT NULL,
     fullStops INTEGER NOT NULL,
     nightFullStops INTEGER NOT NULL,
+    isNightCorrected INTEGER NOT NULL DEFAULT 0,
     patternCount INTEGER NOT NULL,
     distanceNm REAL,
     minAltMsl REAL,

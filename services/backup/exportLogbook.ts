@@ -1,0 +1,42 @@
+import moment from 'moment';
+
+import type { EpochMs } from '@/types/time';
+
+import { writeArchiveHeader, writeFlightBackup } from './backupFormat';
+import type { ProgressListener } from './importBackups';
+import type { SqlDatabase } from '../database/SqlDatabase';
+import type { LargeSharedFile, SharedFile } from '../files/FileStore';
+import { selectDeletedIds, selectTrack } from '../logbook/flightTables';
+import { getAllFlights } from '../logbook/logbookQueries';
+import { writeLogbookCsv } from '../logbook/writeLogbookCsv';
+
+function createFileName(now: EpochMs, extension: string): string {
+  return `flarepath-logbook-${moment.utc(now).format('YYYY-MM-DD')}.${extension}`;
+}
+
+/** The whole logbook as JSON Lines, so that export and import hold one track at a time. */
+export function createArchiveFile(
+  database: SqlDatabase,
+  now: EpochMs,
+  onProgress?: ProgressListener
+): LargeSharedFile {
+  return {
+    name: createFileName(now, 'jsonl'),
+    mimeType: 'application/x-ndjson',
+    async writeParts(appendText) {
+      const flights = await getAllFlights(database);
+      const deletedFlightIds = await selectDeletedIds(database);
+      appendText(`${writeArchiveHeader({ flightCount: flights.length, deletedFlightIds })}\n`);
+      for (const [index, record] of flights.entries()) {
+        const points = await selectTrack(database, record.id);
+        appendText(`${writeFlightBackup({ record, points })}\n`);
+        onProgress?.((index + 1) / flights.length);
+      }
+    },
+  };
+}
+
+export async function createCsvFile(database: SqlDatabase, now: EpochMs): Promise<SharedFile> {
+  const text = writeLogbookCsv(await getAllFlights(database));
+  return { name: createFileName(now, 'csv'), mimeType: 'text/csv', text };
+}
