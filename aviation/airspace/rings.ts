@@ -52,6 +52,22 @@ export function getRingBounds(ring: Ring): GeoBounds {
   return bounds;
 }
 
+/** Returns `bounds` with `east` beyond 180° where they cross the antimeridian. */
+export function unwrapBounds(bounds: GeoBounds): GeoBounds {
+  return bounds.west <= bounds.east ? bounds : { ...bounds, east: bounds.east + 360 };
+}
+
+/** Returns a predicate that tells whether an area's bounds overlap `region`. */
+export function createOverlapTest(region: GeoBounds): (area: Area) => boolean {
+  const { south, west, north, east } = unwrapBounds(region);
+  return ({ bounds }) =>
+    bounds.south <= north &&
+    bounds.north >= south &&
+    ((bounds.west <= east && bounds.east >= west) ||
+      (bounds.west - 360 <= east && bounds.east - 360 >= west) ||
+      (bounds.west + 360 <= east && bounds.east + 360 >= west));
+}
+
 export function containsPosition({ rings, bounds }: Area, position: LatLon): boolean {
   if (position.lat < bounds.south || position.lat > bounds.north) return false;
   const lon = unwrapLongitude(position.lon, (bounds.west + bounds.east) / 2);

@@ -1,0 +1,99 @@
+/**
+ * Invented airspace around the scenarios. The default flight passes under sector B, is warned of
+ * sector A after about two minutes, and of the CTR on its way to the final approach.
+ */
+export const DEMO_AIRSPACE_TEXT = `* Source: Flarepath demo. Invented airspace, not for navigation.
+
+AC D
+AY CTR
+AN Demo CTR Stuttgart
+AF 118.805
+AL GND
+AH 3500 ft MSL
+DP 48:43:12 N 008:59:30 E
+V X=48:42:15 N 009:18:00 E
+DA 4,344,164
+DP 48:35:30 N 009:02:50 E
+
+AC D
+AY TMA
+AN Demo TMA Stuttgart A
+AF 125.050
+AL 3500 ft MSL
+AH FL100
+V X=48:41:24 N 009:13:19 E
+DA 11,36,290
+DP 48:46:00 N 009:08:00 E
+DP 48:47:00 N 009:19:30 E
+
+AC C
+AY TMA
+AN Demo TMA Stuttgart B
+AF 125.050
+AL 4500 ft MSL
+AH FL100
+V X=48:41:24 N 009:13:19 E
+DA 11,290,290
+DA 19,290,36
+DA 11,36,36
+DP 48:47:00 N 009:19:30 E
+DP 48:46:00 N 009:08:00 E
+
+AC C
+AY TMA
+AN Demo TMA Stuttgart C
+AF 125.050
+AL 5500 ft MSL
+AH FL100
+V X=48:41:24 N 009:13:19 E
+DA 19,36,290
+V D=-
+DA 11,290,36
+
+AC C
+AY TMA
+AN Demo TMA Stuttgart D
+AF 119.200
+AL FL100
+AH FL195
+V X=48:41:24 N 009:13:19 E
+DC 26
+
+AC R
+AN R-132 Demo range
+AL GND
+AH 5000 ft MSL
+DP 49:01:30 N 009:16:30 E
+DP 49:02:30 N 009:23:00 E
+DP 48:58:30 N 009:24:30 E
+DP 48:57:30 N 009:18:00 E
+
+AC Q
+AN PARA Demo drop zone
+AL GND
+AH FL100
+V X=48:53:00 N 009:01:00 E
+DC 2
+
+AC G
+AY RMZ
+AN Demo RMZ Schwäbisch Hall
+AF 129.230
+AL GND
+AH 1000 ft AGL
+DP 49:10:30 N 009:40:00 E
+DP 49:09:00 N 009:54:30 E
+DP 49:03:45 N 009:53:30 E
+DP 49:05:15 N 009:39:00 E
+
+AC G
+AY FIS
+AN Demo flight information sector
+AF 128.950
+AL GND
+AH FL100
+DP 49:50:00 N 008:00:00 E
+DP 49:50:00 N 010:20:00 E
+DP 48:05:00 N 010:20:00 E
+DP 48:05:00 N 008:00:00 E
+`;

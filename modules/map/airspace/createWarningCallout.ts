@@ -1,0 +1,17 @@
+import type { AirspaceWarning } from '@/aviation/airspace/createWarningTracker';
+import type { AirspaceKind } from '@/types/airspace';
+
+const SPOKEN_KINDS: Partial<Record<AirspaceKind, string>> = {
+  CTR: 'Control zone',
+  TMA: 'Controlled airspace',
+  prohibited: 'Prohibited area',
+  restricted: 'Restricted area',
+  danger: 'Danger area',
+};
+
+/** Callouts are English in every language. The name is left out: it is often a string of codes. */
+export function createWarningCallout({ airspace, minutesToEntry }: AirspaceWarning): string {
+  const subject = SPOKEN_KINDS[airspace.kind] ?? 'Airspace';
+  const time = minutesToEntry === 1 ? 'less than one minute' : `${minutesToEntry} minutes`;
+  return `${subject} in ${time}`;
+}
