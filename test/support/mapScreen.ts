@@ -1,0 +1,32 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressByTestId } from './renderApp';
+
+/** Opens the Direct-To search and types `query`. */
+export async function searchWaypoint(query: string) {
+  await pressByTestId('open-direct-to');
+  fireEvent.changeText(screen.getByTestId('search-input'), query);
+}
+
+export async function startDirectTo(ident: string) {
+  await searchWaypoint(ident);
+  await pressByTestId(`direct-to-${ident}`);
+}
+
+export async function openInfoPanel(ident: string) {
+  await searchWaypoint(ident);
+  const [bestMatch] = await screen.findAllByTestId(`details-${ident}`);
+  fireEvent.press(bestMatch);
+  await screen.findByTestId(/^(airport|navaid)-panel$/);
+}
+
+export function reportLayout(testId: string, layout: Record<string, number>) {
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
+}
+
+/** Jest has no layout engine, so this reports the layout of a 390 × 750 pt portrait screen. */
+export function reportMapLayout() {
+  reportLayout('map-screen', { x: 0, y: 0, width: 390, height: 750 });
+  reportLayout('map-overlay-column', { x: 12, y: 50, width: 366, height: 700 });
+  reportLayout('map-overlay-body', { x: 0, y: 130, width: 366, height: 450 });
+}
