@@ -39,19 +39,19 @@ export function MapOverlayLayout({
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useWindowLayout();
   const [column, setColumn] = useState<LayoutRectangle | null>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [bodyHeight, setBodyHeight] = useState(0);
+  const [body, setBody] = useState<LayoutRectangle | null>(null);
   const hasPanel = panelFrame !== null;
   const hasSideColumn = isWide && !hasPanel;
+  const fitsButtonColumn = body === null || body.height >= BUTTON_COLUMN_HEIGHT;
   const isTablet = isWide && !isShort;
 
   useEffect(() => {
-    if (!column) return;
+    if (!column || !body) return;
     // A tablet's side column is mostly empty, so the whole width counts as clear.
     const x = isTablet && !hasPanel ? MARGIN : column.x;
     const width = column.x + column.width - x;
-    onClearAreaChange({ x, y: column.y + headerHeight, width, height: bodyHeight });
-  }, [column, headerHeight, bodyHeight, isTablet, hasPanel, onClearAreaChange]);
+    onClearAreaChange({ x, y: column.y + body.y, width, height: body.height });
+  }, [column, body, isTablet, hasPanel, onClearAreaChange]);
 
   const padding = {
     paddingTop: Math.max(insets.top + 4, OVERLAY_GAP),
@@ -68,19 +68,17 @@ export function MapOverlayLayout({
           <View style={styles.bars}>{bars}</View>
         </View>
       )}
-      <View onLayout={({ nativeEvent }) => setColumn(nativeEvent.layout)} style={styles.column}>
+      <View
+        onLayout={({ nativeEvent }) => setColumn(nativeEvent.layout)}
+        style={styles.column}
+        testID="map-overlay-column">
+        {!hasSideColumn && <View style={styles.instruments}>{instruments}</View>}
+        {banners}
         <View
-          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-          style={styles.header}>
-          {!hasSideColumn && <View style={styles.instruments}>{instruments}</View>}
-          {banners}
-        </View>
-        <View
-          onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
-          style={styles.body}>
-          <View style={[styles.buttons, bodyHeight < BUTTON_COLUMN_HEIGHT && styles.buttonRow]}>
-            {buttons}
-          </View>
+          onLayout={({ nativeEvent }) => setBody(nativeEvent.layout)}
+          style={styles.body}
+          testID="map-overlay-body">
+          <View style={[styles.buttons, !fitsButtonColumn && styles.buttonRow]}>{buttons}</View>
           {search && <View style={styles.search}>{search}</View>}
         </View>
         {!isWide && <View style={styles.bars}>{bars}</View>}
@@ -98,7 +96,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { flex: 1, pointerEvents: 'box-none' },
-  header: { pointerEvents: 'box-none' },
   instruments: { marginBottom: OVERLAY_GAP },
   body: { flex: 1, pointerEvents: 'box-none' },
   buttons: { position: 'absolute', right: 0, gap: OVERLAY_GAP, pointerEvents: 'box-none' },

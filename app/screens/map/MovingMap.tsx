@@ -38,7 +38,7 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
     <>
       <AviationMap
         camera={camera}
-        layers={[approachLayer, directToLayer, ownshipLayer]}
+        layers={[approachLayer, ownshipLayer, directToLayer]}
         selectedPosition={selectedPosition}
         targetPosition={targetPosition}
         insets={insets}

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { FONTS } from '@/constants/theme';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { usePosition } from '@/modules/position/positionStore';
 
 import { useCamera } from './cameraStore';
+
+const NORTH_LETTER = 'N';
 
 export function CameraButtons(): ReactElement {
   const { t } = useTranslation();
@@ -15,13 +20,13 @@ export function CameraButtons(): ReactElement {
   const hasPosition = usePosition((state) => state.lastFix !== null);
   return (
     <>
-      <RoundButton
+      <View><RoundButton
         isFloating
-        icon={isTrackUp ? 'compass' : 'compass-outline'}
+        icon={isTrackUp ? 'compass' : 'arrow-up'}
         label={t(`navigation.controls.${isTrackUp ? 'switchToNorthUp' : 'switchToTrackUp'}`)}
         onPress={toggleOrientation}
         testID="toggle-orientation"
-      />
+      />{!isTrackUp && (<AppText aria-hidden color="accent" style={styles.northLetter}>{NORTH_LETTER}</AppText>)}</View>
       {hasPosition && (
         <RoundButton
           isFloating
@@ -35,3 +40,7 @@ export function CameraButtons(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  northLetter: { position: 'absolute', bottom: 1, alignSelf: 'center', fontFamily: FONTS.bold, fontSize: 11, lineHeight: 14, pointerEvents: 'none' },
+});

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 
 import { toRadians } from '@/aviation/angles';
@@ -12,7 +12,6 @@ import { useCamera } from './cameraStore';
 import { selectOwnshipTrueDeg } from './ownshipGeometry';
 
 const LABELS = ['N', '3', '6', 'E', '12', '15', 'S', '21', '24', 'W', '30', '33'];
-const TICK_STEP_DEG = 5;
 /** The space outside the ring that the heading index occupies. */
 const INDEX_HEIGHT = 12;
 
@@ -32,7 +31,7 @@ export function CompassRose({ frame, mapHeadingTrueDeg }: Props): ReactElement |
 
   const { x, y } = getOwnshipAnchor(frame.clearArea, orientation);
   const extent = radius + INDEX_HEIGHT;
-  const getRotatedStyle = (bearingTrueDeg: number): object => [
+  const getRotatedStyle = (bearingTrueDeg: number): StyleProp<ViewStyle> => [
     styles.layer,
     { left: x - extent, top: y - extent },
     { transform: [{ rotate: `${(bearingTrueDeg - mapHeadingTrueDeg).toFixed(1)}deg` }] },
@@ -74,11 +73,11 @@ const CompassCard = memo(function CompassCard({ radius }: { radius: number }): R
         r={radius - bandWidth / 2}
         fill="none"
         stroke={colors.surface}
-        strokeOpacity={0.5}
+        strokeOpacity={0.35}
         strokeWidth={bandWidth}
       />
       <Circle r={radius} fill="none" stroke={colors.text} strokeOpacity={0.6} />
-      <Path d={buildTickPath(radius, TICK_STEP_DEG, 4)} stroke={colors.text} strokeOpacity={0.7} />
+      <Path d={buildTickPath(radius, 5, 4)} stroke={colors.text} strokeOpacity={0.7} />
       <Path d={buildTickPath(radius, 10, 7)} stroke={colors.text} strokeOpacity={0.7} />
       <Path d={buildTickPath(radius, 30, 10)} stroke={colors.text} strokeWidth={1.6} />
       {LABELS.map((label, index) => (

@@ -16,6 +16,7 @@ export type CameraState = {
   /** A selection that the view shows in place of the ownship. */
   focusPosition: LatLon | null;
   saveCamera(camera: MapCamera): void;
+  /** Switching to track-up also resumes following. */
   toggleOrientation(): void;
   followOwnship(): void;
   setFocusPosition(position: LatLon | null): void;
@@ -24,8 +25,8 @@ export type CameraState = {
   endGesture(camera: MapCamera): void;
 };
 
-/** About 30 NM across a phone. */
-const DEFAULT_ZOOM = 9.7;
+/** About 20 NM across a phone. */
+const DEFAULT_ZOOM = 10;
 const MIN_PINCH_ZOOM_CHANGE = 0.1;
 
 const EUROPE: LatLon = { lat: 50.03, lon: 8.56 };
@@ -60,10 +61,11 @@ export function createCameraStore(
 
         saveCamera: (camera) => set({ camera }),
         toggleOrientation: () =>
-          set(({ orientation, camera }) => ({
-            orientation: orientation === 'trackUp' ? 'northUp' : 'trackUp',
-            camera: { ...camera, headingTrueDeg: 0 },
-          })),
+          set(({ orientation, camera }) =>
+            orientation === 'trackUp'
+              ? { orientation: 'northUp', camera: { ...camera, headingTrueDeg: 0 } }
+              : { orientation: 'trackUp', isFollowing: true }
+          ),
         followOwnship: () => set({ isFollowing: true, focusPosition: null }),
         setFocusPosition: (focusPosition) => set({ focusPosition }),
 

@@ -13,11 +13,11 @@ import type { Airport, AirportSummary, Runway } from '@/types/airport';
 
 import { DirectToButton } from './DirectToButton';
 import type { PanelProps } from './PanelProps';
-import { ReadoutTile, ReadoutTileGrid } from './ReadoutTile';
+import { FrequencySection } from './FrequencySection';
 import { RunwayRow } from './RunwayRow';
 import { useLeg } from './useLeg';
 import { useStationDeclination } from './useStationDeclination';
-import { formatComFrequency, joinDetails } from './waypointText';
+import { joinDetails } from './waypointText';
 
 export type AirportWeatherViews = {
   CategoryBadge: ComponentType<{ airport: Airport }>;
@@ -44,11 +44,10 @@ export function AirportPanel({
   return (
     <BottomPanel
       title={summary.ident}
-      subtitle={summary.name}
+      subtitle={<AirportFacts summary={summary} />}
       badge={airport && <weatherViews.CategoryBadge airport={airport} />}
       testID="airport-panel"
       {...panelProps}>
-      <AirportFacts summary={summary} />
       <View style={styles.actions}>
         <DirectToButton onPress={onDirectTo} style={styles.action} />
         <Button
@@ -65,7 +64,7 @@ export function AirportPanel({
       {airport && (
         <>
           <RunwaySection airport={airport} RunwayWind={weatherViews.RunwayWind} />
-          <FrequencySection airport={airport} />
+          <FrequencySection frequencies={airport.freqs} />
           <weatherViews.Reports airport={airport} />
         </>
       )}
@@ -76,9 +75,10 @@ export function AirportPanel({
 function AirportFacts({ summary }: { summary: AirportSummary }): ReactElement {
   const formatter = useFormatter();
   const { distance, bearing } = useLeg(summary);
+  const elevation = formatter.formatAltitude(summary.elevFt);
   return (
-    <AppText variant="captionStrong" testID="airport-facts">
-      {joinDetails([formatter.formatAltitude(summary.elevFt).text, distance.text, bearing.text])}
+    <AppText variant="caption" testID="airport-facts">
+      {`${summary.name}\n${joinDetails([elevation.text, distance.text, bearing.text])}`}
     </AppText>
   );
 }
@@ -105,32 +105,8 @@ function RunwaySection({ airport, RunwayWind }: RunwaySectionProps): ReactElemen
   );
 }
 
-function FrequencySection({ airport }: { airport: Airport }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.frequencies}>
-      <AppText variant="label">{t('navigation.airport.frequencies')}</AppText>
-      {airport.freqs.length === 0 ? (
-        <AppText variant="caption">{t('navigation.airport.noFrequencies')}</AppText>
-      ) : (
-        <ReadoutTileGrid>
-          {airport.freqs.map((frequency, index) => (
-            <ReadoutTile
-              key={index}
-              label={frequency.type}
-              quantity={formatComFrequency(frequency)}
-              fontSize={17}
-            />
-          ))}
-        </ReadoutTileGrid>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 10 },
   action: { flex: 1, paddingHorizontal: 8 },
   runways: { marginTop: 4 },
-  frequencies: { gap: 8 },
 });

@@ -1,24 +1,25 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DividedList } from '@/components/ui/DividedList';
 import { LoadErrorView, LoadingView } from '@/components/ui/StateView';
-import { useFormatter } from '@/providers/FormatterContext';
 import { useStorage } from '@/providers/ServicesContext';
 import type { Airport } from '@/types/airport';
 
-import { findContactFrequency } from './findContactFrequency';
+import { useRunwayText } from './useRunwayText';
 import { useSearchOrigin } from './useSearchOrigin';
 import { type RowAction, type WaypointActions, WaypointRow } from './WaypointRow';
 import { formatComFrequency, joinDetails } from './waypointText';
 
-const AIRPORT_COUNT = 12;
+const AIRPORT_COUNT = 20;
 
 type Props = WaypointActions & { rowAction: RowAction };
 
 export function NearestList(rowProps: Props): ReactElement {
   const { aviation } = useStorage();
-  const formatter = useFormatter();
+  const { t } = useTranslation();
+  const formatRunway = useRunwayText();
   const origin = useSearchOrigin();
   const airports = useQuery({
     queryKey: ['nearestAirports', origin.lat, origin.lon],
@@ -29,11 +30,13 @@ export function NearestList(rowProps: Props): ReactElement {
     placeholderData: keepPreviousData,
   });
 
-  function describeAirport({ longestRunwayM, freqs }: Airport): string {
-    const frequency = findContactFrequency(freqs);
+  function describeAirport({ runways, freqs }: Airport): string {
+    // The repository lists the longest runway and the frequency to call first.
+    const runway = runways.at(0);
+    const frequency = freqs.at(0);
     return joinDetails([
-      formatter.formatRunwayLength(longestRunwayM).text,
-      frequency && `${frequency.type} ${formatComFrequency(frequency)}`,
+      runway ? formatRunway(runway) : t('navigation.nearest.noRunway'),
+      frequency ? `${frequency.type}\u00A0${formatComFrequency(frequency)}` : null,
     ]);
   }
 

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { toMagneticBearing } from '@/aviation/declination';
@@ -8,16 +7,17 @@ import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 import type { Runway } from '@/types/airport';
 
+import { useRunwayText } from './useRunwayText';
 import { joinDetails } from './waypointText';
 
 type Props = PropsWithChildren<{ runway: Runway; declinationDeg: number | null }>;
 
 /** `children` form the second line. */
 export function RunwayRow({ runway, declinationDeg, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const formatRunway = useRunwayText();
   const { colors, isNight } = useTheme();
   const formatter = useFormatter();
-  const { endIdent, trueHdg, isHeadingSurveyed, lengthM, surface } = runway;
+  const { endIdent, trueHdg, isHeadingSurveyed } = runway;
   const heading = formatter.formatBearing(toMagneticBearing(trueHdg, declinationDeg), 'magnetic');
   const isEstimate = trueHdg !== null && !isHeadingSurveyed;
   const backgroundColor = isNight ? colors.instrumentDivider : colors.instrument;
@@ -32,8 +32,7 @@ export function RunwayRow({ runway, declinationDeg, children }: Props): ReactEle
         <AppText variant="bodyStrong">
           {joinDetails([
             isEstimate ? `≈${heading.text}` : heading.text,
-            formatter.formatRunwayLength(lengthM).text,
-            surface && surface !== 'other' ? t(`navigation.airport.surfaces.${surface}`) : null,
+            formatRunway(runway),
           ])}
         </AppText>
         {children}

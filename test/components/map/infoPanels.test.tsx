@@ -37,6 +37,15 @@ test('an airport lists its frequencies', async () => {
   expect(await screen.findByLabelText(/^ATIS: 126\.1\d\d$/)).toBeOnTheScreen();
 });
 
+test('a large airport shows its remaining frequencies on request', async () => {
+  await renderApp();
+  await openInfoPanel('EDDS');
+
+  await pressByTestId('show-all-frequencies');
+
+  expect(screen.getByLabelText(/^VOLMET/)).toBeOnTheScreen();
+});
+
 test('a navaid has no radial without a fix, and says why', async () => {
   await renderApp();
 

@@ -127,7 +127,11 @@ describe('camera', () => {
 
     reportMapLayout();
 
-    const point = toScreenPoint(POSITION, { camera: getMapScene().camera, width: 390, height: 750 });
+    const point = toScreenPoint(POSITION, {
+      camera: getMapScene().camera,
+      width: 390,
+      height: 750,
+    });
     expect(point.x).toBeCloseTo(195);
     expect(point.y).toBeGreaterThan(480);
   });

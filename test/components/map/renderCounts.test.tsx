@@ -66,7 +66,7 @@ test('a fix rebuilds only the layers of the ownship and its course line', async 
     Object.fromEntries(getMapScene().layers.map((layer) => [layer.id, layer]))
   );
 
-  expect(Object.keys(counts).filter((id) => counts[id] > 0)).toEqual(['direct-to', 'ownship']);
+  expect(Object.keys(counts).filter((id) => counts[id] > 0)).toEqual(['ownship', 'direct-to']);
 });
 
 test('a fix does not render the static parts of an airport panel', async () => {
@@ -84,7 +84,7 @@ test('a fix does not render the static parts of an airport panel', async () => {
 test('a fix renders neither the map nor the tab that covers it', async () => {
   const services = await renderInFlight();
   await pressByTestId('tab-settings');
-  const expectedCounts = { map: 0, 'ground-speed': 0, 'tab-settings': 0, 'settings-screen': 0 };
+  const expectedCounts = { map: 0, 'ground-speed': 0, 'tab-settings': 0, 'settings-legal': 0 };
 
   expect(await countRenders(services, Object.keys(expectedCounts))).toEqual(expectedCounts);
 });
