@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { FONTS } from '@/constants/theme';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { FONTS } from '@/constants/theme';
 import { usePosition } from '@/modules/position/positionStore';
 
 import { useCamera } from './cameraStore';
@@ -20,13 +20,20 @@ export function CameraButtons(): ReactElement {
   const hasPosition = usePosition((state) => state.lastFix !== null);
   return (
     <>
-      <View><RoundButton
-        isFloating
-        icon={isTrackUp ? 'compass' : 'arrow-up'}
-        label={t(`navigation.controls.${isTrackUp ? 'switchToNorthUp' : 'switchToTrackUp'}`)}
-        onPress={toggleOrientation}
-        testID="toggle-orientation"
-      />{!isTrackUp && (<AppText aria-hidden color="accent" style={styles.northLetter}>{NORTH_LETTER}</AppText>)}</View>
+      <View>
+        <RoundButton
+          isFloating
+          icon={isTrackUp ? 'compass' : 'arrow-up'}
+          label={t(`navigation.controls.${isTrackUp ? 'switchToNorthUp' : 'switchToTrackUp'}`)}
+          onPress={toggleOrientation}
+          testID="toggle-orientation"
+        />
+        {!isTrackUp && (
+          <AppText aria-hidden color="accent" style={styles.northLetter}>
+            {NORTH_LETTER}
+          </AppText>
+        )}
+      </View>
       {hasPosition && (
         <RoundButton
           isFloating
@@ -42,5 +49,13 @@ export function CameraButtons(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  northLetter: { position: 'absolute', bottom: 1, alignSelf: 'center', fontFamily: FONTS.bold, fontSize: 11, lineHeight: 14, pointerEvents: 'none' },
+  northLetter: {
+    position: 'absolute',
+    bottom: 1,
+    alignSelf: 'center',
+    fontFamily: FONTS.bold,
+    fontSize: 11,
+    lineHeight: 14,
+    pointerEvents: 'none',
+  },
 });

@@ -12,8 +12,8 @@ import { useFormatter } from '@/providers/FormatterContext';
 import type { Airport, AirportSummary, Runway } from '@/types/airport';
 
 import { DirectToButton } from './DirectToButton';
-import type { PanelProps } from './PanelProps';
 import { FrequencySection } from './FrequencySection';
+import type { PanelProps } from './PanelProps';
 import { RunwayRow } from './RunwayRow';
 import { useLeg } from './useLeg';
 import { useStationDeclination } from './useStationDeclination';

@@ -30,10 +30,7 @@ export function RunwayRow({ runway, declinationDeg, children }: Props): ReactEle
       </View>
       <View style={styles.texts}>
         <AppText variant="bodyStrong">
-          {joinDetails([
-            isEstimate ? `≈${heading.text}` : heading.text,
-            formatRunway(runway),
-          ])}
+          {joinDetails([isEstimate ? `≈${heading.text}` : heading.text, formatRunway(runway)])}
         </AppText>
         {children}
       </View>

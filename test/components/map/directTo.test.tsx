@@ -188,7 +188,9 @@ describe('Nearest', () => {
 
     await pressByTestId('open-nearest');
 
-    expect(await getFirstRow()).toHaveTextContent(/EDDS.*3,345 m · concrete · TWR 118\.8050\.6 NM\d{3}°M/);
+    expect(await getFirstRow()).toHaveTextContent(
+      /EDDS.*3,345 m · concrete · TWR 118\.8050\.6 NM\d{3}°M/
+    );
   });
 
   test('the list follows the aircraft', async () => {
