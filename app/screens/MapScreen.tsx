@@ -2,7 +2,9 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { useHasAirspaceAt } from '@/modules/map/airspace/useHasAirspaceAt';
 import { usePosition } from '@/modules/position/positionStore';
 import { useTheme } from '@/providers/ThemeContext';
 import type { Waypoint } from '@/types/airport';
@@ -15,15 +17,13 @@ import { MovingMap } from './map/MovingMap';
 import { useMapMode } from './map/useMapMode';
 import type { TabScreenProps } from '../navigation/routes';
 
-/** From a fast walk upwards, so that the map also stays lit while taxiing. */
-const MIN_AWAKE_SPEED_KT = 5;
 const UNMEASURED_AREA: LayoutRectangle = { x: 0, y: 0, width: 0, height: 0 };
 
 type Props = TabScreenProps<'Map'>;
 
 export function MapScreen(props: Props): ReactElement {
-  // `lastFix` keeps the screen awake through a GPS outage.
-  useScreenAwake(usePosition(({ lastFix }) => (lastFix?.speedKt ?? 0) >= MIN_AWAKE_SPEED_KT));
+  // The screen stays awake while the aircraft moves, and with `lastFix` through a GPS outage.
+  useScreenAwake(usePosition(({ lastFix }) => (lastFix?.speedKt ?? 0) >= MIN_TRACK_SPEED_KT));
   return (
     <MapScreenProviders>
       <MapScreenContent {...props} />
@@ -34,6 +34,7 @@ export function MapScreen(props: Props): ReactElement {
 function MapScreenContent({ navigation, route }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasAirspaceAt = useHasAirspaceAt();
   const [mode, changeMode] = useMapMode();
   const [{ width, height }, setScreenArea] = useState(UNMEASURED_AREA);
   const [clearArea, setClearArea] = useState(UNMEASURED_AREA);
@@ -46,9 +47,11 @@ function MapScreenContent({ navigation, route }: Props): ReactElement {
     navigation.setParams({ opensSearch: false });
   }, [opensSearch, changeMode, navigation]);
 
-  function handleMapPress(position: LatLon, waypoint: Waypoint | null): void {
-    if (waypoint) changeMode(waypoint);
-    else changeMode(mode.kind === 'flight' ? { kind: 'airspace', position } : FLIGHT_MODE);
+  // A press beside the symbols closes an open panel, or else lists the airspace there, if any.
+  async function handleMapPress(position: LatLon, waypoint: Waypoint | null): Promise<void> {
+    if (waypoint) return changeMode(waypoint);
+    if (mode.kind !== 'flight' && mode.kind !== 'airspace') return changeMode(FLIGHT_MODE);
+    changeMode((await hasAirspaceAt(position)) ? { kind: 'airspace', position } : FLIGHT_MODE);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressByTestId } from './renderApp';
+import { flushPendingWork, pressByTestId } from './renderApp';
 
 /** Opens the Direct-To search and types `query`. */
 export async function searchWaypoint(query: string) {
@@ -18,6 +18,7 @@ export async function openInfoPanel(ident: string) {
   const [bestMatch] = await screen.findAllByTestId(`details-${ident}`);
   fireEvent.press(bestMatch);
   await screen.findByTestId(/^(airport|navaid)-panel$/);
+  await flushPendingWork();
 }
 
 export function reportLayout(testId: string, layout: Record<string, number>) {

@@ -17,8 +17,9 @@ test('a press on an airport symbol shows elevation, distance and bearing', async
   await screen.findByTestId('marker-airport-EDDS');
 
   await pressMap(STUTTGART);
+  await screen.findByTestId('runway-25');
 
-  expect(screen.getByText(/1,276 ft · 11\.4 NM, 001°M/)).toBeOnTheScreen();
+  expect(screen.getByText(/1,276 ft · 11\.4 NM, 360°M/)).toBeOnTheScreen();
 });
 
 test('a runway has its magnetic heading, length and surface', async () => {
@@ -82,6 +83,14 @@ test('a press beside the symbols closes the panel', async () => {
   await pressMap({ lat: 0, lon: 0 });
 
   expect(screen.queryByTestId('point-panel')).toBeNull();
+});
+
+test('a press where there is no symbol and no airspace leaves the controls in place', async () => {
+  await renderApp();
+
+  await pressMap({ lat: 0, lon: 0 });
+
+  expect(screen.getByTestId('map-toolbar')).toBeOnTheScreen();
 });
 
 test('the back button closes the panel', async () => {

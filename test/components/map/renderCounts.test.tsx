@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getMapScene } from '../../fakes/FakeMapRenderer';
 import { openInfoPanel, startDirectTo } from '../../support/mapScreen';
@@ -19,6 +19,12 @@ async function renderInFlight() {
   await sendFix(services);
   await screen.findByTestId('marker-airport-EDDS');
   return services;
+}
+
+/** The tab navigator updates its state 32 ms after a switch. */
+async function openTab(name: string) {
+  await pressByTestId(`tab-${name}`);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 }
 
 /** Sends `FIX_COUNT` fixes, and counts after how many each of the values had a new identity. */
@@ -83,7 +89,7 @@ test('a fix does not render the static parts of an airport panel', async () => {
 
 test('a fix renders neither the map nor the tab that covers it', async () => {
   const services = await renderInFlight();
-  await pressByTestId('tab-settings');
+  await openTab('settings');
   const expectedCounts = { map: 0, 'ground-speed': 0, 'tab-settings': 0, 'settings-legal': 0 };
 
   expect(await countRenders(services, Object.keys(expectedCounts))).toEqual(expectedCounts);
@@ -91,10 +97,10 @@ test('a fix renders neither the map nor the tab that covers it', async () => {
 
 test('the map shows the current fix when it is uncovered', async () => {
   const services = await renderInFlight();
-  await pressByTestId('tab-settings');
+  await openTab('settings');
   await sendFix(services, { speedKt: 77 });
 
-  await pressByTestId('tab-map');
+  await openTab('map');
 
   expect(screen.getByLabelText('GS: 77 kt')).toBeOnTheScreen();
 });
