@@ -73,8 +73,10 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     './plugins/withRequiredMapsKey',
+    './plugins/withRequiredAirspace',
     ['@bacons/apple-targets', { root: './native' }],
     './plugins/withWearApp',
+    './plugins/withTileUserAgent',
   ],
 };
 
