@@ -17,7 +17,7 @@ import type { Services } from '@/services/Services';
 import { AppContent } from './AppContent';
 import { CrashBoundary } from './CrashBoundary';
 import { FeatureProviders } from './FeatureProviders';
-import { StorageGate } from './StorageGate';
+import { StorageGate } from './startup/StorageGate';
 import { useAppFonts } from './useAppFonts';
 
 type Props = { services: Services };
