@@ -3,6 +3,7 @@
 //   access=denied   sets the location access (any LocationAccess value)
 //   scenario=NAME   a name in simulation/scenarios.ts, or `none` for no fixes
 //   start=SECONDS   where in the scenario to begin
+//   flights=N       adds the first N flights of the sample logbook
 //   hidePanel       hides the simulator panel
 import type { LocationAccess } from '@/types/position';
 
@@ -11,6 +12,7 @@ import { createBrowserDatabaseFiles } from './fakes/createBrowserDatabaseFiles';
 import { createBrowserFileStore } from './fakes/createBrowserFileStore';
 import { createFakeClock } from './fakes/createFakeClock';
 import { SvgMapRenderer } from './fakes/map/SvgMapRenderer';
+import { addSampleFlights } from './samples/addSampleFlights';
 import { importDemoAirspace } from './samples/importDemoAirspace';
 import { saveSettings } from './saveSettings';
 import { createFlightPlayer, type FlightPlayer } from './simulation/createFlightPlayer';
@@ -68,6 +70,8 @@ export function createPreview(parameters: URLSearchParams): Preview {
     async prepare() {
       if (skipsOnboarding) await saveSettings(services, { disclaimerAccepted: true });
       await importDemoAirspace(services);
+      if (parameters.has('flights'))
+        await addSampleFlights(services, Number(parameters.get('flights')) || undefined);
     },
   };
 }

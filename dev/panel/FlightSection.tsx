@@ -1,9 +1,11 @@
+import { readTrackFile } from '@/services/tracks/readTrackFile';
 import type { LocationAccess } from '@/types/position';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { PanelButton, PanelSection, type SectionProps } from './PanelControls';
 import { isScenarioName, SCENARIOS } from '../simulation/scenarios';
+import { toFixes } from '../simulation/toFixes';
 
 const RATES = [1, 4, 16, 64];
 const ACCESS_LABELS: [LocationAccess, string][] = [
@@ -13,12 +15,24 @@ const ACCESS_LABELS: [LocationAccess, string][] = [
 ];
 
 export function FlightSection({ preview: { player, services } }: SectionProps): ReactElement {
-  const { network, location, device } = services;
+  const { network, location, device, files } = services;
   const scenarioName = useStore(player.store, (state) => state.scenarioName);
   const rate = useStore(player.store, (state) => state.rate);
   const isGpsLost = useStore(player.store, (state) => state.isGpsLost);
   const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
   const [access, setAccess] = useState<LocationAccess>('precise');
+  const [trackFileLabel, setTrackFileLabel] = useState('Track file…');
+
+  async function playTrackFile(): Promise<void> {
+    const [file] = await files.pickFiles({ allowsMultiple: false });
+    if (!file) return;
+    try {
+      player.play(toFixes(await readTrackFile(await file.readText())));
+      setTrackFileLabel(`Track file: ${file.name}`);
+    } catch (error) {
+      setTrackFileLabel(`Track file: ${String(error)}`);
+    }
+  }
 
   function toggleAccess(value: LocationAccess): void {
     const nextAccess = access === value ? 'precise' : value;
@@ -40,6 +54,7 @@ export function FlightSection({ preview: { player, services } }: SectionProps): 
               onPress={() => player.playScenario(name)}
             />
           ))}
+        <PanelButton label={trackFileLabel} onPress={playTrackFile} />
       </PanelSection>
       <PanelSection title="Playback rate">
         {RATES.map((value) => (

@@ -15,7 +15,11 @@ const CREDITS = [
     name: '© OpenStreetMap contributors',
     url: 'https://www.openstreetmap.org/copyright',
   },
-  { subject: 'charts', name: 'open flightmaps', url: 'https://openflightmaps.org' },
+  {
+    subject: 'charts',
+    name: '© open flightmaps association, NASA',
+    url: 'https://openflightmaps.org',
+  },
   { subject: 'weather', name: 'NOAA Aviation Weather Center', url: 'https://aviationweather.gov' },
   {
     subject: 'models',
