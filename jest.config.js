@@ -18,6 +18,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/{unit,components,acceptance}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   testTimeout: 60_000,
   collectCoverageFrom: [
