@@ -1,5 +1,7 @@
-import type { WatchInbox } from '@/services/watch/WatchInbox';
+import { openWatchInbox, type WatchInbox } from '@/services/watch/WatchInbox';
+
+import { createWatchLink } from './createWatchLink';
 
 export function createWatchInbox(): WatchInbox {
-  return {};
+  return openWatchInbox(createWatchLink());
 }

@@ -36,8 +36,8 @@ android {
 }
 
 dependencies {
-  implementation 'androidx.core:core-ktx:1.13.1'
-  implementation 'androidx.wear:wear-ongoing:1.0.0'
+  implementation 'androidx.core:core:1.17.0'
+  implementation 'androidx.wear:wear-ongoing:1.1.0'
   implementation 'com.google.android.gms:play-services-location:21.3.0'
   implementation 'com.google.android.gms:play-services-wearable:20.0.1'
 }
