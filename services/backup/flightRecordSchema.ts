@@ -17,6 +17,12 @@ const duration = z.number().nonnegative().nullable();
 const measurement = z.number().nullable();
 const optionalText = z.string().nullable();
 
+export const fuelEntrySchema = z.object({
+  amount: z.number().positive().lt(FUEL_AMOUNT_LIMIT),
+  unit: z.enum(UNIT_CHOICES.fuel),
+  type: z.enum(FUEL_TYPES),
+});
+
 /** Lists all that a backup holds about a flight. Parsing drops every other field. */
 export const flightRecordSchema: z.ZodType<FlightRecord> = z.object({
   id: z.string().min(1),
@@ -63,13 +69,7 @@ export const flightRecordSchema: z.ZodType<FlightRecord> = z.object({
       isNight: z.boolean(),
     })
   ),
-  fuel: z
-    .object({
-      amount: z.number().positive().lt(FUEL_AMOUNT_LIMIT),
-      unit: z.enum(UNIT_CHOICES.fuel),
-      type: z.enum(FUEL_TYPES),
-    })
-    .nullable(),
+  fuel: fuelEntrySchema.nullable(),
   notes: z.string(),
   chosenAt: time.nullable(),
   createdAt: time,

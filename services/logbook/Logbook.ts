@@ -1,9 +1,10 @@
+import { summarizeTrackWithoutFlight } from '@/aviation/flight-analysis/summarizeTrackWithoutFlight';
 import type { Flight, FlightRecord, FlightSource } from '@/types/flight';
 import type { AnalyzedFlight, TrackPoint } from '@/types/track';
 
 import type { AviationRepository } from '../aviation-data/AviationRepository';
 import { createEmitter, type Unsubscribe } from '../createEmitter';
-import { createEmptySummary, createFlightRecord } from './createFlightRecord';
+import { createFlightRecord } from './createFlightRecord';
 import { findDuplicateIds } from './duplicateFlights';
 import {
   insertDeletedIds,
@@ -125,11 +126,9 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
         (await selectFlight(database, track.id)) || (await isFlightDeleted(database, track.id));
       return { status: isKnown ? 'duplicate' : 'noFlight' };
     },
-    addTrackWithoutFlight(track) {
-      const { points } = track;
-      const startedAt = points[0]?.t ?? clock.now();
-      const summary = createEmptySummary(startedAt, points.at(-1)?.t ?? startedAt);
-      return addFlights(track, [{ summary, points }]);
+    async addTrackWithoutFlight(track) {
+      const entry = summarizeTrackWithoutFlight(track.points);
+      return entry ? addFlights(track, [entry]) : { status: 'noFlight' };
     },
     async putFlight(record, points) {
       const result = await database.runTransaction<PutFlightResult>(async (transaction) => {

@@ -1,38 +1,9 @@
+import { createEmptySummary } from '@/aviation/createEmptySummary';
 import type { FlightRecord, FlightSource, MovementCounts } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 import type { FlightEventKind, FlightSummary } from '@/types/track';
 
 import { getDurations, roundMinutes } from './flightTimes';
-
-/** The summary of an entry for which nothing was measured. */
-export function createEmptySummary(startedAt: EpochMs, endedAt: EpochMs): FlightSummary {
-  return {
-    startedAt,
-    endedAt,
-    blockOff: null,
-    blockOn: null,
-    takeoffAt: null,
-    landingAt: null,
-    taxiMin: null,
-    flightMin: null,
-    blockMin: null,
-    nightMin: null,
-    takeoffs: 0,
-    landings: 0,
-    patternCount: 0,
-    distanceNm: null,
-    minAltMsl: null,
-    maxAltMsl: null,
-    minAltAgl: null,
-    maxAltAgl: null,
-    minSpeedKt: null,
-    maxSpeedKt: null,
-    fromIdent: null,
-    toIdent: null,
-    events: [],
-    speedBandSeconds: [],
-  };
-}
 
 function countMovements({ events, takeoffs }: FlightSummary): MovementCounts {
   const nightEvents = events.filter(({ isNight }) => isNight);
@@ -50,12 +21,15 @@ function countMovements({ events, takeoffs }: FlightSummary): MovementCounts {
 type Origin = { id: string; source: FlightSource; createdAt: EpochMs };
 
 export function createFlightRecord(summary: FlightSummary, origin: Origin): FlightRecord {
+  const durations = getDurations(summary, summary);
+  const nightMin = roundMinutes(summary.nightMin);
   return {
     ...summary,
-    ...getDurations(summary, summary),
+    ...durations,
     ...countMovements(summary),
     ...origin,
-    nightMin: roundMinutes(summary.nightMin),
+    // Rounding must not make the night longer than the block time.
+    nightMin: nightMin && Math.min(nightMin, durations.blockMin ?? nightMin),
     registration: null,
     aircraftType: null,
     role: null,
@@ -65,4 +39,14 @@ export function createFlightRecord(summary: FlightSummary, origin: Origin): Flig
     chosenAt: null,
     updatedAt: origin.createdAt,
   };
+}
+
+/** The starting point for a flight entered by hand: one takeoff and one full stop, today. */
+export function createManualRecord(id: string, now: EpochMs): FlightRecord {
+  const record = createFlightRecord(createEmptySummary(now, now), {
+    id,
+    source: 'manual',
+    createdAt: now,
+  });
+  return { ...record, takeoffs: 1, landings: 1, fullStops: 1 };
 }

@@ -11,7 +11,7 @@ import {
 } from './flightRows';
 import { getDepartureTime } from './flightTimes';
 import { decodeTrack, encodeTrack } from './trackCodec';
-import { getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
+import { createPlaceholders, getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
 
 export async function selectFlight(executor: SqlExecutor, id: string): Promise<Flight | null> {
   const row = await getFirstRow<FlightRow>(
@@ -66,7 +66,7 @@ export async function insertFlight(
   };
   const names = Object.keys(columns);
   await transaction.run(
-    `INSERT INTO flights (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})`,
+    `INSERT INTO flights (${names.join(', ')}) VALUES (${createPlaceholders(names)})`,
     Object.values(columns)
   );
   if (points.length > 0) {

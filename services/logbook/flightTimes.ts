@@ -3,7 +3,11 @@ import type { FlightRecord } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 import type { FlightSummary } from '@/types/track';
 
-export type FlightTimes = Pick<FlightSummary, 'blockOff' | 'takeoffAt' | 'landingAt' | 'blockOn'>;
+/** In the order in which they occur. */
+export const TIME_FIELDS = ['blockOff', 'takeoffAt', 'landingAt', 'blockOn'] as const;
+export type TimeField = (typeof TIME_FIELDS)[number];
+
+export type FlightTimes = Pick<FlightSummary, TimeField>;
 type Durations = Pick<FlightSummary, 'blockMin' | 'flightMin' | 'taxiMin'>;
 
 export function getDepartureTime(flight: FlightSummary): EpochMs {
@@ -18,40 +22,33 @@ function getMinutesBetween(from: EpochMs | null, to: EpochMs | null): number | n
 
 /**
  * Returns whole-minute durations that agree with `times`. `previous` supplies the time spent on the
- * ground between a full stop and the next takeoff, and any duration whose times were never known.
+ * ground between a full stop and the next takeoff, and a duration whose times were never known.
  */
-export function getDurations(
-  times: FlightTimes,
-  previous: (FlightTimes & Durations) | null
-): Durations {
-  const hadFlightTimes =
-    previous !== null && previous.takeoffAt !== null && previous.landingAt !== null;
-  const hadBlockTimes =
-    previous !== null && previous.blockOff !== null && previous.blockOn !== null;
-  const groundMin = hadFlightTimes ? getIntermediateGroundMin(previous) : 0;
-  const elapsedMin = getMinutesBetween(times.takeoffAt, times.landingAt);
-
-  const flightMin =
-    elapsedMin === null
-      ? roundMinutes(hadFlightTimes ? null : (previous?.flightMin ?? null))
-      : Math.max(0, elapsedMin - groundMin);
-  const blockMin =
-    getMinutesBetween(times.blockOff, times.blockOn) ??
-    roundMinutes(hadBlockTimes ? null : (previous?.blockMin ?? null));
+export function getDurations(times: FlightTimes, previous: FlightTimes & Durations): Durations {
+  const flightMin = adjustDuration(
+    previous.flightMin,
+    getMinutesBetween(previous.takeoffAt, previous.landingAt),
+    getMinutesBetween(times.takeoffAt, times.landingAt)
+  );
+  const blockMin = adjustDuration(
+    previous.blockMin,
+    getMinutesBetween(previous.blockOff, previous.blockOn),
+    getMinutesBetween(times.blockOff, times.blockOn)
+  );
   const taxiMin =
     blockMin === null || flightMin === null ? null : Math.max(0, blockMin - flightMin);
   return { blockMin, flightMin, taxiMin };
 }
 
-function getIntermediateGroundMin({
-  takeoffAt,
-  landingAt,
-  flightMin,
-}: FlightTimes & Durations): number {
-  const elapsedMin = getMinutesBetween(takeoffAt, landingAt);
-  return elapsedMin === null || flightMin === null
-    ? 0
-    : Math.max(0, Math.trunc(elapsedMin - flightMin));
+/** Keeps the whole minutes of the previous span that did not count towards the duration. */
+function adjustDuration(
+  previousMin: number | null,
+  previousSpanMin: number | null,
+  spanMin: number | null
+): number | null {
+  if (spanMin === null) return previousSpanMin === null ? roundMinutes(previousMin) : null;
+  if (previousMin === null || previousSpanMin === null) return spanMin;
+  return Math.max(0, spanMin - Math.trunc(previousSpanMin - previousMin));
 }
 
 export function roundMinutes(durationMin: number | null): number | null {

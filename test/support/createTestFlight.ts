@@ -1,5 +1,6 @@
+import { createEmptySummary } from '@/aviation/createEmptySummary';
 import { MS_PER_MINUTE } from '@/constants/time';
-import { createEmptySummary, createFlightRecord } from '@/services/logbook/createFlightRecord';
+import { createFlightRecord } from '@/services/logbook/createFlightRecord';
 import type { FlightRecord } from '@/types/flight';
 import type { TrackPoint } from '@/types/track';
 

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { FieldError } from '@/components/ui/FieldError';
+import { NumberField } from '@/components/ui/NumberField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useFormatter } from '@/providers/FormatterContext';
+import { useStorage } from '@/providers/ServicesContext';
+import { fuelEntrySchema } from '@/services/backup/flightRecordSchema';
+import { UNIT_SYMBOLS } from '@/services/formatting/quantity';
+import { formatTypedNumber, parseTypedNumber } from '@/services/formatting/typedNumbers';
+import {
+  type Flight,
+  FUEL_AMOUNT_LIMIT,
+  FUEL_TYPES,
+  type FuelEntry,
+  type FuelType,
+} from '@/types/flight';
+import { UNIT_CHOICES } from '@/types/units';
+
+import { ChoiceChips } from '../ChoiceChips';
+import { DiscardChangesDialog } from '../DiscardChangesDialog';
+import { getFuelTypeLabel } from '../flightLabels';
+
+type FuelFormValues = Omit<FuelEntry, 'amount'> & { amount: string };
+
+function createFuelFormSchema(locale: string): z.ZodType<FuelEntry, FuelFormValues> {
+  const typedNumber = z.string().transform((text) => parseTypedNumber(text, locale) ?? NaN);
+  return fuelEntrySchema.extend({ amount: typedNumber.pipe(fuelEntrySchema.shape.amount) });
+}
+
+const UNIT_OPTIONS = UNIT_CHOICES.fuel.map((unit) => ({ value: unit, label: UNIT_SYMBOLS[unit] }));
+
+type Props = { flight: Flight; defaultType: FuelType; onClose(): void };
+
+export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { locale, units, formatNumber } = useFormatter();
+  const { logbook } = useStorage();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(createFuelFormSchema(locale)),
+    defaultValues: fuel
+      ? { ...fuel, amount: formatTypedNumber(fuel.amount, locale) }
+      : { amount: '', unit: units.fuel, type: defaultType },
+  });
+  const saving = useMutation({
+    mutationFn: (newFuel: FuelEntry | null) => logbook.updateFlight(id, { fuel: newFuel }),
+    onSuccess: onClose,
+  });
+  const submitForm = handleSubmit((newFuel) => saving.mutate(newFuel));
+  const amountError = t('logbook.fuel.amountError', { limit: formatNumber(FUEL_AMOUNT_LIMIT) });
+
+  return (
+    <Dialog
+      title={t('logbook.fuel.title')}
+      onDismiss={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}>
+      <Controller
+        control={control}
+        name="amount"
+        render={({ field, fieldState }) => (
+          <NumberField
+            autoFocus
+            label={t('logbook.fuel.amount')}
+            value={field.value}
+            error={fieldState.error && amountError}
+            onChangeText={field.onChange}
+            testID="fuel-amount"
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="unit"
+        render={({ field }) => (
+          <SegmentedControl
+            label={t('logbook.fuel.unit')}
+            options={UNIT_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+            testID="fuel-unit"
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="type"
+        render={({ field }) => (
+          <ChoiceChips
+            label={t('logbook.fuel.type')}
+            options={FUEL_TYPES.map((type) => ({ value: type, label: getFuelTypeLabel(type, t) }))}
+            value={field.value}
+            onChange={field.onChange}
+            testID="fuel-type"
+          />
+        )}
+      />
+      {saving.isError && <FieldError message={t('common.saveFailed')} />}
+      <View style={styles.buttons}>
+        <Button
+          variant="tinted"
+          label={t('common.cancel')}
+          onPress={onClose}
+          style={styles.button}
+          testID="cancel-fuel"
+        />
+        <Button
+          label={t('common.save')}
+          isBusy={saving.isPending}
+          onPress={submitForm}
+          style={styles.button}
+          testID="save-fuel"
+        />
+      </View>
+      {fuel && (
+        <Button
+          variant="plain"
+          label={t('logbook.fuel.remove')}
+          onPress={() => saving.mutate(null)}
+          testID="remove-fuel"
+        />
+      )}
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog
+          onDiscard={onClose}
+          onKeepEditing={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 8 },
+  button: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Readout } from '@/components/Readout';
+import { Card } from '@/components/ui/Card';
+import { useFormatter } from '@/providers/FormatterContext';
+import { useTheme } from '@/providers/ThemeContext';
+import { createQuantity } from '@/services/formatting/quantity';
+import { type LogbookTotals, RECENT_DAY_COUNT } from '@/services/logbook/logbookQueries';
+
+type Props = { totals: LogbookTotals };
+
+export function TotalsCard({ totals }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatHoursMinutes, formatNumber } = useFormatter();
+  const appearance = { color: 'onAccent', secondaryColor: 'accentTint' } as const;
+  const recentUnit = t('logbook.list.landingUnit', { count: totals.recentLandings });
+  return (
+    <Card style={[styles.card, { backgroundColor: colors.accent }]}>
+      <Readout
+        {...appearance}
+        label={t('logbook.field.flightTime')}
+        quantity={formatHoursMinutes(totals.flightMin)}
+        testID="logbook-flight-time"
+      />
+      <Readout
+        {...appearance}
+        label={t('logbook.field.landings')}
+        quantity={formatNumber(totals.landings)}
+        testID="logbook-landings"
+      />
+      <Readout
+        {...appearance}
+        label={t('logbook.list.recentDays', { days: RECENT_DAY_COUNT })}
+        quantity={createQuantity(formatNumber(totals.recentLandings), recentUnit)}
+        testID="logbook-recent-landings"
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+});
