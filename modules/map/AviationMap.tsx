@@ -9,6 +9,7 @@ import type { EdgeInsets, MapCamera, MapLayer, ViewSize } from '@/types/mapScene
 
 import { FOOTER_HEIGHT, MapFooter } from './MapFooter';
 import { findWaypointAt } from './symbols/layoutSymbols';
+import { ChartGapMessage } from './tiles/ChartGapMessage';
 import { useMapBackground } from './tiles/useMapBackground';
 import { useAviationLayers } from './useAviationLayers';
 import { useSettledViewport } from './useSettledViewport';
@@ -79,7 +80,8 @@ export function AviationMap({
         onGestureStart={onGestureStart}
         onCameraChange={onCameraChange}
       />
-      <MapFooter camera={camera} insets={insets} credits={credits} chartGap={chartGap} />
+      <MapFooter camera={camera} insets={insets} credits={credits} />
+      {chartGap && <ChartGapMessage gap={chartGap} insets={insets} />}
     </View>
   );
 }

@@ -15,13 +15,24 @@ const NAVAID_MIN_ZOOM: Record<Navaid['type'], number> = { VOR: 7.5, NDB: 8.75 };
 
 export const MIN_SYMBOL_ZOOM = AIRPORT_MIN_ZOOM.large;
 
+/** The database numbers airstrips that have no code, as in `DE-0114`, which tells a pilot nothing. */
+const GENERATED_IDENT = /^[A-Z]{2}-\d+$/;
+const AIRSTRIP_MIN_ZOOM = 9.5;
+const MAX_NAME_LENGTH = 13;
+
+function getAirstripLabel({ municipality, name }: AirportSummary): string {
+  const text = municipality ?? name;
+  return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH - 1).trim()}…` : text;
+}
+
 export function createAirportSymbol(airport: AirportSummary): MapSymbol {
+  const isAirstrip = airport.size === 'small' && GENERATED_IDENT.test(airport.ident);
   return {
     id: `airport-${airport.ident}`,
     waypoint: { kind: 'airport', airport },
     position: { lat: airport.lat, lon: airport.lon },
-    label: airport.ident,
-    minZoom: AIRPORT_MIN_ZOOM[airport.size],
+    label: isAirstrip ? getAirstripLabel(airport) : airport.ident,
+    minZoom: isAirstrip ? AIRSTRIP_MIN_ZOOM : AIRPORT_MIN_ZOOM[airport.size],
   };
 }
 

@@ -24,7 +24,9 @@ async function parkAt(page: Page, position: LatLon): Promise<void> {
 
 async function zoomBy(page: Page, zoomChange: number): Promise<void> {
   await page.getByTestId('marker-ownship').hover({ force: true });
-  await page.mouse.wheel(0, -zoomChange * WHEEL_PIXELS_PER_ZOOM);
+  // Chromium divides a synthetic wheel delta by the pixel ratio.
+  const pixelRatio = await page.evaluate(() => window.devicePixelRatio);
+  await page.mouse.wheel(0, -zoomChange * WHEEL_PIXELS_PER_ZOOM * pixelRatio);
   await page.waitForTimeout(1000);
 }
 
@@ -33,10 +35,10 @@ export const scenes: Scene[] = [
     name: 'basemap-zoom',
     parameters: 'onboarded&scenario=none',
     async run(page, capture) {
-      await parkAt(page, { lat: 47.452, lon: 8.562 });
+      await parkAt(page, { lat: 47.4565, lon: 8.5665 });
       await page.getByTestId('marker-airport-LSZH').waitFor();
       await capture('area');
-      await zoomBy(page, -2.5);
+      await zoomBy(page, -2);
       await capture('overview');
       await zoomBy(page, 5);
       await capture('runways');
@@ -49,6 +51,7 @@ export const scenes: Scene[] = [
     parameters: 'onboarded&scenario=none',
     async run(page, capture) {
       await parkAt(page, { lat: 48.505, lon: 9.147 });
+      await page.getByTestId('marker-airport-EDDS').waitFor();
       await page.getByTestId('open-layers').click();
       await capture('panel');
       await page.getByTestId('layer-chart').click();
