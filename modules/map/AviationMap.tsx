@@ -18,6 +18,8 @@ type Props = {
   camera: MapCamera;
   /** Drawn above the tiles, the airspace and the symbols. */
   layers: MapLayer[];
+  /** Relates the airspace to the aircraft's present position and altitude. */
+  isLive?: boolean;
   /** Gets the highlight ring. A waypoint there is shown at every zoom. */
   selectedPosition?: LatLon | null;
   /** A waypoint there is shown at every zoom. */
@@ -37,6 +39,7 @@ type Props = {
 export function AviationMap({
   camera,
   layers,
+  isLive = false,
   selectedPosition = null,
   targetPosition = null,
   insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
@@ -57,6 +60,7 @@ export function AviationMap({
   const aviation = useAviationLayers({
     viewport,
     insets: { ...insets, bottom: logoInset },
+    isLive,
     selectedPosition,
     targetPosition,
   });

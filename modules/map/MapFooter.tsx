@@ -60,18 +60,25 @@ export function MapFooter({ camera, insets, credits }: Props): ReactElement {
   };
   return (
     <View style={[styles.footer, frame]}>
-        <ScaleBar camera={camera} />
-        <View style={styles.credits}>
-          {credits.map((credit) => (
-            <CreditLink key={credit.url} credit={credit} />
-          ))}
-        </View>
+      <ScaleBar camera={camera} />
+      <View style={styles.credits}>
+        {credits.map((credit) => (
+          <CreditLink key={credit.url} credit={credit} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { position: 'absolute', flexDirection: 'row', alignItems: 'flex-end', gap: 6, paddingBottom: 4, pointerEvents: 'box-none' },
+  footer: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 6,
+    paddingBottom: 4,
+    pointerEvents: 'box-none',
+  },
   chip: { paddingHorizontal: 5, paddingVertical: 1, borderRadius: 5, opacity: 0.96 },
   scale: { flexDirection: 'row', alignItems: 'center', gap: 5, pointerEvents: 'none' },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },

@@ -14,6 +14,7 @@ import { useSymbolLayout } from './symbols/useSymbolLayout';
 type Options = {
   viewport: MapViewport;
   insets: EdgeInsets;
+  isLive: boolean;
   selectedPosition: LatLon | null;
   targetPosition: LatLon | null;
 };
@@ -36,11 +37,11 @@ function useSelectionLayer(position: LatLon | null): MapLayer {
 
 /** Returns airspace, runways, labels and symbols from bottom to top, decluttered together. */
 export function useAviationLayers(options: Options): { layers: MapLayer[]; layout: SymbolLayout } {
-  const { viewport, insets, selectedPosition, targetPosition } = options;
+  const { viewport, insets, isLive, selectedPosition, targetPosition } = options;
   const { top, right, bottom, left } = insets;
   const { colors } = useTheme();
   const layout = useSymbolLayout(viewport, selectedPosition, targetPosition);
-  const airspace = useAirspaceLayer(viewport);
+  const airspace = useAirspaceLayer(viewport, isLive);
   const runways = useRunwayLayer(viewport);
 
   const labels = useMemo(() => {

@@ -1,12 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_THEME } from '@/constants/theme';
-import {
-  getMapLayer,
-  getMapScene,
-  moveMapCamera,
-  pressMap,
-} from '@/test/fakes/FakeMapRenderer';
+import { getMapLayer, getMapScene, moveMapCamera, pressMap } from '@/test/fakes/FakeMapRenderer';
 import {
   createTestServices,
   flushPendingWork,

@@ -52,7 +52,10 @@ const getLabels = ({ symbols }: SymbolLayout) => symbols.map(({ symbol }) => sym
 
 describe('layoutSymbols', () => {
   it('never lets symbols or labels overlap', () => {
-    const anyPoints = fc.array(fc.tuple(fc.nat(300), fc.nat(300)), { minLength: 30, maxLength: 60 });
+    const anyPoints = fc.array(fc.tuple(fc.nat(300), fc.nat(300)), {
+      minLength: 30,
+      maxLength: 60,
+    });
     assertProperty(
       fc.property(anyPoints, (points) => {
         const symbols = points.map(([x, y], index) => createSymbol(`ED${index}`, x, y));
@@ -65,7 +68,10 @@ describe('layoutSymbols', () => {
   });
 
   it('keeps the larger of two airports that overlap', () => {
-    const symbols = [createSymbol('EDXS', 200, 400), createSymbol('EDXL', 205, 400, { size: 'large' })];
+    const symbols = [
+      createSymbol('EDXS', 200, 400),
+      createSymbol('EDXL', 205, 400, { size: 'large' }),
+    ];
     expect(getLabels(createLayout(symbols))).toEqual(['EDXL']);
   });
 

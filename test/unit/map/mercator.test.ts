@@ -33,7 +33,10 @@ const closeToPoint = (x: number, y: number) => ({ x: expect.closeTo(x), y: expec
 
 describe('projection', () => {
   it('puts east at the top when the heading is 090°', () => {
-    const point = toScreenPoint({ lat: 0, lon: 45 }, createViewport({ zoom: 0, headingTrueDeg: 90 }));
+    const point = toScreenPoint(
+      { lat: 0, lon: 45 },
+      createViewport({ zoom: 0, headingTrueDeg: 90 })
+    );
     expect(point).toEqual(closeToPoint(200, 368));
   });
 
@@ -53,7 +56,10 @@ describe('projection', () => {
 
   it('has a scale that agrees with the great-circle distance', () => {
     const viewport = createViewport({ lat: 60 });
-    const distanceNm = getDistanceNm(viewport.camera.center, toPosition({ x: 300, y: 400 }, viewport));
+    const distanceNm = getDistanceNm(
+      viewport.camera.center,
+      toPosition({ x: 300, y: 400 }, viewport)
+    );
     expect((getMetersPerPoint(viewport.camera) * 100) / METERS_PER_NM).toBeCloseTo(distanceNm, 1);
   });
 });
@@ -64,7 +70,9 @@ describe('anchorCamera', () => {
       fc.property(anyViewport, anyPoint, (viewport, point) => {
         const position = { lat: 48, lon: 9 };
         const camera = anchorCamera(position, point, viewport);
-        expect(toScreenPoint(position, { ...SIZE, camera })).toEqual(closeToPoint(point.x, point.y));
+        expect(toScreenPoint(position, { ...SIZE, camera })).toEqual(
+          closeToPoint(point.x, point.y)
+        );
       })
     );
   });

@@ -30,7 +30,9 @@ describe('getRunwayOutlines', () => {
   });
 
   it('includes the pavement before a displaced threshold', () => {
-    expect(measureSidesM(createAirport({ displacedThresholdM: 200 }))).toEqual([30, 1312, 30, 1312]);
+    expect(measureSidesM(createAirport({ displacedThresholdM: 200 }))).toEqual([
+      30, 1312, 30, 1312,
+    ]);
   });
 
   it('leaves out a runway with an unsurveyed threshold', () => {
