@@ -72,7 +72,7 @@ export function readAirports(filePath: string): SourceAirport[] {
   const rows = readCsv(filePath, COLUMNS).filter((row) => row.type in SIZES_BY_TYPE);
   if (rows.length === 0) throw new Error(`${filePath} contains no open land airport`);
   return [...assignUniqueIdents(rows)].flatMap(([row, ident]) => {
-    const position = parsePosition(row.latitude_deg, row.longitude_deg);
+    const position = parsePosition(row, 'latitude_deg', 'longitude_deg');
     if (!position) return [];
     return {
       ...position,
@@ -84,7 +84,7 @@ export function readAirports(filePath: string): SourceAirport[] {
       municipality: row.municipality || null,
       countryCode: row.iso_country,
       size: SIZES_BY_TYPE[row.type],
-      elevFt: parseNumber(row.elevation_ft),
+      elevFt: parseNumber(row, 'elevation_ft'),
     };
   });
 }

@@ -30,16 +30,25 @@ export function readCsv<Columns extends readonly string[]>(
 }
 
 /** Returns `null` for an empty field, and throws for one that is not a number. */
-export function parseNumber(field: string): number | null {
+export function parseNumber<Column extends string>(
+  row: Record<Column, string>,
+  column: NoInfer<Column>
+): number | null {
+  const field = row[column];
   if (field === '') return null;
   const value = Number(field);
-  if (!Number.isFinite(value)) throw new Error(`Expected a number, found "${field}"`);
+  if (!Number.isFinite(value))
+    throw new Error(`Column ${column} must hold a number, found "${field}"`);
   return value;
 }
 
-export function parsePosition(latField: string, lonField: string): LatLon | null {
-  const lat = parseNumber(latField);
-  const lon = parseNumber(lonField);
+export function parsePosition<Column extends string>(
+  row: Record<Column, string>,
+  latColumn: NoInfer<Column>,
+  lonColumn: NoInfer<Column>
+): LatLon | null {
+  const lat = parseNumber(row, latColumn);
+  const lon = parseNumber(row, lonColumn);
   if (lat === null || lon === null || Math.abs(lat) > 90 || Math.abs(lon) > 180) return null;
   return roundPosition({ lat, lon });
 }

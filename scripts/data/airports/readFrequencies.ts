@@ -35,7 +35,7 @@ function normalizeType(type: string): string {
 export function readFrequencies(filePath: string): Map<string, Frequency[]> {
   const frequenciesByAirport = new Map<string, Frequency[]>();
   for (const row of readCsv(filePath, COLUMNS)) {
-    const MHz = parseNumber(row.frequency_mhz);
+    const MHz = parseNumber(row, 'frequency_mhz');
     if (MHz === null || MHz < AIRBAND_MHZ.minimum || MHz > AIRBAND_MHZ.maximum) continue;
     const type = normalizeType(row.type);
     const frequencies = frequenciesByAirport.get(row.airport_ident) ?? [];

@@ -34,6 +34,7 @@ const fileSchema = z.object({
   records: z.array(
     z.object({
       faaId: z.string(),
+      country: z.string(),
       icao: z.string().optional(),
       lat: z.number(),
       lon: z.number(),
@@ -67,7 +68,9 @@ function toSourceRunway(runway: z.infer<typeof runwaySchema>): SourceRunway {
 export function readNasr(filePath: string): Nasr {
   const file = fileSchema.parse(JSON.parse(gunzipSync(readFileSync(filePath)).toString()));
   const airportsByCode: Nasr['airportsByCode'] = new Map();
-  for (const { faaId, icao, lat, lon, runways } of file.records) {
+  for (const { faaId, icao, country, lat, lon, runways } of file.records) {
+    // NASR also lists some foreign airports, which the FAA does not survey.
+    if (country !== 'US') continue;
     const airport = { lat, lon, runways: runways.map(toSourceRunway) };
     airportsByCode.set(faaId, airport);
     if (icao) airportsByCode.set(icao, airport);

@@ -23,15 +23,20 @@ const KINDS_BY_TYPE: Record<string, Pick<Navaid, 'type' | 'hasDme'> | undefined>
   'NDB-DME': { type: 'NDB', hasDme: true },
 };
 
+/** A frequency outside its band is a typing error, and nobody can tune the station with it. */
+const BANDS_KHZ = { VOR: [108_000, 118_000], NDB: [150, 1800] };
+
 export function readNavaids(filePath: string): Navaid[] {
   return readCsv(filePath, COLUMNS).flatMap((row) => {
     const kind = KINDS_BY_TYPE[row.type];
-    const position = parsePosition(row.latitude_deg, row.longitude_deg);
-    const frequencyKhz = parseNumber(row.frequency_khz) ?? 0;
-    if (!kind || !position || frequencyKhz <= 0) return [];
+    const position = parsePosition(row, 'latitude_deg', 'longitude_deg');
+    const frequencyKhz = parseNumber(row, 'frequency_khz') ?? 0;
+    if (!kind || !position) return [];
+    const [minimumKhz, maximumKhz] = BANDS_KHZ[kind.type];
+    if (frequencyKhz < minimumKhz || frequencyKhz > maximumKhz) return [];
     const isVor = kind.type === 'VOR';
     // `magnetic_variation_deg` is the local variation, not the one that the station is aligned to.
-    const declination = isVor ? parseNumber(row.slaved_variation_deg) : null;
+    const declination = isVor ? parseNumber(row, 'slaved_variation_deg') : null;
     return {
       ...kind,
       ...position,

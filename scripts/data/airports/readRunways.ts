@@ -22,10 +22,10 @@ const COLUMNS = [
 function toEnd(row: CsvRow<typeof COLUMNS>, prefix: 'le' | 'he'): SourceRunwayEnd {
   return {
     ident: normalizeEndIdent(row[`${prefix}_ident`]),
-    position: parsePosition(row[`${prefix}_latitude_deg`], row[`${prefix}_longitude_deg`]),
-    elevationFt: parseNumber(row[`${prefix}_elevation_ft`]),
-    headingTrueDeg: parseNumber(row[`${prefix}_heading_degT`]),
-    displacementFt: parseNumber(row[`${prefix}_displaced_threshold_ft`]) ?? 0,
+    position: parsePosition(row, `${prefix}_latitude_deg`, `${prefix}_longitude_deg`),
+    elevationFt: parseNumber(row, `${prefix}_elevation_ft`),
+    headingTrueDeg: parseNumber(row, `${prefix}_heading_degT`),
+    displacementFt: parseNumber(row, `${prefix}_displaced_threshold_ft`) ?? 0,
     displacedElevationFt: null,
   };
 }
@@ -37,8 +37,8 @@ export function readRunways(filePath: string): Map<string, SourceRunway[]> {
     if (row.closed === '1') continue;
     const runways = runwaysByAirport.get(row.airport_ident) ?? [];
     runways.push({
-      lengthFt: parseNumber(row.length_ft),
-      widthFt: parseNumber(row.width_ft),
+      lengthFt: parseNumber(row, 'length_ft'),
+      widthFt: parseNumber(row, 'width_ft'),
       surface: row.surface,
       ends: END_PREFIXES.map((prefix) => toEnd(row, prefix)).filter(({ ident }) => ident !== ''),
     });

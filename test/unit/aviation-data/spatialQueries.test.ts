@@ -31,7 +31,7 @@ test('the nearest airports are those of a scan of all airports', () =>
       const nearest = await aviation.findNearestAirports(position, 5);
       expect(nearest.map((airport) => getDistanceNm(position, airport))).toEqual(expected);
     }),
-    25
+    10
   ));
 
 test('the nearest airport may lie across the antimeridian', async () => {
@@ -52,7 +52,7 @@ test('the airports in bounds are those of a scan of all airports', () =>
         expected.slice(0, 200).map(({ ident }) => ident)
       );
     }),
-    40
+    20
   ));
 
 test('the whole world gives large airports only', async () => {

@@ -93,11 +93,22 @@ describe('NASR', () => {
     { id: '36', lat: 47, lon: 8, displacedThresholdFt: 912, displacedThresholdElevationFt: 1011.5 },
     { id: '18', lat: 47.01, lon: 8 },
   ];
-  const record = { faaId: 'XAAA', lat: 47, lon: 8, runways: [{ lengthFt: 3648, ends }] };
+  const record = {
+    faaId: 'XAAA',
+    country: 'US',
+    lat: 47,
+    lon: 8,
+    runways: [{ lengthFt: 3648, ends }],
+  };
 
   test('its thresholds override those of OurAirports', () => {
     const [end] = readData({ nasrRecords: [record] }).airports[0].runways;
     expect(end).toMatchObject({ displacedThresholdM: 278, thrElevFt: 1011.5 });
+  });
+
+  test('its records of foreign airports are ignored', () => {
+    const [end] = readData({ nasrRecords: [{ ...record, country: 'CA' }] }).airports[0].runways;
+    expect(end.displacedThresholdM).toBe(0);
   });
 
   test('a distant airport with the same code is no match', () => {
@@ -127,6 +138,10 @@ test('a VOR is in MHz, an NDB in kHz, and a TACAN is left out', () => {
   ]);
 });
 
+test('a navaid with a frequency outside its band is left out', () => {
+  expect(readData({ navaids: [{ frequency_khz: 11495 }] }).navaids).toEqual([]);
+});
+
 describe('bad sources', () => {
   test('a missing file is named', () => {
     const directory = createSourceDirectory();
@@ -141,6 +156,8 @@ describe('bad sources', () => {
   });
 
   test('a decimal comma is refused', () => {
-    expect(() => readData({ airports: [{ latitude_deg: '47,5' }] })).toThrow('"47,5"');
+    expect(() => readData({ airports: [{ latitude_deg: '47,5' }] })).toThrow(
+      /latitude_deg.*"47,5"/
+    );
   });
 });
