@@ -9,7 +9,6 @@ import { countPatterns } from './countPatterns';
 import type { ApproachContext } from './findApproaches';
 import { findLegs } from './findLegs';
 import { findRunwayEvents, type RunwayEvent, toFlightEvent } from './findRunwayEvents';
-import { TAXI_SPEED_KT } from './findTaxiLimit';
 import { getLegEnd, getLegStart, groupLegs, type LegGroup } from './groupLegs';
 import {
   measureDistanceNm,
@@ -22,13 +21,15 @@ import { MIN_PARKED_DURATION_MS } from './thresholds';
 
 /** Half the shortest parking time, so that two flights share no point. */
 const PARKED_MARGIN_MS = MIN_PARKED_DURATION_MS / 2 - 1;
+/** Allows for position noise. Faster movement outside the block time is driving. */
+const MAX_PARKED_SPEED_KT = 10;
 /** The ground roll on each side of a touch-and-go's slowest point. */
 const GROUND_ROLL_HALF_DURATION_MS = 8_000;
 
 /** Returns the points of the block time, and the stationary ones just before and after it. */
 function selectPoints({ blockOff, blockOn }: LegGroup, points: TrackPoint[]): TrackPoint[] {
   const takeWhileParked = (candidates: TrackPoint[]): TrackPoint[] => {
-    const movingIndex = candidates.findIndex(({ speedKt }) => (speedKt ?? 0) > 2 * TAXI_SPEED_KT);
+    const movingIndex = candidates.findIndex(({ speedKt }) => (speedKt ?? 0) > MAX_PARKED_SPEED_KT);
     return movingIndex === -1 ? candidates : candidates.slice(0, movingIndex);
   };
   const before = sliceByTime(points, blockOff - PARKED_MARGIN_MS, blockOff).reverse();

@@ -3,13 +3,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@/constants/time';
 import { getDistanceNm } from '../geodesy';
 import type { AirfieldIndex } from './airfields';
 import { findRunwayTransition } from './findRunwayTransition';
-import {
-  getArrivalEnd,
-  getDepartureEnd,
-  isFlightSegment,
-  risesFromSite,
-  type Segment,
-} from './flightEvidence';
+import { getArrivalEnd, isFlightSegment, risesFromSite, type Segment } from './flightEvidence';
 import { getAltitudes, type Sample, sliceByTime } from './samples';
 import { getMinimum, splitBetween } from './series';
 import { findStops, type Stop } from './stops';
@@ -17,7 +11,7 @@ import { LANDING_SPEED_KT, MIN_PARKED_DURATION_MS } from './thresholds';
 
 /** A gap this long between two airborne points separates two recordings. */
 const MIN_INTERRUPTION_MS = 30 * MS_PER_MINUTE;
-/** Away from airfields, a stop is on the ground if nothing this close in time is lower. */
+/** Where the elevation is unknown, a stop is on the ground if nothing this close in time is lower. */
 const OUTLANDING_WINDOW_MS = 2 * MS_PER_MINUTE;
 const OUTLANDING_ALTITUDE_TOLERANCE_FT = 100;
 
@@ -38,9 +32,11 @@ function isInterruption(previous: Sample, next: Sample): boolean {
   );
 }
 
+/** Tells a stop on the ground from flight into a wind as fast as the aircraft. */
 function isLanding({ start, end, durationMs }: Stop, samples: Sample[]): boolean {
-  if (start.airport) return true;
-  if (start.altitudeFt === null) return durationMs >= MIN_PARKED_DURATION_MS;
+  const isParked = durationMs >= MIN_PARKED_DURATION_MS;
+  if (start.altitudeFt === null) return start.airport !== null || isParked;
+  if (start.airport && start.airport.elevFt !== null) return true;
 
   const stopTime = start.sample.t;
   const before = sliceByTime(samples, stopTime - OUTLANDING_WINDOW_MS, stopTime);
@@ -50,14 +46,13 @@ function isLanding({ start, end, durationMs }: Stop, samples: Sample[]): boolean
   const isLevel =
     Math.abs((end.altitudeFt ?? start.altitudeFt) - start.altitudeFt) <=
     OUTLANDING_ALTITUDE_TOLERANCE_FT;
-  return durationMs >= MIN_PARKED_DURATION_MS
-    ? isLowest || isLevel
-    : isLowest && isLevel && risesFromSite(getArrivalEnd(start, before));
+  if (isParked) return isLowest || isLevel;
+  return isLowest && isLevel && risesFromSite(getArrivalEnd(start, before));
 }
 
 function createLeg(segment: Segment): Leg {
   const { samples, arrival } = segment;
-  const departureEnd = segment.departure && getDepartureEnd(segment.departure, samples);
+  const departureEnd = segment.departure && { site: segment.departure, samples };
   // Away from airfields, a stop without a climb after it is slow flight at the start of the track.
   const isTakeoff = departureEnd && (departureEnd.site.airport || risesFromSite(departureEnd));
   const liftoff = isTakeoff ? findRunwayTransition(departureEnd) : null;

@@ -6,13 +6,8 @@ import { createAirfieldIndex } from './airfields';
 import { cleanTrack } from './cleanTrack';
 import { findRunwayTransition } from './findRunwayTransition';
 import { findTaxiLimit } from './findTaxiLimit';
-import {
-  getDepartureEnd,
-  hasAircraftVerticalSpeed,
-  risesFromSite,
-  usesRunway,
-} from './flightEvidence';
-import { createSamples, getAltitudes, getSpeeds, sliceByTime } from './samples';
+import { isFlightSegment } from './flightEvidence';
+import { createSamples, getAltitudes, getDurationMs, getSpeeds, sliceByTime } from './samples';
 import { getMinimum } from './series';
 import { findStops } from './stops';
 import { LANDING_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
@@ -26,7 +21,9 @@ export type LiveTakeoff = { liftoffAt: EpochMs; taxiStartAt: EpochMs };
 export function canEndInTakeoff(points: TrackPoint[]): boolean {
   const last = points.at(-1);
   if (!last || last.altMsl === null) return false;
-  const recentPoints = sliceByTime(points, last.t - MAX_TAKEOFF_AGE_MS, last.t);
+  const recentCount = sliceByTime(points, last.t - MAX_TAKEOFF_AGE_MS, last.t).length;
+  // One more point reaches across a gap that hides the takeoff roll.
+  const recentPoints = points.slice(-recentCount - 1);
   return (
     last.altMsl - (getMinimum(getAltitudes(recentPoints)) ?? Infinity) >= MIN_CLIMB_FT &&
     (getMinimum(getSpeeds(recentPoints)) ?? 0) < LANDING_SPEED_KT
@@ -38,15 +35,13 @@ export function findLiveTakeoff(points: TrackPoint[], airports: Airport[]): Live
   const airfields = createAirfieldIndex(airports);
   const samples = createSamples(cleanTrack(points));
   const stop = findStops(samples, airfields).at(-1);
-  if (!stop || samples[samples.length - 1].t - stop.end.sample.t > MAX_TAKEOFF_AGE_MS) return null;
+  if (!stop?.end.airport) return null;
 
-  const departure = getDepartureEnd(stop.end, samples.slice(stop.lastIndex));
-  const isFromAirfield =
-    usesRunway(departure) ||
-    (stop.end.airport !== null && hasAircraftVerticalSpeed(departure.samples));
-  if (!isFromAirfield || !risesFromSite(departure)) return null;
+  const climb = samples.slice(stop.lastIndex);
+  if (getDurationMs(climb.slice(1)) > MAX_TAKEOFF_AGE_MS) return null;
+  if (!isFlightSegment({ samples: climb, departure: stop.end, arrival: null })) return null;
 
-  const liftoff = findRunwayTransition(departure);
+  const liftoff = findRunwayTransition({ site: stop.end, samples: climb });
   const groundSamples = sliceByTime(samples, -Infinity, liftoff.t).reverse();
   return {
     liftoffAt: liftoff.t,

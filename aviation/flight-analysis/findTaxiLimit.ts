@@ -8,7 +8,7 @@ import { MAX_STEP_MS, MIN_PARKED_DURATION_MS } from './thresholds';
 
 const MOVEMENT_SPEED_KT = 3;
 /** Walking stays below this, and position noise exceeds it only for a few seconds. */
-export const TAXI_SPEED_KT = 5;
+const TAXI_SPEED_KT = 5;
 const MIN_TAXI_SPEED_DURATION_MS = 5_000;
 /** Movement farther than this from the runways, or from the strip, is driving. */
 const MAX_TAXI_DISTANCE_NM = 1;

@@ -13,8 +13,8 @@ import { getMaximum, getMedian } from './series';
 import { isSameAirfield, type StopSite } from './stops';
 import { LANDING_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
 
-/** At 60 kt this is a 7.5% gradient, which roads and railways built for that speed do not have. */
-const MIN_AIRCRAFT_VERTICAL_SPEED_FPM = 450;
+/** At 60 kt this is an 8% gradient, which roads and railways built for that speed do not have. */
+const MIN_AIRCRAFT_VERTICAL_SPEED_FPM = 500;
 /** Two in a row, since one step in the altitude of a receiver leaving a tunnel fills only one. */
 const VERTICAL_SPEED_INTERVAL_MS = 30_000;
 const MAX_VERTICAL_SPEED_INTERVAL_MS = 90_000;
@@ -22,6 +22,7 @@ const MAX_VERTICAL_SPEED_INTERVAL_MS = 90_000;
 const CLIMB_WINDOW_MS = 90_000;
 /** Without altitude, only a whole flight between runways counts: at least the shortest circuit. */
 const MIN_FLIGHT_DURATION_MS = 2 * MS_PER_MINUTE;
+/** Above the speed limit of country roads. */
 const MIN_CRUISE_SPEED_KT = 50;
 
 /** The samples between two stops, from the last of one to the first of the next. */
@@ -36,10 +37,6 @@ export type Segment = {
 /** One end of a segment. `samples` lead away from `site`, so backwards in time at an arrival. */
 export type SegmentEnd = { site: StopSite; samples: Sample[] };
 
-export function getDepartureEnd(site: StopSite, samples: Sample[]): SegmentEnd {
-  return { site, samples };
-}
-
 export function getArrivalEnd(site: StopSite, samples: Sample[]): SegmentEnd {
   return { site, samples: [...samples].reverse() };
 }
@@ -52,12 +49,12 @@ export function risesFromSite({ site, samples }: SegmentEnd): boolean {
   return (getMaximum(getAltitudes(nearSamples)) ?? -Infinity) - site.altitudeFt >= MIN_CLIMB_FT;
 }
 
-export function usesRunway({ site, samples }: SegmentEnd): boolean {
+function usesRunway({ site, samples }: SegmentEnd): boolean {
   const trackDeg = findTakeoffSpeedSample(samples)?.trackDeg ?? null;
   return site.airport !== null && canBeOnRunway(site.airport, trackDeg);
 }
 
-export function hasAircraftVerticalSpeed(samples: Sample[]): boolean {
+function hasAircraftVerticalSpeed(samples: Sample[]): boolean {
   let intervalStart: { t: number; altMsl: number } | null = null;
   let previousDirection = 0;
   for (const { t, altMsl, speedKt } of samples) {
@@ -89,19 +86,18 @@ export function hasAltitudeProfile(samples: Sample[]): boolean {
 export function isFlightSegment({ samples, departure, arrival }: Segment): boolean {
   if (!findTakeoffSpeedSample(samples)) return false;
   const ends = [
-    departure && getDepartureEnd(departure, samples),
+    departure && { site: departure, samples },
     arrival && getArrivalEnd(arrival, samples),
   ].filter((end) => end !== null);
+  const hasCruiseSpeed = (getMedian(getSpeeds(samples)) ?? 0) >= MIN_CRUISE_SPEED_KT;
 
-  if (hasAltitudeProfile(samples)) {
-    const isRoundTrip =
-      departure !== null && arrival !== null && isSameAirfield(departure, arrival);
-    const hasRunwayEnd = isRoundTrip || ends.some(usesRunway);
-    return hasAircraftVerticalSpeed(samples) || (hasRunwayEnd && ends.every(risesFromSite));
+  if (!hasAltitudeProfile(samples)) {
+    const isBetweenRunways = ends.filter(usesRunway).length === 2;
+    return hasCruiseSpeed && isBetweenRunways && getDurationMs(samples) >= MIN_FLIGHT_DURATION_MS;
   }
-  return (
-    ends.filter(usesRunway).length === 2 &&
-    getDurationMs(samples) >= MIN_FLIGHT_DURATION_MS &&
-    (getMedian(getSpeeds(samples)) ?? 0) >= MIN_CRUISE_SPEED_KT
-  );
+  if (hasAircraftVerticalSpeed(samples)) return true;
+
+  // A road can match a gentle climb, so it counts only together with the other evidence.
+  const isRoundTrip = departure !== null && arrival !== null && isSameAirfield(departure, arrival);
+  return hasCruiseSpeed && (isRoundTrip || ends.some(usesRunway)) && ends.every(risesFromSite);
 }

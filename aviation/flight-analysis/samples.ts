@@ -1,7 +1,7 @@
 import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
 
-import { expandRange, findRuns, getMedian, type IndexRange, sliceRange } from './series';
+import { findRuns, getMovingMedians, sliceRange } from './series';
 import { TAKEOFF_SPEED_DURATION_MS, TAKEOFF_SPEED_KT } from './thresholds';
 
 /** A track point with smoothed altitude and speed: what the detectors work on. */
@@ -11,16 +11,6 @@ export type Sample = TrackPoint & { speedKt: number };
 const MIN_SAMPLE_STEP_MS = 500;
 /** Long enough for a median to remove spikes, short enough to keep a touch-and-go's speed dip. */
 const SMOOTHING_HALF_WINDOW_MS = 2_500;
-
-/** Returns the range of the points within `halfWindowMs` of the one at `index`. */
-export function getTimeWindow(
-  points: TrackPoint[],
-  index: number,
-  halfWindowMs: number
-): IndexRange {
-  const centerTime = points[index].t;
-  return expandRange(points, index, ({ t }) => Math.abs(t - centerTime) <= halfWindowMs);
-}
 
 /** Returns the points from `from` to `to`, both included, by binary search. */
 export function sliceByTime<Point extends TrackPoint>(
@@ -72,13 +62,18 @@ export function createSamples(points: TrackPoint[]): Sample[] {
     const previous = spacedPoints.at(-1);
     if (!previous || point.t - previous.t >= MIN_SAMPLE_STEP_MS) spacedPoints.push(point);
   }
-  return spacedPoints.map((point, index) => {
-    const window = getTimeWindow(spacedPoints, index, SMOOTHING_HALF_WINDOW_MS);
-    const neighbours = sliceRange(spacedPoints, window);
-    return {
-      ...point,
-      altMsl: getMedian(getAltitudes(neighbours)),
-      speedKt: getMedian(getSpeeds(neighbours)) ?? 0,
-    };
-  });
+  const times = spacedPoints.map(({ t }) => t);
+  const smooth = (values: (number | null)[]): (number | null)[] =>
+    getMovingMedians(times, values, SMOOTHING_HALF_WINDOW_MS);
+  const altitudesFt = smooth(spacedPoints.map(({ altMsl }) => altMsl));
+  const speedsKt = smooth(spacedPoints.map(({ speedKt }) => speedKt));
+  return spacedPoints.map(({ t, lat, lon, groundElev, trackDeg }, index) => ({
+    t,
+    lat,
+    lon,
+    altMsl: altitudesFt[index],
+    groundElev,
+    speedKt: speedsKt[index] ?? 0,
+    trackDeg,
+  }));
 }

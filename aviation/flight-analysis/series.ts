@@ -7,6 +7,31 @@ export function getMedian(values: number[]): number | null {
   return sortedValues[sortedValues.length >> 1];
 }
 
+/** Returns for each of the ascending `times` the median of the known values within `halfWindow`. */
+export function getMovingMedians(
+  times: number[],
+  values: (number | null)[],
+  halfWindow: number
+): (number | null)[] {
+  const sortedWindow: number[] = [];
+  let startIndex = 0;
+  let endIndex = 0;
+  return times.map((time) => {
+    while (endIndex < times.length && times[endIndex] <= time + halfWindow) {
+      const value = values[endIndex++];
+      if (value === null) continue;
+      let rank = 0;
+      while (rank < sortedWindow.length && sortedWindow[rank] < value) rank++;
+      sortedWindow.splice(rank, 0, value);
+    }
+    while (times[startIndex] < time - halfWindow) {
+      const value = values[startIndex++];
+      if (value !== null) sortedWindow.splice(sortedWindow.indexOf(value), 1);
+    }
+    return sortedWindow[sortedWindow.length >> 1] ?? null;
+  });
+}
+
 export function getMinimum(values: number[]): number | null {
   return values.length === 0 ? null : values.reduce((a, b) => Math.min(a, b));
 }

@@ -2,7 +2,7 @@ import type { Airport } from '@/types/airport';
 
 import { getDistanceNm } from '../geodesy';
 import { AIRFIELD_MARGIN_NM, type AirfieldIndex } from './airfields';
-import { getAltitudes, getDurationMs, getTimeWindow, type Sample } from './samples';
+import { getAltitudes, getDurationMs, type Sample, sliceByTime } from './samples';
 import { findRuns, getMedian, type IndexRange, sliceRange } from './series';
 import {
   FULL_STOP_SPEED_KT,
@@ -36,8 +36,12 @@ export function isSameAirfield(a: Site, b: Site): boolean {
 
 function createSite(stopSamples: Sample[], index: number, airfields: AirfieldIndex): StopSite {
   const sample = stopSamples[index];
-  const window = getTimeWindow(stopSamples, index, GROUND_ALTITUDE_WINDOW_MS);
-  const altitudeFt = getMedian(getAltitudes(sliceRange(stopSamples, window)));
+  const nearSamples = sliceByTime(
+    stopSamples,
+    sample.t - GROUND_ALTITUDE_WINDOW_MS,
+    sample.t + GROUND_ALTITUDE_WINDOW_MS
+  );
+  const altitudeFt = getMedian(getAltitudes(nearSamples));
   const airport = airfields.findAirport(sample);
   const elevationFt = airport?.elevFt ?? null;
   const isAboveAirfield =

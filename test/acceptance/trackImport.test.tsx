@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { toTrackPoint } from '@/aviation/fixes';
+import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
+import { writeGpx } from '@/services/tracks/writeGpx';
+import { pressByTestId, renderApp } from '@/test/support/renderApp';
+
+const POINTS = generateCircuitFlight({ startTime: Date.parse('2026-06-01T10:00:00Z') }).map(
+  toTrackPoint
+);
+
+async function importFiles(files: { name: string; text: string }[]) {
+  const services = await renderApp();
+  services.files.queuePickedFiles(files);
+  await pressByTestId('tab-logbook');
+  await pressByTestId('add-flight');
+  await pressByTestId('logbook-import');
+}
+
+test('an imported track is reported with its date, airports and landings', async () => {
+  await importFiles([{ name: 'circuits.gpx', text: writeGpx({ name: '', points: POINTS }) }]);
+  expect(await screen.findByText('1 flight imported')).toBeOnTheScreen();
+  expect(screen.getByText('1 Jun 2026 · EDTY → EDTY · 4 landings')).toBeOnTheScreen();
+});
+
+test('a broken file is reported with its cause and line', async () => {
+  await importFiles([
+    { name: 'track.csv', text: 'time,lat,lon,altMslFt\n2026-06-01T10:00:00Z,49,9,high' },
+  ]);
+  expect(await screen.findByText('No flights imported')).toBeOnTheScreen();
+  expect(screen.getByText('Line 2: “high” is not a number.')).toBeOnTheScreen();
+});
+
+test('a track without a flight says so', async () => {
+  const text = writeGpx({ name: '', points: POINTS.slice(0, 100) });
+  await importFiles([{ name: 'taxi.gpx', text }]);
+  expect(await screen.findByText('This track holds no flight.')).toBeOnTheScreen();
+});
+
+test('cancelling the picker shows no dialog', async () => {
+  await importFiles([]);
+  expect(screen.queryByTestId(/^track-import-/)).toBeNull();
+});
