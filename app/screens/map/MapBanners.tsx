@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { AirspaceCoverageNotice } from '@/modules/map/airspace/AirspaceCoverageNotice';
@@ -7,6 +7,7 @@ import { AirspaceWarningBanner } from '@/modules/map/airspace/AirspaceWarningBan
 import { useCamera } from '@/modules/map/ownship/cameraStore';
 import { SearchPill } from '@/modules/map/waypoints/SearchPill';
 import { GpsStatusNotice } from '@/modules/position/GpsStatusNotice';
+import { RecordingProblemNotice } from '@/modules/recording/RecordingProblemNotice';
 
 import type { MapMode } from './mapMode';
 import { OVERLAY_GAP } from './MapOverlayLayout';
@@ -29,7 +30,8 @@ export function MapBanners({ mode, onChangeMode }: Props): ReactElement {
     <>
       <View
         onLayout={({ nativeEvent }) => setWarningHeight(nativeEvent.layout.height)}
-        style={hasWarning && styles.spaced}>
+        style={hasWarning && styles.spaced}
+        testID="map-warning-slot">
         <AirspaceWarningBanner />
       </View>
       {isFlightMode && !hasWarning && !(isShort && hasNotice) && (
@@ -41,12 +43,15 @@ export function MapBanners({ mode, onChangeMode }: Props): ReactElement {
         </View>
       )}
       {isFlightMode && (
-        <View
-          onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}
-          style={[styles.notices, hasNotice && styles.spaced]}>
-          <GpsStatusNotice />
-          <CoverageNotice />
-        </View>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollArea}>
+          <View
+            onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}
+            style={[styles.notices, hasNotice && styles.spaced]}>
+            <GpsStatusNotice />
+            <RecordingProblemNotice />
+            <CoverageNotice />
+          </View>
+        </ScrollView>
       )}
     </>
   );
@@ -65,5 +70,7 @@ function CoverageNotice(): ReactElement {
 
 const styles = StyleSheet.create({
   spaced: { marginBottom: OVERLAY_GAP },
-  notices: { gap: OVERLAY_GAP },
+  // The opposite margins keep the scroll area from clipping the shadows of the notices.
+  scrollArea: { flexGrow: 0, flexShrink: 1, marginHorizontal: -OVERLAY_GAP },
+  notices: { gap: OVERLAY_GAP, marginHorizontal: OVERLAY_GAP },
 });

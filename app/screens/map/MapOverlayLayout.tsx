@@ -7,7 +7,9 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const MARGIN = 12;
 export const OVERLAY_GAP = 8;
-const BUTTON_COLUMN_HEIGHT = 3 * CONTROL_SIZE + 2 * OVERLAY_GAP;
+/** The map's scale and credits lie along the bottom of the clear area. */
+const FOOTER_CLEARANCE = 26;
+const BUTTON_COLUMN_HEIGHT = 3 * CONTROL_SIZE + 2 * OVERLAY_GAP + FOOTER_CLEARANCE;
 
 type Props = {
   instruments: ReactNode;
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, pointerEvents: 'box-none' },
   instruments: { marginBottom: OVERLAY_GAP },
-  body: { flex: 1, pointerEvents: 'box-none' },
+  body: { flex: 1, minHeight: CONTROL_SIZE + FOOTER_CLEARANCE, pointerEvents: 'box-none' },
   buttons: { position: 'absolute', right: 0, gap: OVERLAY_GAP, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row' },
   search: { flex: 1, pointerEvents: 'box-none' },

@@ -37,6 +37,7 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
   return (
     <>
       <AviationMap
+        isLive
         camera={camera}
         layers={[approachLayer, ownshipLayer, directToLayer]}
         selectedPosition={selectedPosition}

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { clamp } from '@/aviation/math';
 import { Readout } from '@/components/Readout';
 import { Card } from '@/components/ui/Card';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import {
   selectHeadingMagneticDeg,
   selectHeadingSource,
@@ -14,6 +14,10 @@ import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 
 const ALTITUDE_STEP = 10;
+const MIN_FONT_SIZE = 14;
+const MAX_FONT_SIZE = 24;
+/** The width of the strip, in multiples of the font size, that holds a five-digit altitude. */
+const STRIP_WIDTH_EM = 15.2;
 
 const HEADING_LABEL_KEYS = {
   gps: 'navigation.instruments.headingFromGps',
@@ -21,10 +25,14 @@ const HEADING_LABEL_KEYS = {
   none: 'navigation.instruments.heading',
 } as const;
 
+function getFontSize(stripWidth: number): number {
+  return clamp(Math.floor(stripWidth / STRIP_WIDTH_EM), MIN_FONT_SIZE, MAX_FONT_SIZE);
+}
+
 export function InstrumentStrip(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useWindowLayout();
+  const [fontSize, setFontSize] = useState(MAX_FONT_SIZE);
   const formatter = useFormatter();
   const fix = usePosition((state) => state.fix);
   const headingMagneticDeg = usePosition(selectHeadingMagneticDeg);
@@ -60,6 +68,7 @@ export function InstrumentStrip(): ReactElement {
   return (
     <Card
       isFloating
+      onLayout={({ nativeEvent }) => setFontSize(getFontSize(nativeEvent.layout.width))}
       style={[styles.strip, { backgroundColor: colors.instrument }]}
       testID="instrument-strip">
       {instruments.map(({ flex, ...readoutProps }, index) => (
@@ -68,7 +77,7 @@ export function InstrumentStrip(): ReactElement {
           isCentered
           color="onInstrument"
           secondaryColor="onInstrumentSecondary"
-          fontSize={isNarrow ? 20 : 24}
+          fontSize={fontSize}
           style={[{ flex, borderColor: colors.instrumentDivider }, index > 0 && styles.divided]}
           {...readoutProps}
         />

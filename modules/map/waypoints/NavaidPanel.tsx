@@ -27,8 +27,8 @@ export function NavaidPanel({ navaid, onDirectTo, ...panelProps }: Props): React
       badge={<Badge label={formatNavaidType(navaid)} />}
       testID="navaid-panel"
       {...panelProps}>
-      <RadialReadouts navaid={navaid} />
       <DirectToButton onPress={onDirectTo} />
+      <RadialReadouts navaid={navaid} />
     </BottomPanel>
   );
 }
@@ -52,7 +52,7 @@ function RadialReadouts({ navaid }: { navaid: Navaid }): ReactElement {
       {!fix && <AppText variant="caption">{t('navigation.navaid.noPosition')}</AppText>}
       {radial?.receiverRadialDeg != null && (
         <Notice
-          tone="accent"
+          tone="info"
           icon="radio-outline"
           title={t('navigation.navaid.receiverRadial', {
             radial: formatter.formatBearing(radial.receiverRadialDeg, 'magnetic').value,

@@ -20,10 +20,10 @@ export function PointPanel({ position, onDirectTo, ...panelProps }: Props): Reac
       subtitle={formatCoordinates(position)}
       testID="point-panel"
       {...panelProps}>
+      <DirectToButton onPress={onDirectTo} />
       <ReadoutTileGrid>
         <LegTiles destination={position} />
       </ReadoutTileGrid>
-      <DirectToButton onPress={onDirectTo} />
     </BottomPanel>
   );
 }

@@ -3,13 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
 import { RADIUS } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 
 type Props = Pick<ComponentProps<typeof Readout>, 'label' | 'quantity' | 'fontSize' | 'testID'>;
 
 export function ReadoutTile(props: Props): ReactElement {
   const { colors } = useTheme();
-  return <Readout style={[styles.tile, { backgroundColor: colors.background }]} {...props} />;
+  const { isNarrow } = useWindowLayout();
+  return (
+    <Readout
+      fontSize={isNarrow ? 18 : 24}
+      style={[styles.tile, { backgroundColor: colors.background }]}
+      {...props}
+    />
+  );
 }
 
 export function ReadoutTileGrid({ children }: PropsWithChildren): ReactElement {
@@ -22,7 +30,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     maxWidth: '100%',
-    paddingHorizontal: 12,
+    paddingLeft: 10,
+    paddingRight: 4,
     paddingVertical: 8,
     borderRadius: RADIUS.field,
   },

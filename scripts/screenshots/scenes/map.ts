@@ -32,6 +32,10 @@ async function showDetails(page: Page, ident: string): Promise<void> {
   await page.getByTestId(`details-${ident}`).first().click();
 }
 
+async function waitForRows(page: Page): Promise<void> {
+  await page.getByTestId('waypoint-row').first().waitFor();
+}
+
 export const scenes: Scene[] = [
   {
     name: 'map-flight',
@@ -39,15 +43,34 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await holdFix(page);
       await startDirectTo(page, 'EDDS');
+      await page.getByTestId('marker-airport-EDDS').waitFor();
+      await capture('warning');
+      await page.getByTestId('airspace-warning').getByRole('button').last().click();
       await capture('direct-to');
       await page.getByTestId('toggle-orientation').click();
       await capture('north-up');
-      await page.getByTestId('toggle-orientation').click();
-      await holdFix(page, { lat: 48.57, lon: 9.173, altMslFt: 2800 });
-      await capture('warning');
       await page.evaluate(() => window.preview.player.setGpsLost(true));
       await page.getByTestId('compass-rose').waitFor({ state: 'detached', timeout: 20_000 });
       await capture('gps-lost');
+    },
+  },
+  {
+    name: 'map-crowded',
+    parameters: 'onboarded&scenario=none',
+    // Leaves the map over an area without airspace data while a warning and a Direct-To are active.
+    async run(page, capture) {
+      await holdFix(page, { speedKt: 140 });
+      await startDirectTo(page, 'DE-0279');
+      await showDetails(page, 'KSJC');
+      await page.getByTestId('runway-30L').waitFor();
+      await capture('panel');
+      await page.getByTestId('marker-airport-KSJC').hover({ force: true });
+      await page.mouse.down();
+      await page.mouse.move(page.viewportSize()!.width - 40, 200, { steps: 4 });
+      await page.mouse.up();
+      await page.getByTestId('close-panel').click();
+      await page.getByTestId('airspace-coverage').waitFor();
+      await capture('banners');
     },
   },
   {
@@ -56,12 +79,15 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await holdFix(page, { lat: 48.4, lon: 9.1 });
       await page.getByTestId('open-nearest').click();
+      await waitForRows(page);
       await capture('nearest');
       await page.getByTestId('close-panel').click();
       await showDetails(page, 'EDDS');
+      await page.getByTestId('runway-25').waitFor();
       await capture('airport');
       await page.getByTestId('close-panel').click();
       await showDetails(page, 'LBU');
+      await page.getByTestId('navaid-panel').waitFor();
       await capture('navaid');
       await page.getByTestId('close-panel').click();
       const rose = page.getByTestId('compass-rose');
@@ -75,10 +101,13 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await holdFix(page);
       await page.getByTestId('open-direct-to').click();
+      await waitForRows(page);
       await capture('nearest');
       await page.getByTestId('search-input').fill('zurich');
+      await page.getByTestId('direct-to-LSZH').waitFor();
       await capture('results');
       await page.getByTestId('search-input').fill('qqqqq');
+      await page.getByTestId('search-empty').waitFor();
       await capture('empty');
     },
   },

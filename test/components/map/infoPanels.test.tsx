@@ -10,8 +10,6 @@ import { pressByTestId, renderApp, sendFix } from '../../support/renderApp';
 
 const STUTTGART = { lat: 48.6899, lon: 9.222 };
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a press on an airport symbol shows elevation, distance and bearing', async () => {
   await sendFix(await renderApp());
   await screen.findByTestId('marker-airport-EDDS');
@@ -19,7 +17,7 @@ test('a press on an airport symbol shows elevation, distance and bearing', async
   await pressMap(STUTTGART);
   await screen.findByTestId('runway-25');
 
-  expect(screen.getByText(/1,276 ft · 11\.4 NM, 360°M/)).toBeOnTheScreen();
+  expect(screen.getByText(/1,276 ft · 11\.4 NM · 360°M/)).toBeOnTheScreen();
 });
 
 test('a runway has its magnetic heading, length and surface', async () => {
