@@ -10,7 +10,11 @@ export function PreviewRoot({ preview }: Props): ReactElement {
   const [isPrepared, setIsPrepared] = useState(false);
 
   useEffect(() => {
-    void preview.prepare().finally(() => setIsPrepared(true));
+    // If the storage does not open, the app's own start-up screen says why.
+    void preview
+      .prepare()
+      .catch(console.warn)
+      .finally(() => setIsPrepared(true));
   }, [preview]);
 
   return (

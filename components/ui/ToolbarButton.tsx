@@ -13,6 +13,8 @@ type Props = {
   label: string;
   onPress(): void;
   isActive?: boolean;
+  /** Gives the label digits of equal width. */
+  isCounter?: boolean;
   iconColor?: ColorToken;
   accessibilityLabel?: string;
   testID?: string;
@@ -24,6 +26,7 @@ export function ToolbarButton({
   label,
   onPress,
   isActive = false,
+  isCounter = false,
   iconColor = 'accent',
   accessibilityLabel = label,
   testID,
@@ -41,7 +44,7 @@ export function ToolbarButton({
         color={isActive ? 'onAccent' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.label}>
+        style={[styles.label, isCounter && styles.counter]}>
         {label}
       </AppText>
     </Touchable>
@@ -61,6 +64,6 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.semibold,
     fontSize: 12,
     lineHeight: 16,
-    fontVariant: ['tabular-nums'],
   },
+  counter: { fontVariant: ['tabular-nums'] },
 });

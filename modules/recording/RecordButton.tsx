@@ -72,6 +72,7 @@ function StopButton({ startedAt, onPress }: StopButtonProps): ReactElement {
       icon="stop-circle"
       iconColor="warning"
       label={elapsedTime}
+      isCounter
       accessibilityLabel={t('recording.stopLabel', { elapsedTime })}
       onPress={onPress}
       testID="stop-recording"

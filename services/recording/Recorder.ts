@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 
 import { correctWeekRollover, isAccurateFix, toTrackPoint } from '@/aviation/fixes';
-import { repairClockJumps } from '@/aviation/repairClockJumps';
 import { MS_PER_MINUTE } from '@/constants/time';
 import type { Flight } from '@/types/flight';
 import type { Fix } from '@/types/position';
@@ -54,7 +53,7 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
   }
 
   async function readTrack(id: string): Promise<NewTrack> {
-    return { id, source: 'phone', points: repairClockJumps(await repository.getPoints(id)) };
+    return { id, source: 'phone', points: await repository.getPoints(id) };
   }
 
   return {

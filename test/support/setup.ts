@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -16,5 +17,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 90 }),
   };
 });
+
+// By default each query result waits for a timer, which a chain of queries lets outlast `act`.
+notifyManager.setScheduler(queueMicrotask);
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -135,3 +135,18 @@ test('a recording without a flight waits for a decision across launches', async 
 
   expect((await recorder.saveStopped()).idsWithoutFlight).toEqual(['recording']);
 });
+
+test.each([3_600_000, -3_600_000])(
+  'a clock jump of %d ms in flight leaves the flight time unchanged',
+  async (jumpMs) => {
+    const [expectedFlight] = (await (await recordAndStopFlight()).recorder.saveStopped()).flights;
+    const { recorder } = await startRecording();
+
+    await recorder.appendFixes(fixes.slice(0, 1000));
+    await recorder.appendFixes(fixes.slice(1000).map((fix) => ({ ...fix, t: fix.t + jumpMs })));
+    await recorder.stop('recording');
+
+    const { flights } = await recorder.saveStopped();
+    expect(flights).toMatchObject([{ flightMin: expectedFlight.flightMin }]);
+  }
+);
