@@ -21,7 +21,7 @@ const DESCRIPTIONS: Record<TrackFileErrorCode, string> = {
   invalidNumber: 'Expected a decimal number',
   invalidPosition: 'Expected a latitude within ±90 and a longitude within ±180 decimal degrees',
   invalidTime: 'Expected an ISO 8601 time with seconds, such as 2026-05-31T14:30:00Z',
-  ambiguousDate: 'The order of day and month is ambiguous; write the date as YYYY-MM-DD',
+  ambiguousDate: 'Expected YYYY-MM-DD, since the order of day and month varies by locale',
   noPoints: 'The file has no track points',
   noTimes: 'No track point has a time',
 };
