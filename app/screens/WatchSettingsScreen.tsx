@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { getFlightTitle } from '@/modules/logbook/flightLabels';
 import { LastFlightSection } from '@/modules/watch/LastFlightSection';
 import { PairingCard } from '@/modules/watch/PairingCard';
 import { PairingSteps } from '@/modules/watch/PairingSteps';
@@ -23,6 +24,7 @@ export function WatchSettingsScreen({ navigation }: Props): ReactElement {
         <PairingCard />
         <PendingTransfers />
         <LastFlightSection
+          getTitle={(flight) => getFlightTitle(flight, t)}
           onOpenFlight={(flightId) => navigation.navigate('FlightDetail', { flightId })}
         />
         <PairingSteps />

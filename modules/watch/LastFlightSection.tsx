@@ -7,13 +7,16 @@ import { useFlight } from '@/hooks/useFlight';
 import { useFormatter } from '@/providers/FormatterContext';
 import { UNKNOWN_TEXT } from '@/services/formatting/quantity';
 import type { WatchReceipt } from '@/services/watch/WatchReceiver';
+import type { Flight } from '@/types/flight';
 
 import { useReceivedText } from './useReceivedText';
 import { useWatch } from './watchStore';
 
-type Props = { onOpenFlight(flightId: string): void };
+type Props = { getTitle(flight: Flight): string; onOpenFlight(flightId: string): void };
 
-function ReceiptRow({ receipt, onOpenFlight }: Props & { receipt: WatchReceipt }): ReactElement {
+type RowProps = Props & { receipt: WatchReceipt };
+
+function ReceiptRow({ receipt, getTitle, onOpenFlight }: RowProps): ReactElement {
   const { t } = useTranslation();
   const { formatHoursMinutes } = useFormatter();
   const receivedText = useReceivedText(receipt.receivedAt);
@@ -23,11 +26,10 @@ function ReceiptRow({ receipt, onOpenFlight }: Props & { receipt: WatchReceipt }
     const title = flight === null ? t('watch.lastFlight.deleted') : UNKNOWN_TEXT;
     return <ListRow icon="airplane-outline" title={title} subtitle={receivedText} />;
   }
-  const route = `${flight.fromIdent ?? UNKNOWN_TEXT} → ${flight.toIdent ?? UNKNOWN_TEXT}`;
   return (
     <ListRow
       icon="airplane-outline"
-      title={flight.takeoffs > 0 ? route : t('watch.lastFlight.noFlight')}
+      title={getTitle(flight)}
       subtitle={receivedText}
       value={formatHoursMinutes(flight.flightMin)}
       onPress={() => onOpenFlight(flight.id)}
@@ -36,13 +38,13 @@ function ReceiptRow({ receipt, onOpenFlight }: Props & { receipt: WatchReceipt }
   );
 }
 
-export function LastFlightSection({ onOpenFlight }: Props): ReactElement {
+export function LastFlightSection(props: Props): ReactElement {
   const { t } = useTranslation();
   const receipt = useWatch((state) => state.lastReceipt);
   return (
     <ListSection title={t('watch.lastFlight.title')}>
       {receipt ? (
-        <ReceiptRow receipt={receipt} onOpenFlight={onOpenFlight} />
+        <ReceiptRow receipt={receipt} {...props} />
       ) : (
         <ListRow icon="airplane-outline" title={t('watch.lastFlight.none')} />
       )}

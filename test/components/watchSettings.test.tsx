@@ -112,7 +112,7 @@ test('a confirmed discard removes the transfer and acknowledges it', async () =>
   await pressByTestId('discard-transfer-invalid');
   await pressByTestId('dialog-confirm');
 
-  await waitFor(() => expect(screen.queryByTestId('pending-transfers')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('pending-transfers')).not.toBeOnTheScreen());
   expect(getReplyKinds(services)).toEqual(['ack']);
 });
 
@@ -145,5 +145,5 @@ test('an inbox that cannot be listed is reported until a retry succeeds', async 
 
   await pressByTestId('watch-check-failed-action');
 
-  expect(screen.queryByTestId('watch-check-failed')).toBeNull();
+  expect(screen.queryByTestId('watch-check-failed')).not.toBeOnTheScreen();
 });
