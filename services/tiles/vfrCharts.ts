@@ -40,7 +40,7 @@ const OPEN_FLIGHTMAPS: VfrChart = {
     { south: 34.5, west: 6.5, north: 55.2, east: 29.8 }, // Central and south-eastern Europe
     { south: 54.5, west: 8, north: 70.1, east: 31.6 }, // Denmark, Sweden and Finland
   ],
-  credit: { text: '© open flightmaps association, NASA', url: OPEN_FLIGHTMAPS_URL },
+  credit: { text: '© open flightmaps, NASA', url: OPEN_FLIGHTMAPS_URL },
 };
 
 /** A chart stays legible when it is enlarged by this many zoom levels. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_THEME } from '@/constants/theme';
 import { getMapLayer, getMapScene, moveMapCamera, pressMap } from '@/test/fakes/FakeMapRenderer';
@@ -25,10 +25,9 @@ async function showStuttgart(zoom = 10) {
   return services;
 }
 
-async function switchLayer(testId: string, isOn: boolean) {
+async function toggleLayer(testId: string) {
   await pressByTestId('open-layers');
-  fireEvent(screen.getByTestId(testId), 'valueChange', isOn);
-  await flushPendingWork();
+  await pressByTestId(testId);
 }
 
 describe('symbols', () => {
@@ -104,26 +103,26 @@ describe('layers', () => {
     ['layer-navaids', /^marker-navaid/],
   ])('hides symbols when %s is switched off', async (switchId, markerId) => {
     await showStuttgart();
-    await switchLayer(switchId, false);
+    await toggleLayer(switchId);
     expect(screen.queryAllByTestId(markerId)).toEqual([]);
   });
 
   it('draws the chart of the current cycle above the streets', async () => {
     await showStuttgart();
-    await switchLayer('layer-chart', true);
+    await toggleLayer('layer-chart');
     expect(getTileLayerIds()).toEqual(['street', 'ofm-base-2026-12-24', 'ofm-aero-2026-12-24']);
   });
 
   it('credits the chart and the streets', async () => {
     await showStuttgart();
-    await switchLayer('layer-chart', true);
+    await toggleLayer('layer-chart');
     expect(screen.getByText(/© open flightmaps/)).toBeTruthy();
     expect(screen.getByText('© OpenStreetMap contributors')).toBeTruthy();
   });
 
   it('keeps the chart and its opacity after a restart', async () => {
     const services = await showStuttgart();
-    await switchLayer('layer-chart', true);
+    await toggleLayer('layer-chart');
     await pressByText('40%');
     await restartApp(services);
     const opacities = getMapScene().background.tileLayers.map(({ opacity }) => opacity);
@@ -136,7 +135,7 @@ describe('layers', () => {
     [{ zoom: 15 }, 'Zoom out to see the VFR chart'],
   ])('says why the chart is missing at %j', async (camera, message) => {
     await showStuttgart();
-    await switchLayer('layer-chart', true);
+    await toggleLayer('layer-chart');
     await moveMapCamera(camera);
     expect(await screen.findByText(message)).toBeTruthy();
   });

@@ -6,8 +6,6 @@ import { useTheme } from '@/providers/ThemeContext';
 
 import { HALO_WIDTH } from './estimateTextWidth';
 
-export { estimateTextWidth } from './estimateTextWidth';
-
 type Props = {
   x: number;
   /** The baseline. */

@@ -7,6 +7,8 @@ export type MapSymbol = {
   waypoint: Waypoint;
   position: LatLon;
   label: string;
+  /** Minor labels are drawn in a lighter colour. */
+  isMinor: boolean;
   minZoom: number;
 };
 
@@ -21,7 +23,8 @@ const AIRSTRIP_MIN_ZOOM = 9.5;
 const MAX_NAME_LENGTH = 13;
 
 function getAirstripLabel({ municipality, name }: AirportSummary): string {
-  const text = municipality ?? name;
+  // A municipality often ends with its county, after a comma.
+  const [text] = (municipality ?? name).split(',');
   return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH - 1).trim()}…` : text;
 }
 
@@ -32,6 +35,7 @@ export function createAirportSymbol(airport: AirportSummary): MapSymbol {
     waypoint: { kind: 'airport', airport },
     position: { lat: airport.lat, lon: airport.lon },
     label: isAirstrip ? getAirstripLabel(airport) : airport.ident,
+    isMinor: isAirstrip,
     minZoom: isAirstrip ? AIRSTRIP_MIN_ZOOM : AIRPORT_MIN_ZOOM[airport.size],
   };
 }
@@ -44,6 +48,7 @@ export function createNavaidSymbol(navaid: Navaid): MapSymbol {
     waypoint: { kind: 'navaid', navaid },
     position: { lat: navaid.lat, lon: navaid.lon },
     label: `${navaid.ident} ${frequency}`,
+    isMinor: false,
     minZoom: NAVAID_MIN_ZOOM[navaid.type],
   };
 }

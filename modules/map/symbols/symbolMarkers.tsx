@@ -79,11 +79,12 @@ export function createSymbolMarkers(placed: PlacedSymbol, colors: ThemeColors): 
   const iconColor = getIconColor(symbol.waypoint, colors);
   const icon = createIconMarker(symbol, iconColor);
   if (!labelBox) return [icon];
+  const airportColor = symbol.isMinor ? colors.secondaryText : colors.text;
   const label = createTextMarker({
     id: `label-${symbol.id}`,
     position: symbol.position,
     text: symbol.label,
-    color: symbol.waypoint.kind === 'airport' ? colors.text : iconColor,
+    color: symbol.waypoint.kind === 'airport' ? airportColor : iconColor,
     offset: { x: labelBox.x - box.x, y: labelBox.y - box.y },
   });
   return [icon, label];

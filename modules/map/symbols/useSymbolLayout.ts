@@ -1,42 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getBoundsAround, getDistanceNm } from '@/aviation/geodesy';
 import { getViewportBounds } from '@/aviation/mercator';
 import { useStorage } from '@/providers/ServicesContext';
-import type { AviationRepository } from '@/services/aviation-data/AviationRepository';
-import type { GeoBounds, LatLon } from '@/types/geo';
+import type { LatLon } from '@/types/geo';
 import type { MapViewport } from '@/types/mapScene';
 
 import { layoutSymbols, SYMBOL_MARGIN_PT, type SymbolLayout } from './layoutSymbols';
-import {
-  createAirportSymbol,
-  createNavaidSymbol,
-  type MapSymbol,
-  MIN_SYMBOL_ZOOM,
-} from './mapSymbols';
+import { loadSymbolAt, loadSymbols } from './loadSymbols';
+import { type MapSymbol, MIN_SYMBOL_ZOOM } from './mapSymbols';
 import { useMapLayers } from '../mapLayersStore';
-
-const MAX_AIRPORT_ROW_COUNT = 250;
-const MAX_NAVAID_ROW_COUNT = 80;
-const SAME_POSITION_RADIUS_NM = 0.01;
-
-async function loadSymbols(aviation: AviationRepository, bounds: GeoBounds): Promise<MapSymbol[]> {
-  const [airports, navaids] = await Promise.all([
-    aviation.findAirportsInBounds(bounds, MAX_AIRPORT_ROW_COUNT),
-    aviation.findNavaidsInBounds(bounds, MAX_NAVAID_ROW_COUNT),
-  ]);
-  return [...airports.map(createAirportSymbol), ...navaids.map(createNavaidSymbol)];
-}
-
-async function loadSymbolAt(
-  aviation: AviationRepository,
-  position: LatLon
-): Promise<MapSymbol | null> {
-  const symbols = await loadSymbols(aviation, getBoundsAround(position, SAME_POSITION_RADIUS_NM));
-  const getDistance = (symbol: MapSymbol): number => getDistanceNm(position, symbol.position);
-  return symbols.sort((first, second) => getDistance(first) - getDistance(second)).at(0) ?? null;
-}
 
 function useSymbolAt(position: LatLon | null): MapSymbol | null {
   const { aviation } = useStorage();

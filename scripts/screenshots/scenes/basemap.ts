@@ -60,7 +60,7 @@ export const scenes: Scene[] = [
       await capture('chart-offline');
       await page.getByTestId('close-panel').click();
       await parkAt(page, { lat: 51.28, lon: -0.78 });
-      await page.getByTestId('chart-message').waitFor();
+      await page.getByTestId('marker-airport-EGLF').waitFor();
       await capture('no-chart');
     },
   },

@@ -101,6 +101,10 @@ describe('layoutSymbols', () => {
     const symbol = createSymbol('DE-0114', 200, 400, { municipality: 'Kirchheim unter Teck' });
     expect(symbol.label).toBe('Kirchheim un…');
   });
+
+  it("leaves the county out of an airstrip's label", () => {
+    expect(createSymbol('GB-0381', 0, 0, { municipality: 'Hook, Hampshire' }).label).toBe('Hook');
+  });
 });
 
 describe('findWaypointAt', () => {
