@@ -27,7 +27,7 @@ function getMapProps() {
 
 /** Runs `action`, then lets the database reads and renders that it causes finish. */
 async function actOnMap(action: (props: MapRendererProps) => void) {
-  act(() => action(getMapProps()));
+  await act(async () => action(getMapProps()));
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
