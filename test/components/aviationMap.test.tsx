@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_THEME } from '@/constants/theme';
-import { getMapLayer, getMapScene, moveMapCamera, pressMap } from '@/test/fakes/FakeMapRenderer';
+import { getMapLayer, getMapScene, longPressMap, moveMapCamera, pressMap } from '@/test/fakes/FakeMapRenderer';
 import {
   createTestServices,
   flushPendingWork,
@@ -63,6 +63,15 @@ describe('symbols', () => {
     await moveMapCamera({ zoom: 6 });
     await screen.findByTestId('marker-airport-EDDF');
     expect(findSymbol('airport-EDST')).toBeDefined();
+  });
+
+  it('keeps a selected navaid while navaids are switched off', async () => {
+    await showStuttgart();
+    const navaid = getMapLayer('symbols')!.markers!.find(({ id }) => id.startsWith('navaid'))!;
+    await toggleLayer('layer-navaids');
+    await pressByTestId('close-panel');
+    await longPressMap(navaid.position);
+    expect(await screen.findByTestId(`marker-${navaid.id}`)).toBeTruthy();
   });
 
   it('draws runways and their designators close in', async () => {
