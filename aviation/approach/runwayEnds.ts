@@ -2,9 +2,14 @@ import type { Airport, Runway } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 import type { Approach } from '@/types/navigation';
 
-import { normalizeBearing } from '../angles';
+import { getAngleDifference, normalizeBearing } from '../angles';
 import { getDestination } from '../geodesy';
 import { METERS_PER_NM } from '../units';
+import { type Centreline, getCentrelinePoint } from './glidepath';
+
+/** Drawn where the length is unknown. It is never shown as a number. */
+export const NOMINAL_RUNWAY_LENGTH_M = 600;
+const MAX_COURSE_MISMATCH_DEG = 45;
 
 /** The three values that place a glidepath. */
 export type ThresholdData = Pick<Approach, 'threshold' | 'thresholdElevFt' | 'courseTrueDeg'>;
@@ -17,8 +22,7 @@ export type ThresholdEstimate = {
 
 export type ConfirmedThreshold = ThresholdData & { runwayEnd: string };
 
-/** `runway` is `null` for an end that the pilot added to an airport with none on file. */
-export type RunwayEnd = { ident: string; runway: Runway | null } & (
+export type RunwayEnd = { runway: Runway } & (
   | { source: 'surveyed' | 'confirmed'; data: ThresholdData }
   | { source: 'estimated'; data: ThresholdEstimate }
 );
@@ -30,45 +34,84 @@ export function getSurveyedPosition({ thrLat, thrLon }: Runway): LatLon | null {
 }
 
 /** Returns `null` unless position, elevation and course are all surveyed. */
-export function getSurveyedThreshold(runway: Runway): ThresholdData | null {
+function getSurveyedThreshold(runway: Runway): ThresholdData | null {
   const threshold = getSurveyedPosition(runway);
   const { thrElevFt, trueHdg, isHeadingSurveyed } = runway;
   if (!threshold || thrElevFt === null || trueHdg === null || !isHeadingSurveyed) return null;
   return { threshold, thresholdElevFt: thrElevFt, courseTrueDeg: trueHdg };
 }
 
-/** Assumes that the airport's reference point is the middle of the runway. */
-function estimatePosition(airport: Airport, runway: Runway | null): LatLon {
-  if (runway === null || runway.trueHdg === null || runway.lengthM === null) {
-    return { lat: airport.lat, lon: airport.lon };
-  }
-  const offsetM = runway.displacedThresholdM - runway.lengthM / 2;
-  return getDestination(airport, runway.trueHdg, offsetM / METERS_PER_NM);
+/** Stands for an end that the pilot adds to an airport with no runway on file. */
+function createUnlistedRunway(airportIdent: string, endIdent: string): Runway {
+  return {
+    airportIdent,
+    endIdent,
+    oppositeEndIdent: null,
+    thrLat: null,
+    thrLon: null,
+    thrElevFt: null,
+    trueHdg: null,
+    isHeadingSurveyed: false,
+    lengthM: null,
+    widthM: null,
+    displacedThresholdM: 0,
+    surface: null,
+  };
 }
 
-/** Keeps each surveyed value, and estimates the others from the airport. */
-export function estimateThreshold(airport: Airport, runway: Runway | null): ThresholdEstimate {
+/**
+ * Keeps each surveyed value. The others come from the opposite end if the pilot has confirmed it,
+ * or else assume that the airport's reference point is the middle of the runway.
+ */
+function estimateThreshold(
+  airport: Airport,
+  runway: Runway,
+  oppositeEnd?: ThresholdData
+): ThresholdEstimate {
+  const { lengthM, displacedThresholdM, trueHdg, isHeadingSurveyed } = runway;
+  const courseTrueDeg =
+    oppositeEnd && !isHeadingSurveyed ? normalizeBearing(oppositeEnd.courseTrueDeg + 180) : trueHdg;
+
+  function estimatePosition(): LatLon {
+    if (courseTrueDeg === null || lengthM === null) return { lat: airport.lat, lon: airport.lon };
+    const offsetM = displacedThresholdM - (oppositeEnd ? lengthM : lengthM / 2);
+    return getDestination(
+      oppositeEnd?.threshold ?? airport,
+      courseTrueDeg,
+      offsetM / METERS_PER_NM
+    );
+  }
+
   return {
-    threshold: (runway && getSurveyedPosition(runway)) ?? estimatePosition(airport, runway),
-    thresholdElevFt: runway?.thrElevFt ?? airport.elevFt,
-    courseTrueDeg: runway?.trueHdg ?? null,
+    threshold: getSurveyedPosition(runway) ?? estimatePosition(),
+    thresholdElevFt: runway.thrElevFt ?? airport.elevFt,
+    courseTrueDeg,
   };
+}
+
+/** The ident is empty until the pilot's course gives the runway its number. */
+export function createNewRunwayEnd(airport: Airport): RunwayEnd {
+  const runway = createUnlistedRunway(airport.ident, '');
+  return { runway, source: 'estimated', data: estimateThreshold(airport, runway) };
 }
 
 /** Lists the ends on file, then those that the pilot added. A survey overrides a confirmation. */
 export function listRunwayEnds(airport: Airport, confirmed: ConfirmedThreshold[]): RunwayEnd[] {
-  const endsOnFile = airport.runways.map((runway): RunwayEnd => {
-    const ident = runway.endIdent;
+  const confirmedByEnd = new Map<string | null, ThresholdData>(
+    confirmed.map((data) => [data.runwayEnd, data])
+  );
+  const addedRunways = confirmed
+    .filter(({ runwayEnd }) => !airport.runways.some(({ endIdent }) => endIdent === runwayEnd))
+    .map(({ runwayEnd }) => createUnlistedRunway(airport.ident, runwayEnd));
+
+  return [...airport.runways, ...addedRunways].map((runway): RunwayEnd => {
     const surveyedData = getSurveyedThreshold(runway);
-    if (surveyedData) return { ident, runway, source: 'surveyed', data: surveyedData };
-    const confirmedData = confirmed.find(({ runwayEnd }) => runwayEnd === ident);
-    if (confirmedData) return { ident, runway, source: 'confirmed', data: confirmedData };
-    return { ident, runway, source: 'estimated', data: estimateThreshold(airport, runway) };
+    if (surveyedData) return { runway, source: 'surveyed', data: surveyedData };
+    const confirmedData = confirmedByEnd.get(runway.endIdent);
+    if (confirmedData) return { runway, source: 'confirmed', data: confirmedData };
+    const data = estimateThreshold(airport, runway, confirmedByEnd.get(runway.oppositeEndIdent));
+    return { runway, source: 'estimated', data };
   });
-  const addedEnds = confirmed
-    .filter(({ runwayEnd }) => !endsOnFile.some(({ ident }) => ident === runwayEnd))
-    .map((data): RunwayEnd => ({ ident: data.runwayEnd, runway: null, source: 'confirmed', data }));
-  return [...endsOnFile, ...addedEnds];
 }
 
 /** Returns the runway number for a magnetic course, from `01` to `36`. */
@@ -76,25 +119,38 @@ export function getRunwayNumber(courseMagneticDeg: number): string {
   return String(Math.round(normalizeBearing(courseMagneticDeg) / 10) || 36).padStart(2, '0');
 }
 
+/** Catches the course of the opposite end, which would put the glidepath over the wrong side. */
+export function isPlausibleCourse({ trueHdg }: Runway, courseTrueDeg: number): boolean {
+  if (trueHdg === null) return true;
+  return Math.abs(getAngleDifference(trueHdg, courseTrueDeg)) <= MAX_COURSE_MISMATCH_DEG;
+}
+
+/** Returns where the runway begins, before any displaced threshold, and where it ends. */
+export function getRunwayExtent(runway: Runway, centreline: Centreline): [LatLon, LatLon] {
+  const landingLengthM = getLandingLengthM(runway) ?? NOMINAL_RUNWAY_LENGTH_M;
+  return [
+    getCentrelinePoint(centreline, runway.displacedThresholdM / METERS_PER_NM),
+    getCentrelinePoint(centreline, -landingLengthM / METERS_PER_NM),
+  ];
+}
+
 /** Returns the length beyond the landing threshold. */
-export function getLandingLengthM(runway: Runway | null): number | null {
-  if (runway === null || runway.lengthM === null) return null;
-  return runway.lengthM - runway.displacedThresholdM;
+function getLandingLengthM({ lengthM, displacedThresholdM }: Runway): number | null {
+  return lengthM === null ? null : lengthM - displacedThresholdM;
 }
 
 export function createApproach(
-  airportIdent: string,
-  { ident, runway, data }: FlyableRunwayEnd,
+  { runway, data }: FlyableRunwayEnd,
   thresholdCrossingHeightFt: number
 ): Approach {
   return {
-    airportIdent,
-    runwayEnd: ident,
+    airportIdent: runway.airportIdent,
+    runwayEnd: runway.endIdent,
     threshold: data.threshold,
     thresholdElevFt: data.thresholdElevFt,
     courseTrueDeg: data.courseTrueDeg,
     thresholdCrossingHeightFt,
     runwayLengthM: getLandingLengthM(runway),
-    runwayWidthM: runway?.widthM ?? null,
+    runwayWidthM: runway.widthM,
   };
 }

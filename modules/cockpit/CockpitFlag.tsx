@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusFlag } from '@/components/StatusFlag';
+import { usePosition } from '@/modules/position/positionStore';
+
+/** Says why the view is empty. */
+export function CockpitFlag(): ReactElement | null {
+  const { t } = useTranslation();
+  const hasFix = usePosition(({ guidanceFix }) => guidanceFix !== null);
+  const hasAltitude = usePosition(({ guidanceFix }) => guidanceFix?.altMslFt !== null);
+  if (hasFix && hasAltitude) return null;
+  return (
+    <StatusFlag
+      tone={hasFix ? 'caution' : 'warning'}
+      title={t(hasFix ? 'approach.status.noAltitude' : 'approach.status.noGps')}
+      message={t(hasFix ? 'cockpit.noAltitudeHint' : 'approach.hint.noGps')}
+      testID="cockpit-flag"
+    />
+  );
+}

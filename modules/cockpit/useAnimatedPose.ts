@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { toTrueBearing } from '@/aviation/declination';
+import { getDistanceNm } from '@/aviation/geodesy';
+import {
+  type Motion,
+  type Pose,
+  PREDICTION_MS,
+  predictPose,
+  unwrapPose,
+} from '@/aviation/perspective/pose';
+import { type PositionState, usePositionStore } from '@/modules/position/positionStore';
+
+/** Gliding across a longer jump would show positions at which the aircraft never was. */
+const MAX_ANIMATED_DISTANCE_NM = 0.3;
+const TIMING = { duration: PREDICTION_MS, easing: Easing.linear };
+
+/** Returns `null` without a position or an altitude. With no heading at all, the view faces north. */
+export function getMotion(state: PositionState): Motion | null {
+  const { guidanceFix: fix, compassHeadingMagneticDeg, declinationDeg, verticalSpeedFpm } = state;
+  if (fix === null || fix.altMslFt === null) return null;
+  return {
+    fix,
+    altitudeFt: fix.altMslFt,
+    headingTrueDeg:
+      fix.trackTrueDeg ?? toTrueBearing(compassHeadingMagneticDeg, declinationDeg) ?? 0,
+    verticalSpeedFpm: verticalSpeedFpm ?? 0,
+  };
+}
+
+/**
+ * On each fix, the pose moves towards where the aircraft will be at the next one. Moving towards
+ * the fix itself would leave the picture a second behind the needles. The caller never re-renders.
+ */
+export function useAnimatedPose(): SharedValue<Pose | null> {
+  const positionStore = usePositionStore();
+  const [initialPose] = useState(() => {
+    const motion = getMotion(positionStore.getState());
+    return motion && predictPose(motion, 0);
+  });
+  const pose = useSharedValue(initialPose);
+
+  useEffect(() => {
+    let targetPose = initialPose;
+
+    function followPosition(state: PositionState): void {
+      const motion = getMotion(state);
+      if (motion === null) return;
+      if (!targetPose || getDistanceNm(targetPose, motion.fix) > MAX_ANIMATED_DISTANCE_NM) {
+        targetPose = predictPose(motion, 0);
+        pose.set(targetPose);
+      }
+      targetPose = unwrapPose(predictPose(motion, PREDICTION_MS), targetPose);
+      pose.set(withTiming(targetPose, TIMING));
+    }
+
+    followPosition(positionStore.getState());
+    const unsubscribe = positionStore.subscribe(followPosition);
+    return () => {
+      unsubscribe();
+      cancelAnimation(pose);
+    };
+  }, [initialPose, pose, positionStore]);
+
+  return pose;
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { DeviationBar } from './DeviationBar';
+
+/** Both bars, along the right and bottom edges of the parent. */
+export function DeviationBars(): ReactElement {
+  const { isShort } = useWindowLayout();
+  const size = isShort ? { length: 176, thickness: 30 } : { length: 228, thickness: 36 };
+  return (
+    <>
+      <View style={styles.vertical}>
+        <DeviationBar axis="vertical" {...size} testID="vertical-bar" />
+      </View>
+      <View style={styles.lateral}>
+        <DeviationBar axis="lateral" {...size} testID="lateral-bar" />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  vertical: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+  lateral: { position: 'absolute', right: 0, bottom: 12, left: 0, alignItems: 'center' },
+});
