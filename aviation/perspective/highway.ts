@@ -5,9 +5,18 @@ import {
   traceSegment,
   type WorldPoint,
 } from './projection';
-import { type Axis, createAxis, getAxisPoint, getDistanceAheadFt } from './tangentPlane';
+import {
+  type Axis,
+  createAxis,
+  getAxisPoint,
+  getDistanceAheadFt,
+  getDistanceRightFt,
+} from './tangentPlane';
 
 const BOXES_AHEAD_COUNT = 7;
+/** Beside the highway the nearest boxes are out of view, so the row extends further ahead. */
+const EXTRA_LENGTH_PER_OFFSET = 5;
+const MAX_BOXES_AHEAD_COUNT = 40;
 /** These come into view when the camera pulls back, and on the way to final. */
 const BOXES_BEHIND_COUNT = 8;
 const BOX_ASPECT_RATIO = 1.8;
@@ -90,7 +99,10 @@ export function traceHighway(
   const axis = createAxis(end, bearingRad ?? Math.atan2(end.x - aircraft.x, end.y - aircraft.y));
   const remainingFt = Math.min(-getDistanceAheadFt(axis, aircraft), lengthFt);
   const abeamIndex = Math.floor(Math.max(remainingFt, 0) / spacingFt);
-  const firstIndex = Math.max(abeamIndex - BOXES_AHEAD_COUNT + 1, 0);
+  const extraCount =
+    (Math.abs(getDistanceRightFt(axis, aircraft)) * EXTRA_LENGTH_PER_OFFSET) / spacingFt;
+  const aheadCount = Math.min(BOXES_AHEAD_COUNT + Math.floor(extraCount), MAX_BOXES_AHEAD_COUNT);
+  const firstIndex = Math.max(abeamIndex - aheadCount + 1, 0);
   const lastIndex = Math.min(abeamIndex + BOXES_BEHIND_COUNT, lengthFt / spacingFt);
 
   for (let index = firstIndex; index <= lastIndex; index++) {

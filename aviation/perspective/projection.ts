@@ -85,6 +85,22 @@ function getPlaneDistance(plane: ClipPlane, { right, up, depth }: CameraVector):
   return plane.right * right + plane.up * up + plane.depth * depth - plane.offset;
 }
 
+/**
+ * Returns a bit for each of `clipPlanes` that the point lies outside. Most shapes are wholly
+ * inside or outside, and this spares them the clipping.
+ */
+function getOutcode({ clipPlanes }: Camera, { right, up, depth }: CameraVector): number {
+  'worklet';
+  let outcode = 0;
+  for (let index = 0; index < clipPlanes.length; index++) {
+    const plane = clipPlanes[index];
+    if (plane.right * right + plane.up * up + plane.depth * depth < plane.offset) {
+      outcode |= 1 << index;
+    }
+  }
+  return outcode;
+}
+
 function interpolateVector(from: CameraVector, to: CameraVector, fraction: number): CameraVector {
   'worklet';
   return {
@@ -108,10 +124,7 @@ function toScreen(lens: Lens, { right, up, depth }: CameraVector): ScreenPoint {
 export function projectPoint(camera: Camera, point: WorldPoint): ScreenPoint | null {
   'worklet';
   const vector = toCameraSpace(camera, point);
-  for (let index = 0; index < camera.clipPlanes.length; index++) {
-    if (getPlaneDistance(camera.clipPlanes[index], vector) < 0) return null;
-  }
-  return toScreen(camera.lens, vector);
+  return getOutcode(camera, vector) === 0 ? toScreen(camera.lens, vector) : null;
 }
 
 /** Returns the visible part as SVG path data, or an empty string. */
@@ -156,8 +169,18 @@ function clipPolygon(vertices: CameraVector[], plane: ClipPlane): CameraVector[]
 /** Returns the visible part as closed SVG path data, or an empty string. */
 export function tracePolygon(camera: Camera, points: WorldPoint[]): string {
   'worklet';
-  let vertices = points.map((point) => toCameraSpace(camera, point));
-  for (let index = 0; index < camera.clipPlanes.length; index++) {
+  let vertices: CameraVector[] = [];
+  let outsideAll = ~0;
+  let outsideAny = 0;
+  for (let index = 0; index < points.length; index++) {
+    const vertex = toCameraSpace(camera, points[index]);
+    const outcode = getOutcode(camera, vertex);
+    outsideAll &= outcode;
+    outsideAny |= outcode;
+    vertices.push(vertex);
+  }
+  if (outsideAll !== 0) return '';
+  for (let index = 0; outsideAny !== 0 && index < camera.clipPlanes.length; index++) {
     vertices = clipPolygon(vertices, camera.clipPlanes[index]);
     if (vertices.length === 0) return '';
   }

@@ -1,8 +1,9 @@
-import { type Camera, toCameraSpace, tracePolygon } from './projection';
+import { type Camera, tracePolygon, type WorldPoint } from './projection';
 import { type Axis, getAxisPoint, getDistanceAheadFt } from './tangentPlane';
 
 /** Further away, markings are smaller than a pixel. */
 const MARKING_RANGE_FT = 16_000;
+const END_MARKING_RANGE_FT = 11_000;
 /** Limits the time of one frame at an airport with many runways. */
 const MAX_MARKED_RUNWAY_COUNT = 2;
 const THRESHOLD_STRIPES_PER_SIDE = 4;
@@ -75,6 +76,11 @@ function traceEndMarkings(camera: Camera, axis: Axis, runway: RunwayShape): stri
   return path;
 }
 
+function getDistanceFt({ position }: Camera, { x, y, z }: WorldPoint): number {
+  'worklet';
+  return Math.hypot(x - position.x, y - position.y, z - position.z);
+}
+
 function traceMarkings(camera: Camera, runway: RunwayShape): string {
   'worklet';
   const { axis, lengthFt } = runway;
@@ -83,8 +89,12 @@ function traceMarkings(camera: Camera, runway: RunwayShape): string {
     sinBearing: -axis.sinBearing,
     cosBearing: -axis.cosBearing,
   };
-  let path =
-    traceEndMarkings(camera, axis, runway) + traceEndMarkings(camera, oppositeAxis, runway);
+  let path = '';
+  for (const endAxis of [axis, oppositeAxis]) {
+    if (getDistanceFt(camera, endAxis.origin) < END_MARKING_RANGE_FT) {
+      path += traceEndMarkings(camera, endAxis, runway);
+    }
+  }
 
   const centrelineFt = lengthFt - 2 * CENTRELINE_START_FT;
   const dashCount = Math.min(
@@ -103,8 +113,7 @@ function traceMarkings(camera: Camera, runway: RunwayShape): string {
 function getNearestDistanceFt(camera: Camera, { axis, lengthFt }: RunwayShape): number {
   'worklet';
   const abeamFt = Math.min(Math.max(getDistanceAheadFt(axis, camera.position), 0), lengthFt);
-  const { right, up, depth } = toCameraSpace(camera, getAxisPoint(axis, abeamFt, 0, 0));
-  return Math.hypot(right, up, depth);
+  return getDistanceFt(camera, getAxisPoint(axis, abeamFt, 0, 0));
 }
 
 /** The first visible runways in the list get markings. */

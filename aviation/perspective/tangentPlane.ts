@@ -63,3 +63,8 @@ export function getDistanceAheadFt(axis: Axis, point: WorldPoint): number {
   'worklet';
   return (point.x - axis.origin.x) * axis.sinBearing + (point.y - axis.origin.y) * axis.cosBearing;
 }
+
+export function getDistanceRightFt(axis: Axis, point: WorldPoint): number {
+  'worklet';
+  return (point.x - axis.origin.x) * axis.cosBearing - (point.y - axis.origin.y) * axis.sinBearing;
+}

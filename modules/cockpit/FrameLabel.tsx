@@ -42,7 +42,13 @@ const styles = StyleSheet.create({
   },
   heading: { top: -26 },
   place: { top: 7 },
-  headingText: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 16, textShadowRadius: 3 },
+  headingText: {
+    fontFamily: FONTS.bold,
+    fontSize: 13,
+    lineHeight: 16,
+    textShadowRadius: 3,
+    textShadowOffset: { width: 0, height: 1 },
+  },
   placeText: {
     paddingHorizontal: 6,
     borderRadius: RADIUS.pill,

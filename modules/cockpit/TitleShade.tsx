@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useScenePalette } from './scenePalette';
 
-const FADE_HEIGHT = 48;
+const FADE_HEIGHT = 90;
 
 type Props = { width: number; height: number };
 
@@ -18,7 +18,7 @@ export function TitleShade({ width, height }: Props): ReactElement {
       <Defs>
         <LinearGradient id={id} x1={0} x2={0} y1={0} y2={1}>
           <Stop offset={0} stopColor={zenith} stopOpacity={0.95} />
-          <Stop offset={height / size.height} stopColor={zenith} stopOpacity={0.7} />
+          <Stop offset={height / size.height} stopColor={zenith} stopOpacity={0.62} />
           <Stop offset={1} stopColor={zenith} stopOpacity={0} />
         </LinearGradient>
       </Defs>

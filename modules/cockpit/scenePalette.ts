@@ -2,8 +2,8 @@ import { useTheme } from '@/providers/ThemeContext';
 
 const DAY_PALETTE = {
   zenith: '#123F7C',
-  sky: '#3F7CC0',
-  skyHaze: '#93C2EC',
+  sky: '#3772B6',
+  skyHaze: '#7FB2E4',
   groundHaze: '#8CA177',
   ground: '#4F6C3E',
   nadir: '#35502B',

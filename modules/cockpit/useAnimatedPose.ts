@@ -18,8 +18,8 @@ import {
 } from '@/aviation/perspective/pose';
 import { type PositionState, usePositionStore } from '@/modules/position/positionStore';
 
-/** Gliding across a longer jump would show positions at which the aircraft never was. */
-const MAX_ANIMATED_DISTANCE_NM = 0.3;
+/** Animating across a longer jump would show positions at which the aircraft never was. */
+const MAX_ANIMATED_DISTANCE_NM = 0.1;
 const TIMING = { duration: PREDICTION_MS, easing: Easing.linear };
 
 /** Returns `null` without a position or an altitude. With no heading at all, the view faces north. */
@@ -48,17 +48,15 @@ export function useAnimatedPose(): SharedValue<Pose | null> {
   const pose = useSharedValue(initialPose);
 
   useEffect(() => {
-    let targetPose = initialPose;
-
     function followPosition(state: PositionState): void {
       const motion = getMotion(state);
       if (motion === null) return;
-      if (!targetPose || getDistanceNm(targetPose, motion.fix) > MAX_ANIMATED_DISTANCE_NM) {
-        targetPose = predictPose(motion, 0);
-        pose.set(targetPose);
+      let startPose = pose.get();
+      if (!startPose || getDistanceNm(startPose, motion.fix) > MAX_ANIMATED_DISTANCE_NM) {
+        startPose = predictPose(motion, 0);
+        pose.set(startPose);
       }
-      targetPose = unwrapPose(predictPose(motion, PREDICTION_MS), targetPose);
-      pose.set(withTiming(targetPose, TIMING));
+      pose.set(withTiming(unwrapPose(predictPose(motion, PREDICTION_MS), startPose), TIMING));
     }
 
     followPosition(positionStore.getState());
@@ -67,7 +65,7 @@ export function useAnimatedPose(): SharedValue<Pose | null> {
       unsubscribe();
       cancelAnimation(pose);
     };
-  }, [initialPose, pose, positionStore]);
+  }, [pose, positionStore]);
 
   return pose;
 }

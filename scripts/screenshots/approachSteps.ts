@@ -4,7 +4,8 @@ import { type FinalPosition, generateFinal, STUTTGART_25 } from '@/dev/simulatio
 
 /** Fills the window over which vertical speed is smoothed. */
 const LEAD_IN_SECONDS = 10;
-const LEAD_IN_NM = 0.25;
+const POSE_ANIMATION_MS = 700;
+const LEAD_IN_NM = 0.275;
 
 export async function openRunwayPicker(page: Page, airportIdent: string): Promise<void> {
   await page.getByTestId('approach-search').fill(airportIdent);
@@ -29,6 +30,7 @@ export async function flyFinal(page: Page, position: FinalPosition): Promise<voi
     },
     [generateFinal(STUTTGART_25, start, -1), LEAD_IN_SECONDS] as const
   );
+  await page.waitForTimeout(POSE_ANIMATION_MS);
 }
 
 export async function loseGps(page: Page): Promise<void> {

@@ -70,6 +70,7 @@ function CompactGuidance({ approach }: { approach: Approach }): ReactElement {
           quantity={approach.runwayEnd}
           fontSize={cell.fontSize}
           color="courseOnInstrument"
+          style={styles.cell}
         />
         <Readout {...cell} label={t('approach.distanceShort')} quantity={distance} />
         <Readout

@@ -10,7 +10,7 @@ const POSITIONS: Record<string, FinalPosition> = {
   low: { distanceNm: 3, abovePathFt: -150 },
   offset: { distanceNm: 1.9, abovePathFt: 50, rightNm: -0.02 },
   'not-on-final': { distanceNm: 4, rightNm: 0.9 },
-  'past-threshold': { distanceNm: -0.02 },
+  'past-threshold': { distanceNm: -0.04 },
   'no-altitude': { distanceNm: 2, altMslFt: null },
   'inaccurate-altitude': { distanceNm: 2, verticalAccuracyFt: 250 },
 };
@@ -20,6 +20,10 @@ export const scenes: Scene[] = [
     name: 'approach-setup',
     async run(page, capture) {
       await page.getByTestId('open-approach').click();
+      await page
+        .getByTestId(/^approach-airport-[A-Z]/)
+        .first()
+        .waitFor();
       await capture('airports');
       await page.getByTestId('approach-search').fill('qqqq');
       await capture('no-results');
