@@ -62,7 +62,7 @@ function MapScreenContent({ navigation, route }: Props): ReactElement {
       <MovingMap
         mode={mode}
         frame={frame}
-        onPress={handleMapPress}
+        onPress={(position, waypoint) => void handleMapPress(position, waypoint)}
         onLongPress={(position) => changeMode({ kind: 'point', position })}
       />
       <View

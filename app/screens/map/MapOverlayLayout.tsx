@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_SIZE, SIDE_PANEL_WIDTH } from '@/constants/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { FOOTER_HEIGHT } from '@/modules/map/MapFooter';
 
 const MARGIN = 12;
 export const OVERLAY_GAP = 8;
-/** The map's scale and credits lie along the bottom of the clear area. */
-const FOOTER_CLEARANCE = 26;
-const BUTTON_COLUMN_HEIGHT = 3 * CONTROL_SIZE + 2 * OVERLAY_GAP + FOOTER_CLEARANCE;
+const MAX_STACK_WIDTH = 460;
+/** Three buttons, above the map's scale and credits. */
+const BUTTON_COLUMN_HEIGHT = 3 * CONTROL_SIZE + 2 * OVERLAY_GAP + FOOTER_HEIGHT;
 
 type Props = {
   instruments: ReactNode;
@@ -26,8 +27,8 @@ type Props = {
 };
 
 /**
- * Stacks the overlays, so that none can cover another. A wide window has the instruments and the
- * bars in a side column, which an open panel replaces.
+ * Stacks the overlays, so that none can cover another. A phone in landscape has the instruments
+ * and the bars in a side column, which an open panel replaces.
  */
 export function MapOverlayLayout({
   instruments,
@@ -43,17 +44,12 @@ export function MapOverlayLayout({
   const [column, setColumn] = useState<LayoutRectangle | null>(null);
   const [body, setBody] = useState<LayoutRectangle | null>(null);
   const hasPanel = panelFrame !== null;
-  const hasSideColumn = isWide && !hasPanel;
+  const hasSideColumn = isWide && isShort && !hasPanel;
   const fitsButtonColumn = body === null || body.height >= BUTTON_COLUMN_HEIGHT;
-  const isTablet = isWide && !isShort;
 
   useEffect(() => {
-    if (!column || !body) return;
-    // A tablet's side column is mostly empty, so the whole width counts as clear.
-    const x = isTablet && !hasPanel ? MARGIN : column.x;
-    const width = column.x + column.width - x;
-    onClearAreaChange({ x, y: column.y + body.y, width, height: body.height });
-  }, [column, body, isTablet, hasPanel, onClearAreaChange]);
+    if (column && body) onClearAreaChange({ ...column, y: column.y + body.y, height: body.height });
+  }, [column, body, onClearAreaChange]);
 
   const padding = {
     paddingTop: Math.max(insets.top + 4, OVERLAY_GAP),
@@ -74,16 +70,18 @@ export function MapOverlayLayout({
         onLayout={({ nativeEvent }) => setColumn(nativeEvent.layout)}
         style={styles.column}
         testID="map-overlay-column">
-        {!hasSideColumn && <View style={styles.instruments}>{instruments}</View>}
-        {banners}
+        <View style={[styles.stack, styles.header]}>
+          {!hasSideColumn && <View style={styles.instruments}>{instruments}</View>}
+          {banners}
+        </View>
         <View
           onLayout={({ nativeEvent }) => setBody(nativeEvent.layout)}
-          style={styles.body}
+          style={[styles.body, !hasPanel && styles.bodyWithButtons]}
           testID="map-overlay-body">
           <View style={[styles.buttons, !fitsButtonColumn && styles.buttonRow]}>{buttons}</View>
-          {search && <View style={styles.search}>{search}</View>}
+          {search && <View style={[styles.stack, styles.search]}>{search}</View>}
         </View>
-        {!isWide && <View style={styles.bars}>{bars}</View>}
+        {!hasSideColumn && !hasPanel && <View style={[styles.stack, styles.bars]}>{bars}</View>}
       </View>
     </View>
   );
@@ -98,10 +96,18 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { flex: 1, pointerEvents: 'box-none' },
+  stack: {
+    width: '100%',
+    maxWidth: MAX_STACK_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  header: { flexShrink: 1 },
   instruments: { marginBottom: OVERLAY_GAP },
-  body: { flex: 1, minHeight: CONTROL_SIZE + FOOTER_CLEARANCE, pointerEvents: 'box-none' },
+  body: { flex: 1, pointerEvents: 'box-none' },
+  bodyWithButtons: { minHeight: CONTROL_SIZE + FOOTER_HEIGHT },
   buttons: { position: 'absolute', right: 0, gap: OVERLAY_GAP, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row' },
-  search: { flex: 1, pointerEvents: 'box-none' },
+  search: { flex: 1 },
   bars: { gap: OVERLAY_GAP, paddingBottom: MARGIN, pointerEvents: 'box-none' },
 });

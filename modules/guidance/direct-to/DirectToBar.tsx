@@ -15,6 +15,9 @@ import type { NavTarget } from '@/types/navigation';
 import { computeDirectToGuidance } from './computeDirectToGuidance';
 import { selectDirectToTarget, useActiveNav } from '../activeNavStore';
 
+/** A longer ident is set smaller, because the figures beside it never shrink. */
+const MAX_FULL_SIZE_LENGTH = 5;
+
 type Props = { onShowTarget(target: NavTarget): void };
 
 export function DirectToBar({ onShowTarget }: Props): ReactElement | null {
@@ -45,34 +48,36 @@ function GuidanceReadouts({ target }: { target: NavTarget }): ReactElement {
   const fix = usePosition((state) => state.fix);
   const declinationDeg = usePosition((state) => state.declinationDeg);
   const guidance = fix && computeDirectToGuidance(fix, target, declinationDeg);
-  const readoutProps = { fontSize: isNarrow ? 16 : 20, style: styles.readout };
+  const fontSize = isNarrow ? 16 : 20;
+  const targetLabel = target.ident ?? t('navigation.directTo.point');
   return (
     <>
       <View style={styles.row}>
         <Readout
           label={t('navigation.directTo.target')}
-          quantity={target.ident ?? t('navigation.directTo.point')}
+          quantity={targetLabel}
           color="course"
           testID="direct-to-target"
-          {...readoutProps}
+          fontSize={targetLabel.length > MAX_FULL_SIZE_LENGTH ? fontSize - 3 : fontSize}
+          style={styles.target}
         />
         <Readout
           label={t('navigation.directTo.course')}
           quantity={formatter.formatBearing(guidance?.courseMagneticDeg ?? null, 'magnetic')}
           testID="direct-to-course"
-          {...readoutProps}
+          fontSize={fontSize}
         />
         <Readout
           label={t('navigation.directTo.distance')}
           quantity={formatter.formatDistance(guidance?.distanceNm ?? null)}
           testID="direct-to-distance"
-          {...readoutProps}
+          fontSize={fontSize}
         />
         <Readout
           label={t('navigation.directTo.ete')}
           quantity={formatter.formatDuration(guidance?.eteMin ?? null)}
           testID="direct-to-ete"
-          {...readoutProps}
+          fontSize={fontSize}
         />
       </View>
       <View style={styles.row}>
@@ -91,7 +96,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 7, paddingLeft: 14 },
   guidance: { flex: 1 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
-  readout: { flexShrink: 1 },
+  target: { flexShrink: 1 },
   footnote: { fontSize: 12, lineHeight: 15, fontVariant: ['tabular-nums'] },
   name: { flex: 1 },
 });

@@ -5,7 +5,8 @@ import type { EdgeInsets, ScreenPoint, ViewSize } from '@/types/mapScene';
 
 import type { MapOrientation } from './cameraStore';
 
-const MIN_ROSE_RADIUS = 56;
+/** A smaller rose is hard to read, and the round buttons then form a row that would cover it. */
+const MIN_ROSE_RADIUS = 72;
 const MAX_ROSE_RADIUS = 130;
 /** Leaves room for the scale and the credit below the rose. */
 const ROSE_BOTTOM_MARGIN = 28;

@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
       await startDirectTo(page, 'EDDS');
       await page.getByTestId('marker-airport-EDDS').waitFor();
       await capture('warning');
-      await page.getByTestId('airspace-warning').getByRole('button').last().click();
+      await page.getByTestId('airspace-warning').click();
       await capture('direct-to');
       await page.getByTestId('toggle-orientation').click();
       await capture('north-up');
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
       await capture('panel');
       await page.getByTestId('marker-airport-KSJC').hover({ force: true });
       await page.mouse.down();
-      await page.mouse.move(page.viewportSize()!.width - 40, 200, { steps: 4 });
+      await page.mouse.move(page.viewportSize()!.width - 20, 180, { steps: 4 });
       await page.mouse.up();
       await page.getByTestId('close-panel').click();
       await page.getByTestId('airspace-coverage').waitFor();

@@ -14,7 +14,7 @@ test('track-up puts the ownship in the lower third of the clear area', () => {
   expect(getOwnshipAnchor(CLEAR_AREA, 'trackUp').y).toBeGreaterThan(480);
 });
 
-test.each([180, 250, 450, 1000])('the rose fits a clear area %d pt high', (height) => {
+test.each([200, 250, 450, 1000])('the rose fits a clear area %d pt high', (height) => {
   const clearArea = { ...CLEAR_AREA, height };
   const { y } = getOwnshipAnchor(clearArea, 'trackUp');
   const radius = getRoseRadius(clearArea)!;
