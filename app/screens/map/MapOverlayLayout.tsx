@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
   bodyWithButtons: { minHeight: CONTROL_SIZE + FOOTER_HEIGHT },
   buttons: { position: 'absolute', right: 0, gap: OVERLAY_GAP, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row' },
-  search: { flex: 1 },
+  search: { flex: 1, paddingBottom: FOOTER_HEIGHT },
   bars: { gap: OVERLAY_GAP, paddingBottom: MARGIN, pointerEvents: 'box-none' },
 });

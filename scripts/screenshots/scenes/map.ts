@@ -64,9 +64,12 @@ export const scenes: Scene[] = [
       await showDetails(page, 'KSJC');
       await page.getByTestId('runway-30L').waitFor();
       await capture('panel');
-      await page.getByTestId('marker-airport-KSJC').hover({ force: true });
+      const symbol = (await page.getByTestId('marker-airport-KSJC').boundingBox())!;
+      const x = symbol.x + symbol.width / 2 - 40;
+      const y = symbol.y + symbol.height / 2;
+      await page.mouse.move(x, y);
       await page.mouse.down();
-      await page.mouse.move(page.viewportSize()!.width - 20, 180, { steps: 4 });
+      await page.mouse.move(x + 30, y, { steps: 4 });
       await page.mouse.up();
       await page.getByTestId('close-panel').click();
       await page.getByTestId('airspace-coverage').waitFor();
