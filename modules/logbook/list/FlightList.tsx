@@ -53,6 +53,10 @@ export function FlightList({
     );
   }
 
+  function loadNextPage(): void {
+    if (items.hasNextPage) void items.fetchNextPage({ cancelRefetch: false });
+  }
+
   const renderItem = ({ item: { kind, entry } }: { item: ListItem }): ReactElement =>
     kind === 'month' ? (
       <MonthHeader firstEntry={entry} hasTotal={!isSearching} />
@@ -69,7 +73,7 @@ export function FlightList({
         getItemType={({ kind }) => kind}
         // The default would insert a new flight above the visible rows, out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => void items.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadNextPage}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
