@@ -1,7 +1,8 @@
-import type { Airspace } from '@/types/airspace';
+import type { Airspace, AirspaceKind } from '@/types/airspace';
 import type { Fix } from '@/types/position';
 
 import { getBoundsAround, getDestination } from '../geodesy';
+import { isClearanceClass } from './classes';
 import { compareByFloor, getVerticalRelation } from './limits';
 import { type PredictedPath, predictEntryFraction } from './predictEntry';
 import { containsPosition, createOverlapTest } from './rings';
@@ -21,10 +22,11 @@ export type AirspaceAssessment = {
   entries: PredictedEntry[];
 };
 
-/** VFR flights may enter class E, F and G without a clearance, unless it is a control zone. */
+const WARNED_KINDS: AirspaceKind[] = ['CTR', 'prohibited', 'restricted', 'danger'];
+
 function needsWarning({ kind, icaoClass }: Airspace): boolean {
-  if (kind === 'TMA') return icaoClass === null || icaoClass <= 'D';
-  return kind === 'CTR' || kind === 'prohibited' || kind === 'restricted' || kind === 'danger';
+  const isTmaOfUnknownClass = kind === 'TMA' && icaoClass === null;
+  return WARNED_KINDS.includes(kind) || isClearanceClass(icaoClass) || isTmaOfUnknownClass;
 }
 
 function predictPath(fix: Fix, verticalSpeedFpm: number): PredictedPath | null {

@@ -1,7 +1,6 @@
+import { isClearanceClass } from '@/aviation/airspace/classes';
 import { isSurface } from '@/aviation/airspace/limits';
-import type { AirspaceDefinition, AirspaceKind, IcaoClass } from '@/types/airspace';
-
-const CLEARANCE_CLASSES: (IcaoClass | null)[] = ['A', 'B', 'C', 'D'];
+import type { AirspaceDefinition, AirspaceKind } from '@/types/airspace';
 
 /** The first match decides. CZ and TCA are Canada's terms for a CTR and a TMA. */
 const KINDS_BY_NAME: [RegExp, AirspaceKind][] = [
@@ -19,18 +18,22 @@ const UNCONTROLLED_KINDS_BY_NAME: [RegExp, AirspaceKind][] = [
   [/^([A-Z]{2}[- ]?)?D[- ]?\d/, 'danger'],
 ];
 
+/** `ATZ` is told apart from `other` because it stays `other` whatever its class. */
+export type StatedKind = AirspaceKind | 'ATZ';
+
 type Evidence = Pick<AirspaceDefinition, 'name' | 'icaoClass' | 'floor'> & {
   /** The kind that the record's type field states, if it has one that is known. */
-  statedKind: AirspaceKind | null;
+  statedKind: StatedKind | null;
 };
 
 function findKindByName(patterns: [RegExp, AirspaceKind][], name: string): AirspaceKind | null {
   return patterns.find(([pattern]) => pattern.test(name))?.[1] ?? null;
 }
 
-/** Airspace that needs a clearance must not end up as `other`, which the map hides by default. */
+/** Class A to D counts as a CTR or TMA whatever its type, since the map hides `other` by default. */
 export function classifyAirspace({ statedKind, name, icaoClass, floor }: Evidence): AirspaceKind {
-  const needsClearance = CLEARANCE_CLASSES.includes(icaoClass);
+  if (statedKind === 'ATZ') return 'other';
+  const needsClearance = isClearanceClass(icaoClass);
   if (statedKind !== null && !(statedKind === 'other' && needsClearance)) return statedKind;
 
   const namedKind = findKindByName(KINDS_BY_NAME, name);

@@ -1,15 +1,15 @@
 import { createRing, getRingBounds } from '@/aviation/airspace/rings';
-import type { AirspaceDefinition, AirspaceKind } from '@/types/airspace';
+import type { AirspaceDefinition } from '@/types/airspace';
 import type { LatLon } from '@/types/geo';
 
 import { type AirspaceFile, RecordError } from './AirspaceFile';
-import { classifyAirspace } from './classifyAirspace';
+import { classifyAirspace, type StatedKind } from './classifyAirspace';
 
 const FREQUENCY_PATTERN = /\b1(?:1[89]|2\d|3[0-6])[.,]\d{1,3}\b/;
 
 /** What a reader finds in one record, whatever the file's format. */
 export type AirspaceFields = Omit<AirspaceDefinition, 'kind' | 'rings' | 'bounds'> & {
-  statedKind: AirspaceKind | null;
+  statedKind: StatedKind | null;
   /** Each polygon is a boundary followed by its holes. */
   polygons: LatLon[][][];
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { convertToBaseUnit } from '@/aviation/units';
-import { type AirspaceKind, type AirspaceLimit, ICAO_CLASSES } from '@/types/airspace';
+import { type AirspaceLimit, ICAO_CLASSES } from '@/types/airspace';
 import type { LatLon } from '@/types/geo';
 
 import {
@@ -10,6 +10,7 @@ import {
   type ReadOptions,
   RecordError,
 } from './AirspaceFile';
+import type { StatedKind } from './classifyAirspace';
 import {
   addRecord,
   type AirspaceFields,
@@ -20,7 +21,7 @@ import {
 const CREDIT = 'openAIP (openaip.net), CC BY-NC 4.0';
 const FEATURES_PER_PROGRESS_STEP = 50;
 
-const KINDS_BY_TYPE = new Map<number, AirspaceKind>([
+const KINDS_BY_TYPE = new Map<number, StatedKind>([
   [1, 'restricted'],
   [2, 'danger'],
   [3, 'prohibited'],
@@ -28,6 +29,8 @@ const KINDS_BY_TYPE = new Map<number, AirspaceKind>([
   [5, 'TMZ'],
   [6, 'RMZ'],
   [7, 'TMA'],
+  [13, 'ATZ'],
+  [14, 'ATZ'],
   [26, 'TMA'],
   [36, 'CTR'],
 ]);

@@ -1,6 +1,7 @@
-import { type AirspaceKind, type AltitudeUnit, ICAO_CLASSES } from '@/types/airspace';
+import { type AltitudeUnit, ICAO_CLASSES } from '@/types/airspace';
 
 import { type AirspaceFile, AirspaceFileError, type ReadOptions } from '../AirspaceFile';
+import type { StatedKind } from '../classifyAirspace';
 import {
   addRecord,
   type AirspaceFields,
@@ -19,7 +20,7 @@ const BOUNDARY_LINES_PER_PROGRESS_STEP = 1000;
 const SPLITTING_SHARE = 0.25;
 
 /** The codes of AY, which older files put in AC. GP bars only gliders, and W is a wave window. */
-const CODES_BY_KIND: [AirspaceKind, string[]][] = [
+const CODES_BY_KIND: [StatedKind, string[]][] = [
   ['CTR', ['CTR', 'MCTR', 'CZ']],
   ['TMA', ['TMA', 'MTMA', 'CTA', 'TCA']],
   ['prohibited', ['P', 'PROHIBITED']],
@@ -27,11 +28,12 @@ const CODES_BY_KIND: [AirspaceKind, string[]][] = [
   ['danger', ['Q', 'DANGER']],
   ['RMZ', ['RMZ']],
   ['TMZ', ['TMZ']],
-  ['other', ['GP', 'W', 'WAVE', 'GSEC', 'GLIDING', 'ASRA', 'ATZ', 'MATZ', 'FIR', 'UIR', 'FIS']],
+  ['ATZ', ['ATZ', 'MATZ']],
+  ['other', ['GP', 'W', 'WAVE', 'GSEC', 'GLIDING', 'ASRA', 'FIR', 'UIR', 'FIS']],
 ];
 const INFORMATION_REGION_CODES = ['FIR', 'UIR', 'FIS'];
 
-function findKind(code: string): AirspaceKind | null {
+function findKind(code: string): StatedKind | null {
   return CODES_BY_KIND.find(([, codes]) => codes.includes(code))?.[0] ?? null;
 }
 
