@@ -1,11 +1,11 @@
 import type { Airspace, AirspaceKind } from '@/types/airspace';
 import type { Fix } from '@/types/position';
 
-import { getBoundsAround, getDestination } from '../geodesy';
+import { getDestination } from '../geodesy';
 import { isClearanceClass } from './classes';
 import { compareByFloor, getVerticalRelation } from './limits';
 import { type PredictedPath, predictEntryFraction } from './predictEntry';
-import { containsPosition, createOverlapTest } from './rings';
+import { containsPosition, createOverlapTest, getSegmentBounds } from './rings';
 
 const LOOKAHEAD_MIN = 5;
 /** Below this ground speed the aircraft counts as being on the ground. */
@@ -53,11 +53,11 @@ export function assessAirspace(
   verticalSpeedFpm: number | null
 ): AirspaceAssessment {
   const path = predictPath(fix, verticalSpeedFpm ?? 0);
-  const rangeNm = ((fix.speedKt ?? 0) * LOOKAHEAD_MIN) / 60;
+  const isNearPath = createOverlapTest(getSegmentBounds(fix, path?.to ?? fix));
   const occupied: Airspace[] = [];
   const entries: PredictedEntry[] = [];
 
-  for (const airspace of airspaces.filter(createOverlapTest(getBoundsAround(fix, rangeNm)))) {
+  for (const airspace of airspaces.filter(isNearPath)) {
     if (isOccupied(airspace, fix)) {
       occupied.push(airspace);
     } else if (path && needsWarning(airspace)) {

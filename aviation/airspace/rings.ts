@@ -68,6 +68,13 @@ export function createOverlapTest(region: GeoBounds): (area: Area) => boolean {
       (bounds.west + 360 <= east && bounds.east + 360 >= west));
 }
 
+export function getSegmentBounds(from: LatLon, to: LatLon): GeoBounds {
+  return getRingBounds([
+    [from.lon, from.lat],
+    [unwrapLongitude(to.lon, from.lon), to.lat],
+  ]);
+}
+
 export function containsPosition({ rings, bounds }: Area, position: LatLon): boolean {
   if (position.lat < bounds.south || position.lat > bounds.north) return false;
   const lon = unwrapLongitude(position.lon, (bounds.west + bounds.east) / 2);
@@ -80,13 +87,6 @@ export function findCrossingFractions({ rings, bounds }: Area, from: LatLon, to:
   const fromLat = from.lat;
   const fromLon = unwrapLongitude(from.lon, (bounds.west + bounds.east) / 2);
   const toLon = unwrapLongitude(to.lon, fromLon);
-  const isOutsideBounds =
-    Math.max(fromLon, toLon) < bounds.west ||
-    Math.min(fromLon, toLon) > bounds.east ||
-    Math.max(fromLat, to.lat) < bounds.south ||
-    Math.min(fromLat, to.lat) > bounds.north;
-  if (isOutsideBounds) return [];
-
   const deltaLon = toLon - fromLon;
   const deltaLat = to.lat - fromLat;
   const squaredLength = deltaLon * deltaLon + deltaLat * deltaLat;

@@ -41,7 +41,7 @@ export function AirspaceWarningBanner(): ReactElement | null {
           <AppText variant="bodyStrong" color={foreground} numberOfLines={1} style={styles.name}>
             {airspace.name || t(`airspace.kinds.${airspace.kind}`)}
           </AppText>
-          <AppText variant="bodyStrong" color={foreground}>
+          <AppText variant="bodyStrong" color={foreground} style={styles.time}>
             {time}
           </AppText>
         </View>
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', gap: 5 },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

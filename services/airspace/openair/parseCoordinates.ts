@@ -1,9 +1,16 @@
 import type { LatLon } from '@/types/geo';
 
+/** Nearly every line has this spelling, which is read much faster than the general ones. */
+const STANDARD_PATTERN = /^(\d+):(\d+):([\d.]+) *([NS]) *(\d+):(\d+):([\d.]+) *([EW])$/;
+
 const ANGLE = String.raw`(\d[\d\s.,:°º\uFFFD'"′″’”]*)`;
 const HEMISPHERE_LAST_PATTERN = new RegExp(String.raw`${ANGLE}([NS])[\s,;/-]*${ANGLE}([EW])`, 'g');
 const HEMISPHERE_FIRST_PATTERN = new RegExp(String.raw`([NS])\s*${ANGLE}([EW])\s*${ANGLE}`, 'g');
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g;
+
+function isLatitude(hemisphere: string): boolean {
+  return hemisphere === 'N' || hemisphere === 'S';
+}
 
 /** Splits the AIP's `473123.5` or `0081419` into degrees, minutes and seconds. */
 function splitCompactAngle(text: string, degreeDigitCount: number): string[] {
@@ -13,22 +20,35 @@ function splitCompactAngle(text: string, degreeDigitCount: number): string[] {
   return seconds ? [degrees, minutes, seconds + fraction] : [degrees, minutes + fraction];
 }
 
-function parseAngle(text: string, hemisphere: string): number | null {
-  const isLatitude = hemisphere === 'N' || hemisphere === 'S';
-  const numbers = text.match(NUMBER_PATTERN) ?? [];
-  const parts = numbers.length === 1 ? splitCompactAngle(numbers[0], isLatitude ? 2 : 3) : numbers;
-  const values = parts.map((part) => Number(part.replace(',', '.')));
-  const [degrees, minutes = 0, seconds = 0] = values;
+function toSignedAngle(
+  degrees: number,
+  minutes: number,
+  seconds: number,
+  hemisphere: string
+): number | null {
   const angle = degrees + minutes / 60 + seconds / 3600;
   // Files round 59.7 seconds up to 60.
-  const isValid =
-    values.length <= 3 &&
-    values.slice(0, -1).every(Number.isInteger) &&
-    minutes <= 60 &&
-    seconds <= 60 &&
-    angle <= (isLatitude ? 90 : 180);
+  const isValid = minutes <= 60 && seconds <= 60 && angle <= (isLatitude(hemisphere) ? 90 : 180);
   if (!isValid) return null;
   return hemisphere === 'S' || hemisphere === 'W' ? -angle : angle;
+}
+
+function parseAngle(text: string, hemisphere: string): number | null {
+  const numbers = text.match(NUMBER_PATTERN) ?? [];
+  const degreeDigitCount = isLatitude(hemisphere) ? 2 : 3;
+  const parts = numbers.length === 1 ? splitCompactAngle(numbers[0], degreeDigitCount) : numbers;
+  const values = parts.map((part) => Number(part.replace(',', '.')));
+  if (values.length > 3 || !values.slice(0, -1).every(Number.isInteger)) return null;
+  const [degrees, minutes = 0, seconds = 0] = values;
+  return toSignedAngle(degrees, minutes, seconds, hemisphere);
+}
+
+function parseStandardPosition(text: string): LatLon | null {
+  const match = STANDARD_PATTERN.exec(text);
+  if (!match) return null;
+  const lat = toSignedAngle(Number(match[1]), Number(match[2]), Number(match[3]), match[4]);
+  const lon = toSignedAngle(Number(match[5]), Number(match[6]), Number(match[7]), match[8]);
+  return lat === null || lon === null ? null : { lat, lon };
 }
 
 /**
@@ -36,6 +56,9 @@ function parseAngle(text: string, hemisphere: string): number | null {
  * hemisphere before or after each angle. Returns `null` if one of them is out of range.
  */
 export function parseCoordinates(text: string): LatLon[] | null {
+  const standardPosition = parseStandardPosition(text);
+  if (standardPosition) return [standardPosition];
+
   const upperText = text.toUpperCase();
   const isHemisphereFirst = /^\s*[NS]/.test(upperText);
   const pattern = isHemisphereFirst ? HEMISPHERE_FIRST_PATTERN : HEMISPHERE_LAST_PATTERN;
