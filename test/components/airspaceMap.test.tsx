@@ -17,7 +17,12 @@ import type { Settings } from '@/types/settings';
 
 const INSIDE = { lat: 48.62, lon: 9.05 };
 const CTR = createOpenAirRecord();
-const HIGH_TMA = createOpenAirRecord({ classCode: 'C', name: 'TMA Test', floor: 'FL100', ceiling: 'FL195' });
+const HIGH_TMA = createOpenAirRecord({
+  classCode: 'C',
+  name: 'TMA Test',
+  floor: 'FL100',
+  ceiling: 'FL195',
+});
 const WAVE_WINDOW = createOpenAirRecord({ classCode: 'W', name: 'Wave Test', floor: '3000 ft' });
 
 async function fly(services: TestServices, fix: Partial<Fix> = {}) {
@@ -140,8 +145,9 @@ describe('an incomplete map says so', () => {
   });
 
   test('when zoomed far out', async () => {
-    await renderFlight(CTR);
-    await moveMapCamera({ center: INSIDE, zoom: 5 });
+    const bounds = { south: 35, west: -5, north: 60, east: 25 };
+    await renderFlight(createOpenAirRecord({ bounds }));
+    await moveMapCamera({ zoom: 5 });
     expect(await screen.findByText('Zoom in to see all airspace')).toBeOnTheScreen();
   });
 

@@ -57,7 +57,10 @@ test.each([
 
 test('an import reports what it read and what it skipped', async () => {
   const services = await openAirspaceSettings();
-  await importText(services, CTR + createOpenAirRecord({ name: 'Faulty', boundaryLines: ['DC 5'] }));
+  await importText(
+    services,
+    CTR + createOpenAirRecord({ name: 'Faulty', boundaryLines: ['DC 5'] })
+  );
   expect(await screen.findByText('1 airspace imported')).toBeOnTheScreen();
   expect(screen.getByText('Error in the boundary')).toBeOnTheScreen();
   expect(screen.getByText('Faulty')).toBeOnTheScreen();
@@ -105,7 +108,11 @@ test('a file over 50 MB is refused and released', async () => {
 
 test('replacing a source drops its airspace', async () => {
   const services = await openAirspaceSettings(CTR);
-  await importText(services, createOpenAirRecord({ ceiling: '4000 ft' }), 'airspace-source-replace');
+  await importText(
+    services,
+    createOpenAirRecord({ ceiling: '4000 ft' }),
+    'airspace-source-replace'
+  );
   await pressByTestId('airspace-import-done');
   expect(await getStoredCeilingsFt(services)).toEqual([4000]);
 });

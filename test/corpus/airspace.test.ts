@@ -48,7 +48,9 @@ test('the UK file skips its class B graphics and nothing else', async () => {
 
 test('the Canadian file is read as feet', async () => {
   const { airspaces } = await readCorpusFile('ca.txt');
-  expect(airspaces.filter(({ ceiling }) => ceiling?.valueFt === 18_000).length).toBeGreaterThan(900);
+  expect(airspaces.filter(({ ceiling }) => ceiling?.valueFt === 18_000).length).toBeGreaterThan(
+    900
+  );
 });
 
 test('the metres file is refused without a unit', async () => {

@@ -1,8 +1,8 @@
+import { openNodeConnection } from '@/scripts/sqlite/openNodeConnection';
 import { createAirspaceRepository } from '@/services/airspace/AirspaceRepository';
 import { writeAirspaceSource } from '@/services/airspace/writeAirspaceSource';
 import { AIRSPACE_SCHEMA } from '@/services/database/schema/airspace';
 import { createSqlDatabase } from '@/services/database/SqlDatabase';
-import { openNodeConnection } from '@/scripts/sqlite/openNodeConnection';
 import { createAirspace, createLimit } from '@/test/support/createAirspace';
 import type { Airspace } from '@/types/airspace';
 

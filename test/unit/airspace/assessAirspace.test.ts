@@ -8,7 +8,11 @@ const INSIDE = { lat: 48.7, lon: 9.2 };
 const TMA = { kind: 'TMA', floor: createLimit(4500), ceiling: createLimit(10000, 'FL') } as const;
 
 function isOccupied(airspace: Partial<Airspace>, fix: Partial<Fix>) {
-  const { occupied } = assessAirspace([createAirspace(airspace)], createFix({ ...INSIDE, ...fix }), 0);
+  const { occupied } = assessAirspace(
+    [createAirspace(airspace)],
+    createFix({ ...INSIDE, ...fix }),
+    0
+  );
   return occupied.length === 1;
 }
 

@@ -31,7 +31,10 @@ test.each([
   ['XYZ', '', 'Unknown', 'GND', 'other', null],
 ])('AC %s, AY "%s", "%s" from %s is %s', async (classCode, type, name, floor, kind, icaoClass) => {
   const extraLines = type ? [`AY ${type}`] : [];
-  expect(await readRecord({ classCode, name, floor, extraLines })).toMatchObject({ kind, icaoClass });
+  expect(await readRecord({ classCode, name, floor, extraLines })).toMatchObject({
+    kind,
+    icaoClass,
+  });
 });
 
 test('the frequency comes from AF', async () => {
@@ -60,7 +63,9 @@ test.each<[string, (text: string) => string]>([
 
 test('a floor above the ceiling is reported', async () => {
   const text = TWO_RECORDS + createOpenAirRecord({ floor: '5000 ft' });
-  expect((await readAirspaceFile(text)).skippedRecords).toMatchObject([{ reason: 'invertedLimits' }]);
+  expect((await readAirspaceFile(text)).skippedRecords).toMatchObject([
+    { reason: 'invertedLimits' },
+  ]);
 });
 
 describe('tiny class B polygons', () => {
@@ -96,7 +101,9 @@ describe('header', () => {
   });
 
   test('the source line is the credit', async () => {
-    const { credit } = await readAirspaceFile(`* Airspace\n** Source: Aero Club **\n${TWO_RECORDS}`);
+    const { credit } = await readAirspaceFile(
+      `* Airspace\n** Source: Aero Club **\n${TWO_RECORDS}`
+    );
     expect(credit).toBe('Source: Aero Club');
   });
 });
