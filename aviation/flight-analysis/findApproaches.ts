@@ -86,7 +86,7 @@ function classifyLowPoint(
   if (!airport && heightFt === null) return null;
 
   const bottom = findBottom(samples, index);
-  const searchStart = Math.min(bottom.from, lowest.t - MAX_ALTITUDE_LAG_MS);
+  const searchStart = bottom.from - MAX_ALTITUDE_LAG_MS;
   const slowest = findMinimumBy(
     sliceByTime(samples, searchStart, bottom.to),
     ({ speedKt }) => speedKt

@@ -45,7 +45,12 @@ export function getArrivalEnd(site: StopSite, samples: Sample[]): SegmentEnd {
 export function risesFromSite({ site, samples }: SegmentEnd): boolean {
   const fastSample = findTakeoffSpeedSample(samples);
   if (!fastSample || site.altitudeFt === null) return false;
-  const nearSamples = samples.filter(({ t }) => Math.abs(t - fastSample.t) <= CLIMB_WINDOW_MS);
+  const fastIndex = samples.indexOf(fastSample);
+  const endIndex = samples.findIndex(
+    ({ t }, index) => index > fastIndex && Math.abs(t - fastSample.t) >= CLIMB_WINDOW_MS
+  );
+  // The sample that ends the window is included, since a gap may hide the climb before it.
+  const nearSamples = samples.slice(fastIndex, endIndex === -1 ? undefined : endIndex + 1);
   return (getMaximum(getAltitudes(nearSamples)) ?? -Infinity) - site.altitudeFt >= MIN_CLIMB_FT;
 }
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { toTrackPoint } from '@/aviation/fixes';
 import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
 import { writeGpx } from '@/services/tracks/writeGpx';
-import { pressByTestId, renderApp } from '@/test/support/renderApp';
+import { flushPendingWork, pressByTestId, renderApp } from '@/test/support/renderApp';
 
 const POINTS = generateCircuitFlight({ startTime: Date.parse('2026-06-01T10:00:00Z') }).map(
   toTrackPoint
@@ -20,7 +20,10 @@ async function importFiles(files: { name: string; text: string }[]) {
 test('an imported track is reported with its date, airports and landings', async () => {
   await importFiles([{ name: 'circuits.gpx', text: writeGpx({ name: '', points: POINTS }) }]);
   expect(await screen.findByText('1 flight imported')).toBeOnTheScreen();
-  expect(screen.getByText('1 Jun 2026 · EDTY → EDTY · 4 landings')).toBeOnTheScreen();
+  await flushPendingWork();
+  expect(screen.getByTestId('track-import-added')).toHaveTextContent(
+    /EDTY → EDTY\s*1 Jun 2026 · 4 landings/
+  );
 });
 
 test('a broken file is reported with its cause and line', async () => {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import type { Flight } from '@/types/flight';
 import type { FileOutcome, FileResult } from './importTrackFiles';
 
 type Props = { result: FileResult };
+type SkippedOutcome = Exclude<FileOutcome, { status: 'added' }>;
 type Appearance = { icon: IconName; tone: Tone };
 
 const SKIPPED: Appearance = { icon: 'remove', tone: 'neutral' };
@@ -30,29 +32,37 @@ const APPEARANCES: Record<FileOutcome['status'], Appearance> = {
   saveFailed: FAILED,
 };
 
+function describeSkippedFile(outcome: SkippedOutcome, t: TFunction): string {
+  if (outcome.status !== 'invalid') {
+    return t(`trackImport.skipped.${outcome.status}`, { limit: MAX_IMPORT_FILE_MB });
+  }
+  const { code, line, value } = outcome.error;
+  return t(`trackImport.errors.${code}`, { line, value });
+}
+
+function ImportedFlight({ flight }: { flight: Flight }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const route = [flight.fromIdent, flight.toIdent]
+    .map((ident) => ident ?? UNKNOWN_TEXT)
+    .join(' → ');
+  const date = formatter.formatDate(flight.takeoffAt ?? flight.startedAt, 'date');
+  return (
+    <View>
+      <AppText variant="caption" color="text">
+        {route}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {t('trackImport.flight', { date, count: flight.landings })}
+      </AppText>
+    </View>
+  );
+}
+
 export function FileResultRow({ result: { fileName, outcome } }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatter = useFormatter();
   const { icon, tone } = APPEARANCES[outcome.status];
-
-  function describeFlight({ startedAt, takeoffAt, fromIdent, toIdent, landings }: Flight): string {
-    return t('trackImport.flight', {
-      date: formatter.formatDate(takeoffAt ?? startedAt, 'date'),
-      from: fromIdent ?? UNKNOWN_TEXT,
-      to: toIdent ?? UNKNOWN_TEXT,
-      count: landings,
-    });
-  }
-
-  function describeOutcome(): string[] {
-    if (outcome.status === 'added') return outcome.flights.map(describeFlight);
-    if (outcome.status !== 'invalid') {
-      return [t(`trackImport.skipped.${outcome.status}`, { limit: MAX_IMPORT_FILE_MB })];
-    }
-    const { code, line, value } = outcome.error;
-    return [t(`trackImport.errors.${code}`, { line, value })];
-  }
 
   return (
     <View accessible style={styles.row} testID={`track-import-${outcome.status}`}>
@@ -63,11 +73,13 @@ export function FileResultRow({ result: { fileName, outcome } }: Props): ReactEl
         <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {fileName}
         </AppText>
-        {describeOutcome().map((description, index) => (
-          <AppText key={index} variant="caption" color="secondaryText">
-            {description}
+        {outcome.status === 'added' ? (
+          outcome.flights.map((flight) => <ImportedFlight key={flight.id} flight={flight} />)
+        ) : (
+          <AppText variant="caption" color="secondaryText">
+            {describeSkippedFile(outcome, t)}
           </AppText>
-        ))}
+        )}
       </View>
     </View>
   );

@@ -105,6 +105,14 @@ describe('a touch-and-go is found', () => {
     expect(getEventKinds(points.map(transform))).toEqual(TOUCH_AND_GO_KINDS);
   });
 
+  test('with an altitude that lags by 20 s', () => {
+    const laggedPoints = points.map((point, second) => ({
+      ...point,
+      altMsl: points[Math.max(0, second - 20)].altMsl,
+    }));
+    expect(getEventKinds(laggedPoints)).toEqual(TOUCH_AND_GO_KINDS);
+  });
+
   test('with one point every 5 s', () => {
     expect(getEventKinds(points.filter((_, index) => index % 5 === 0))).toEqual(TOUCH_AND_GO_KINDS);
   });
@@ -215,6 +223,11 @@ describe('incomplete tracks', () => {
   test('a gap from the ground to the air holds a takeoff', () => {
     const { takeoffAt } = summarizeFlight(removeSeconds(liftoffSecond - 90, liftoffSecond + 50));
     expectWithinSeconds(takeoffAt, TRACK_START + liftoffSecond * 1000, 20);
+  });
+
+  test('a gap that hides the whole climb keeps the flight', () => {
+    const gappedPoints = removeSeconds(liftoffSecond + 5, liftoffSecond + 130);
+    expect(getEventKinds(gappedPoints)).toEqual(['takeoff', 'fullStop']);
   });
 
   test('a gap in the air that ends where it began is no landing', () => {
