@@ -1,3 +1,4 @@
+import { isSurface } from '@/aviation/airspace/limits';
 import { createRing, getRingBounds } from '@/aviation/airspace/rings';
 import type { AirspaceDefinition } from '@/types/airspace';
 import type { LatLon } from '@/types/geo';
@@ -24,7 +25,9 @@ export function findFrequencyMhz(text: string): number | null {
 
 function createAirspaces(fields: AirspaceFields): AirspaceDefinition[] {
   const { statedKind, polygons, ...properties } = fields;
-  const { floor, ceiling } = properties;
+  const { floor } = properties;
+  // Converters write 0 for a ceiling that they could not read. Taken literally, it would never warn.
+  const ceiling = isSurface(properties.ceiling) ? null : properties.ceiling;
   if (floor && floor.reference === ceiling?.reference && floor.valueFt > ceiling.valueFt) {
     throw new RecordError(
       'invertedLimits',
@@ -37,7 +40,7 @@ function createAirspaces(fields: AirspaceFields): AirspaceDefinition[] {
     const [boundary, ...holes] = polygon.map(createRing);
     if (!boundary) return [];
     const rings = [boundary, ...holes.filter((hole) => hole !== null)];
-    return { ...properties, kind, rings, bounds: getRingBounds(boundary) };
+    return { ...properties, ceiling, kind, rings, bounds: getRingBounds(boundary) };
   });
   if (airspaces.length === 0) {
     throw new RecordError('noArea', 'The boundary is absent, a point or a line.');

@@ -22,7 +22,6 @@ test.each([
   'de-daec.txt',
   'de-dfs.txt',
   'fr-ffvp.txt',
-  'no.txt',
   'at_asp.geojson',
   'ch_asp.geojson',
   'de_asp.geojson',
@@ -53,6 +52,11 @@ test('the Canadian file is read as feet', async () => {
   );
 });
 
+test('the Norwegian file loads whole, with its eight ceilings of 0 ft unknown', async () => {
+  const { airspaces } = await readCorpusFile('no.txt');
+  expect([airspaces.length, airspaces.filter(({ ceiling }) => !ceiling).length]).toEqual([501, 8]);
+});
+
 test('the metres file is refused without a unit', async () => {
   await expect(readCorpusFile('no-metres.txt')).rejects.toMatchObject({
     code: 'ambiguousAltitudeUnit',
@@ -64,7 +68,7 @@ test('the metres file gives the limits of its twin to within a metre', async () 
   const { airspaces } = await readCorpusFile('no-metres.txt', 'm');
   const errorsFt = expected.flatMap(({ floor, ceiling }, index) => [
     Math.abs(floor!.valueFt - airspaces[index].floor!.valueFt),
-    Math.abs(ceiling!.valueFt - airspaces[index].ceiling!.valueFt),
+    ceiling ? Math.abs(ceiling.valueFt - airspaces[index].ceiling!.valueFt) : 0,
   ]);
   expect(Math.max(...errorsFt)).toBeLessThanOrEqual(4);
 });

@@ -34,9 +34,6 @@ describe('limit spellings', () => {
     ['1000 ft (AGL)', 1000, 'AGL'],
     ['1000FT ASFC', 1000, 'AGL'],
     ['300m AGL', 984, 'AGL'],
-    ['SFC', 0, 'AGL'],
-    ['0', 0, 'AGL'],
-    ['MSL', 0, 'MSL'],
   ])('%s is %d ft %s', async (text, valueFt, reference) => {
     expect(await readCeilings([text])).toMatchObject([{ valueFt, reference }]);
   });
@@ -47,6 +44,19 @@ describe('limit spellings', () => {
       expect(await readCeilings([text])).toEqual([null]);
     }
   );
+
+  test.each([
+    ['SFC', 'AGL'],
+    ['0', 'AGL'],
+    ['MSL', 'MSL'],
+  ])('the floor %s is 0 ft %s', async (floor, reference) => {
+    const { airspaces } = await readAirspaceFile(createOpenAirRecord({ floor }));
+    expect(airspaces).toMatchObject([{ floor: { valueFt: 0, reference } }]);
+  });
+
+  test('a ceiling of 0 ft is unknown', async () => {
+    expect(await readCeilings(['0ft AMSL'])).toEqual([null]);
+  });
 
   test('a limit in metres keeps its published unit', async () => {
     expect(await readCeilings(['300m AGL'])).toMatchObject([{ publishedUnit: 'm' }]);
