@@ -30,6 +30,10 @@ export const scenes: Scene[] = [
       await page.getByTestId('marker-ownship').click({ force: true });
       await page.getByTestId('airspace-stack-row').first().waitFor();
       await capture('stack');
+      await page.getByTestId('close-panel').click();
+      await page.getByTestId('open-layers').click();
+      await page.getByTestId('airspace-hide-far-above').scrollIntoViewIfNeeded();
+      await capture('layer-options');
     },
   },
   {
