@@ -21,13 +21,14 @@ export async function openInfoPanel(ident: string) {
   await flushPendingWork();
 }
 
-export function reportLayout(testId: string, layout: Record<string, number>) {
+export async function reportLayout(testId: string, layout: Record<string, number>) {
   fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
+  await flushPendingWork();
 }
 
 /** Jest has no layout engine, so this reports the layout of a 390 × 750 pt portrait screen. */
-export function reportMapLayout() {
-  reportLayout('map-screen', { x: 0, y: 0, width: 390, height: 750 });
-  reportLayout('map-overlay-column', { x: 12, y: 50, width: 366, height: 700 });
-  reportLayout('map-overlay-body', { x: 0, y: 130, width: 366, height: 450 });
+export async function reportMapLayout() {
+  await reportLayout('map-screen', { x: 0, y: 0, width: 390, height: 750 });
+  await reportLayout('map-overlay-column', { x: 12, y: 50, width: 366, height: 700 });
+  await reportLayout('map-overlay-body', { x: 0, y: 130, width: 366, height: 450 });
 }

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   guidance: { flex: 1 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
   target: { flexShrink: 1 },
-  footnote: { fontSize: 12, lineHeight: 15, fontVariant: ['tabular-nums'] },
+  footnote: { fontSize: 12, lineHeight: 15 },
   name: { flex: 1 },
 });

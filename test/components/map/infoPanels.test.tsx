@@ -56,10 +56,10 @@ test('a navaid has no radial without a fix, and says why', async () => {
 
 test('the selection is centred in the area above the panel', async () => {
   await sendFix(await renderApp());
-  reportMapLayout();
+  await reportMapLayout();
 
   await longPressMap(STUTTGART);
-  reportLayout('map-overlay-body', { x: 0, y: 70, width: 366, height: 160 });
+  await reportLayout('map-overlay-body', { x: 0, y: 70, width: 366, height: 160 });
 
   const viewport = { camera: getMapScene().camera, width: 390, height: 750 };
   expect(toScreenPoint(STUTTGART, viewport).y).toBeCloseTo(200);
@@ -97,7 +97,7 @@ test('the back button closes the panel', async () => {
   await longPressMap(STUTTGART);
   const [, handleBackPress] = addEventListener.mock.lastCall!;
 
-  act(() => void (handleBackPress as () => boolean)());
+  await act(async () => (handleBackPress as () => boolean)());
 
   expect(screen.queryByTestId('point-panel')).toBeNull();
 });

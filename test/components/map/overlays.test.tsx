@@ -26,7 +26,7 @@ test('the searching notice disappears with the first fix', async () => {
 test('an airspace warning replaces the search pill', async () => {
   await renderApp();
 
-  reportLayout('map-warning-slot', { x: 0, y: 0, width: 366, height: 56 });
+  await reportLayout('map-warning-slot', { x: 0, y: 0, width: 366, height: 56 });
 
   expect(screen.queryByTestId('open-search')).toBeNull();
 });

@@ -53,7 +53,7 @@ describe('instrument strip', () => {
     const services = await renderApp();
     await sendFix(services, { speedKt: 0 });
 
-    act(() => services.location.emitCompass(275));
+    await act(async () => services.location.emitCompass(275));
 
     expect(screen.getByLabelText('HDG COMP: 275°M')).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('ownship', () => {
 describe('compass rose', () => {
   test('turns so that the magnetic heading is at the top', async () => {
     const services = await renderInFlight();
-    reportMapLayout();
+    await reportMapLayout();
 
     await sendFix(services, { trackTrueDeg: 94 });
 
@@ -125,7 +125,7 @@ describe('camera', () => {
   test('track-up shows the ownship below the centre', async () => {
     await renderInFlight();
 
-    reportMapLayout();
+    await reportMapLayout();
 
     const point = toScreenPoint(POSITION, {
       camera: getMapScene().camera,
