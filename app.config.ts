@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Plugins change a file in reverse order, so this one sees the result of all the others.
+    './plugins/withoutBackgroundFetch',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-splash-screen',
@@ -67,7 +69,11 @@ const config: ExpoConfig = {
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [
       '@kingstinct/react-native-healthkit',
-      { NSHealthShareUsageDescription: common.permissions.health, background: false },
+      {
+        NSHealthShareUsageDescription: common.permissions.health,
+        NSHealthUpdateUsageDescription: false,
+        background: false,
+      },
     ],
     'react-native-health-connect',
     '@react-native-community/datetimepicker',

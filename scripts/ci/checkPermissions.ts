@@ -24,6 +24,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 
 const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
   'NSHealthShareUsageDescription',
+  // For the development client, whose build phase removes it from a release.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
 ];
 

@@ -1,0 +1,28 @@
+import type { Scene } from '../Scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'recording',
+    parameters: 'onboarded&scenario=circuits',
+    async run(page, capture) {
+      await page.getByTestId('start-recording').click();
+      await page.getByTestId('stop-recording').waitFor();
+      await page.evaluate(() => window.preview.player.advance(60));
+      await page.getByTestId('stop-recording').click();
+      await capture('confirm-stop');
+      await page.getByTestId('dialog-confirm').click();
+      await page.getByTestId('no-flight-dialog').waitFor();
+      await capture('no-flight');
+      await page.getByTestId('discard-recording').click();
+
+      await page.evaluate(() => window.preview.player.advance(200));
+      await page.getByTestId('stop-recording').waitFor();
+      await capture('automatic');
+      await page.evaluate(() => window.preview.player.advance(1800));
+      await page.getByTestId('stop-recording').click();
+      await page.getByTestId('dialog-confirm').click();
+      await page.getByTestId('start-recording').waitFor();
+      await capture('saved');
+    },
+  },
+];
