@@ -10,7 +10,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useStorage } from '@/providers/ServicesContext';
+import { useServices, useStorage } from '@/providers/ServicesContext';
 import type { RecentAircraft } from '@/services/logbook/logbookQueries';
 import type { FlightRecord } from '@/types/flight';
 
@@ -36,10 +36,11 @@ export function FlightEditor({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { clock } = useServices();
   const { aviation } = useStorage();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const form = useForm({
-    resolver: zodResolver(createFlightFormSchema(flight, t)),
+    resolver: zodResolver(createFlightFormSchema(flight, clock, t)),
     defaultValues: createFormValues(flight),
   });
   const { isDirty, isValid, isSubmitted } = form.formState;

@@ -11,18 +11,16 @@ import { CountInput, FormField } from './FormField';
 import { NightFields } from './NightFields';
 import { RouteFields } from './RouteFields';
 import { TimeFields } from './TimeFields';
-import { useDraftFlight } from './useDraftFlight';
 
 const MAX_NOTES_LENGTH = 4000;
 
 type Props = { flight: FlightRecord; recentAircraft: RecentAircraft[] };
 
 export function FlightFields({ flight, recentAircraft }: Props): ReactElement {
-  const draft = useDraftFlight(flight);
   return (
     <>
       <RouteFields />
-      <TimeFields draft={draft} />
+      <TimeFields flight={flight} />
       <Card>
         <FieldGrid>
           {COUNT_FIELDS.map((name) => (
@@ -31,7 +29,7 @@ export function FlightFields({ flight, recentAircraft }: Props): ReactElement {
         </FieldGrid>
       </Card>
       <AircraftFields recentAircraft={recentAircraft} />
-      <NightFields night={draft} />
+      <NightFields flight={flight} />
       <Card>
         <FormField name="notes" multiline maxLength={MAX_NOTES_LENGTH} />
       </Card>

@@ -12,22 +12,22 @@ import { useServices } from '@/providers/ServicesContext';
 import { TIME_FIELDS } from '@/services/logbook/flightTimes';
 import type { FlightRecord } from '@/types/flight';
 
+import { applyTypedValues } from './applyFormValues';
 import { FieldGrid } from './FieldGrid';
 import type { FlightFormValues } from './flightForm';
 import { ClockTimeField } from './FormField';
 import { getStartOfDay } from './typedTimes';
+import { useFormValues } from './useFormValues';
 
-type Props = {
-  /** The flight as it would be saved now. */
-  draft: FlightRecord;
-};
+type Props = { flight: FlightRecord };
 
-export function TimeFields({ draft }: Props): ReactElement {
+export function TimeFields({ flight }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatHoursMinutes } = useFormatter();
   const { DateTimePicker, clock } = useServices();
   const { field: date } = useController<FlightFormValues, 'date'>({ name: 'date' });
   const [isPickingDate, setIsPickingDate] = useState(false);
+  const draft = applyTypedValues(flight, useFormValues());
   const dateText = formatDate(date.value, 'dayWithYear');
 
   return (

@@ -58,15 +58,11 @@ async function computeNight(
   );
 }
 
-/** Returns `flight` with the form's values, and the durations and night values that follow. */
-export async function applyFormValues(
-  flight: FlightRecord,
-  values: FlightFormValues,
-  aviation: AviationRepository
-): Promise<FlightRecord> {
+/** Returns `flight` with the form's values and their durations, but with its old night values. */
+export function applyTypedValues(flight: FlightRecord, values: FlightFormValues): FlightRecord {
   const times = getEditedTimes(flight, values);
   const hasTrack = flight.source !== 'manual';
-  const edited: FlightRecord = {
+  return {
     ...flight,
     ...times,
     ...getDurations(times, flight),
@@ -84,10 +80,18 @@ export async function applyFormValues(
     role: values.role,
     notes: values.notes.trim(),
   };
+}
 
+/** Returns `flight` as the form saves it. */
+export async function applyFormValues(
+  flight: FlightRecord,
+  values: FlightFormValues,
+  aviation: AviationRepository
+): Promise<FlightRecord> {
+  const edited = applyTypedValues(flight, values);
   if (values.isNightCorrected) return { ...edited, ...getTypedNight(values) };
   const isUnchanged = (field: keyof FlightRecord): boolean => edited[field] === flight[field];
-  const keepsNightCounts = hasTrack && NIGHT_COUNT_INPUTS.every(isUnchanged);
+  const keepsNightCounts = flight.source !== 'manual' && NIGHT_COUNT_INPUTS.every(isUnchanged);
   if (keepsNightCounts && TIME_FIELDS.every(isUnchanged)) return edited;
   const night = await computeNight(edited, aviation);
   return keepsNightCounts ? { ...edited, nightMin: night.nightMin } : { ...edited, ...night };

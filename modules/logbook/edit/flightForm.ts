@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import type { Clock } from '@/services/device/Clock';
 import type { NightValues } from '@/services/logbook/estimateNight';
 import { getDurations, TIME_FIELDS } from '@/services/logbook/flightTimes';
 import type { FlightRecord, PilotRole } from '@/types/flight';
@@ -84,16 +85,23 @@ function isInvalidClockTime(text: string): boolean {
   return text.trim() !== '' && parseClockTime(text) === null;
 }
 
-function findTimeErrors(values: FlightFormValues, flight: FlightRecord, t: TFunction): FieldErrors {
+function findTimeErrors(
+  values: FlightFormValues,
+  flight: FlightRecord,
+  now: EpochMs,
+  t: TFunction
+): FieldErrors {
   const errors: FieldErrors = {};
-  const { outOfOrderField } = resolveTimes(values.date, values);
+  const isManual = flight.source === 'manual';
+  const { times, outOfOrderField } = resolveTimes(values.date, values);
   if (outOfOrderField) errors[outOfOrderField] = t('logbook.edit.error.order');
   for (const field of TIME_FIELDS) {
     // A recording may start or end in the air, and then lacks these times.
-    const isRequired =
-      flight.source === 'manual' && (field === 'takeoffAt' || field === 'landingAt');
+    const isRequired = isManual && (field === 'takeoffAt' || field === 'landingAt');
     if (isInvalidClockTime(values[field]) || (isRequired && values[field].trim() === '')) {
       errors[field] = t('logbook.edit.error.time');
+    } else if (isManual && (times[field] ?? now) > now) {
+      errors[field] = t('logbook.edit.error.future');
     }
   }
   return errors;
@@ -141,11 +149,12 @@ function findNightErrors(
 
 export function createFlightFormSchema(
   flight: FlightRecord,
+  clock: Clock,
   t: TFunction
 ): z.ZodType<FlightFormValues, FlightFormValues> {
   return z.custom<FlightFormValues>().superRefine((values, context) => {
     const errors: FieldErrors = {
-      ...findTimeErrors(values, flight, t),
+      ...findTimeErrors(values, flight, clock.now(), t),
       ...findCountErrors(
         values,
         { takeoffs: [], landings: [], fullStops: ['landings'], patternCount: [] },

@@ -26,9 +26,18 @@ export const SwipeableFlightCard = memo(function SwipeableFlightCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
 
   // FlashList reuses this component for another flight, which must not appear swiped open.
-  useEffect(() => swipeable.current?.reset(), [entry.id]);
+  useEffect(() => {
+    swipeable.current?.reset();
+    isSwiped.current = false;
+  }, [entry.id]);
+
+  /** Neither the end of a swipe nor the tap that closes the row opens the flight. */
+  function openFlight(): void {
+    if (!isSwiped.current) onOpen(entry.id);
+  }
 
   function requestDeletion(): void {
     swipeable.current?.close();
@@ -51,8 +60,13 @@ export const SwipeableFlightCard = memo(function SwipeableFlightCard({
 
   return (
     <View style={styles.row}>
-      <Swipeable ref={swipeable} overshootRight={false} renderRightActions={renderDeleteButton}>
-        <FlightCard entry={entry} onPress={() => onOpen(entry.id)} onDelete={requestDeletion} />
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableClose={() => (isSwiped.current = false)}
+        renderRightActions={renderDeleteButton}>
+        <FlightCard entry={entry} onPress={openFlight} onDelete={requestDeletion} />
       </Swipeable>
     </View>
   );

@@ -32,6 +32,9 @@ export const scenes: Scene[] = [
       await capture('add-menu');
       await click(page, 'add-by-hand', 'save-flight');
       await capture('form-errors');
+      await click(page, 'edit-date');
+      await page.getByTestId('date-picker-text').fill('2026-12-05');
+      await click(page, 'date-picker-confirm');
       const texts = {
         fromIdent: 'EDDS',
         toIdent: 'EDNY',
