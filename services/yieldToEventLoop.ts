@@ -1,0 +1,4 @@
+/** Lets pending renders and touches run between the steps of a long task. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
