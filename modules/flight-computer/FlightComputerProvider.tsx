@@ -1,5 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
-export function FlightComputerProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { useStorage } from '@/providers/ServicesContext';
+
+import { createFlightComputerStore, FlightComputerStoreProvider } from './flightComputerStore';
+
+export function FlightComputerProvider({ children }: PropsWithChildren): ReactElement {
+  const { preferences } = useStorage();
+  const [store] = useState(() => createFlightComputerStore(preferences));
+  return <FlightComputerStoreProvider value={store}>{children}</FlightComputerStoreProvider>;
 }

@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+
+import { CalculatorField } from './CalculatorField';
+import type { FieldName } from './fields';
+import { FillButtons } from './FillButtons';
+
+type Props = PropsWithChildren<{ names: FieldName[] }>;
+
+/** `children` follow the fields. */
+export function InputCard({ names, children }: Props): ReactElement {
+  return (
+    <Card>
+      <View style={styles.grid}>
+        {names.map((name) => (
+          <CalculatorField key={name} name={name} />
+        ))}
+      </View>
+      {children}
+      <FillButtons names={names} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Readout } from '@/components/Readout';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import type { Quantity } from '@/services/formatting/quantity';
+
+export type Result = { label: string; quantity: Quantity };
+
+type Props = {
+  /** The first is the main result. */
+  results: Result[];
+  diagram?: ReactNode;
+  problem?: string | null;
+};
+
+export function ResultCard({ results, diagram, problem }: Props): ReactElement {
+  return (
+    <Card testID="calculator-results">
+      <View style={styles.row}>
+        {diagram}
+        <View style={[styles.results, !diagram && styles.grid]}>
+          {results.map(({ label, quantity }, index) => (
+            <Readout
+              key={label}
+              label={label}
+              quantity={quantity}
+              fontSize={diagram ? 22 : 28}
+              color={index === 0 ? 'accent' : 'text'}
+              style={!diagram && styles.cell}
+            />
+          ))}
+        </View>
+      </View>
+      {problem && (
+        <Notice tone="caution" icon="warning" title={problem} testID="calculator-problem" />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  results: { flex: 1, rowGap: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, rowGap: 12 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+});

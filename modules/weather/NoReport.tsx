@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { useTheme } from '@/providers/ThemeContext';
+
+import type { RefreshStatus } from './reportStore';
+
+const MESSAGE_KEYS = {
+  loading: 'common.loading',
+  updated: 'weather.status.noMetar',
+  offline: 'weather.status.offline',
+  failed: 'weather.status.failed',
+} as const;
+
+type Props = { status: RefreshStatus };
+
+/** Says why there is no METAR. */
+export function NoReport({ status }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const icon = status === 'updated' ? 'information-circle-outline' : 'cloud-offline-outline';
+  return (
+    <View style={styles.row} testID={`no-report-${status}`}>
+      {status === 'loading' ? (
+        <ActivityIndicator color={colors.accent} />
+      ) : (
+        <Icon name={icon} size={20} color="secondaryText" />
+      )}
+      <AppText variant="caption" style={styles.message}>
+        {t(MESSAGE_KEYS[status])}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  message: { flex: 1 },
+});

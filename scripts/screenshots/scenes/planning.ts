@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+
+import type { WeatherBehavior } from '@/dev/fakes/createFakeWeatherSource';
+
+import type { Scene } from '../Scene';
+
+async function addStations(page: Page, query: string): Promise<void> {
+  await page.getByTestId('station-search').fill(query);
+  await page.getByTestId('station-search').press('Enter');
+  await page.getByTestId(`station-${query.slice(0, 4)}`).waitFor();
+}
+
+async function setBehavior(page: Page, behavior: WeatherBehavior): Promise<void> {
+  await page.evaluate((value) => window.preview.services.weather.setBehavior(value), behavior);
+}
+
+async function scrollTo(page: Page, testId: string): Promise<void> {
+  await page
+    .getByTestId(testId)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+async function calculate(page: Page, name: string, texts: Record<string, string>): Promise<void> {
+  await page.getByTestId(`calculator-${name}`).click();
+  for (const [field, text] of Object.entries(texts)) {
+    await page.getByTestId(`field-${field}`).fill(text);
+  }
+  await scrollTo(page, `calculator-${name}`);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'weather',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await page.getByTestId('tab-planning').click();
+      await capture('empty');
+      await page.getByTestId('station-search').fill('zurich');
+      await page.getByTestId('add-station-LSZH').waitFor();
+      await capture('search');
+      await page.getByTestId('station-search').fill('qqqqq');
+      await page.getByTestId('station-search-empty').waitFor();
+      await capture('search-empty');
+      await addStations(page, 'EDDS edny, lszh EDDM');
+      await page.getByTestId('forecast-bar').waitFor();
+      await capture('list');
+      await page.getByTestId('station-LSZH').click();
+      await page.getByTestId('open-briefing').click();
+      await page.getByTestId('taf-card').waitFor();
+      await capture('detail');
+      await scrollTo(page, 'runway-wind-card');
+      await capture('detail-runways');
+      await scrollTo(page, 'daylight-card');
+      await capture('detail-forecast');
+    },
+  },
+  {
+    name: 'weather-faults',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await page.getByTestId('tab-planning').click();
+      await addStations(page, 'EDST');
+      await page.getByTestId('nearest-station').waitFor();
+      await capture('no-station');
+      await setBehavior(page, 'timeout');
+      await addStations(page, 'EDDF');
+      await capture('loading');
+      await setBehavior(page, 'refused');
+      await addStations(page, 'EDDL');
+      await capture('refused');
+      await setBehavior(page, 'normal');
+      await page.evaluate(() => {
+        const { weather, clock } = window.preview.services;
+        const raw = 'METAR EDDK 101420Z AUTO /////KT //// R32/////';
+        weather.setReport('EDDK', 'METAR', { raw, issuedAt: clock.now() });
+      });
+      await addStations(page, 'EDDK');
+      await capture('undecoded');
+      await setBehavior(page, 'stale');
+      await addStations(page, 'EDNY EDDS');
+      await capture('stale');
+      await page.evaluate(() => window.preview.services.network.setOnline(false));
+      await capture('offline');
+      await page.getByTestId('open-briefing').click();
+      await capture('offline-detail');
+    },
+  },
+  {
+    name: 'weather-map',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await page.getByTestId('open-direct-to').click();
+      await page.getByTestId('search-input').fill('EDDS');
+      await page.getByTestId('details-EDDS').first().click();
+      await page.getByTestId('runway-wind-25').waitFor();
+      await capture('runways');
+      await scrollTo(page, 'airport-weather');
+      await capture('reports');
+    },
+  },
+  {
+    name: 'computer',
+    async run(page, capture) {
+      await page.getByTestId('open-direct-to').click();
+      await page.getByTestId('search-input').fill('EDNY');
+      await page.getByTestId('direct-to-EDNY').click();
+      await page.getByTestId('tab-planning').click();
+      await addStations(page, 'EDDS');
+      await page.getByTestId('planning-view-flightComputer').click();
+      await capture('empty');
+      await calculate(page, 'heading', {
+        course: '90',
+        tas: '120',
+        windFrom: '45',
+        windSpeed: '40',
+        variation: '3',
+      });
+      await capture('heading');
+      await calculate(page, 'heading', { windFrom: '360', windSpeed: '130', variation: '400' });
+      await capture('impossible');
+      await calculate(page, 'wind', { heading: '350', track: '5', groundSpeed: '104' });
+      await capture('wind');
+      await calculate(page, 'airspeed', {
+        cas: '105',
+        altitude: '6500',
+        qnh: '1018',
+        temperature: '-4',
+      });
+      await capture('airspeed');
+      await calculate(page, 'trip', { distance: '142' });
+      await capture('trip');
+      await calculate(page, 'fuel', { fuelFlow: '32,5', fuelOnBoard: '60' });
+      await capture('fuel');
+      await calculate(page, 'runway', {
+        runwayHeading: '250',
+        surfaceWindFrom: '290',
+        surfaceWindSpeed: '18',
+      });
+      await capture('runway');
+      await calculate(page, 'conversion', { amount: '120' });
+      await page.getByTestId('dimension-fuel').click();
+      await capture('conversion');
+    },
+  },
+];
