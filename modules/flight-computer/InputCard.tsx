@@ -13,13 +13,13 @@ type Props = PropsWithChildren<{ names: FieldName[] }>;
 export function InputCard({ names, children }: Props): ReactElement {
   return (
     <Card>
+      <FillButtons names={names} />
       <View style={styles.grid}>
         {names.map((name) => (
           <CalculatorField key={name} name={name} />
         ))}
       </View>
       {children}
-      <FillButtons names={names} />
     </Card>
   );
 }

@@ -19,6 +19,10 @@ import {
   type TextContext,
 } from './weatherText';
 
+/** Anything heavy or freezing, thunderstorms, hail, squalls, funnel clouds and volcanic ash. */
+const HAZARDOUS_WEATHER = /\+|FZ|TS|GR|SQ|FC|VA/;
+
+type WeatherBadge = { label: string; isHazard: boolean };
 type Props = { conditions: Conditions; runways: Runway[]; isStale: boolean };
 
 function formatCloud({ t, formatter }: TextContext, clouds: CloudLayer[] | null): Quantity {
@@ -29,22 +33,27 @@ function formatCloud({ t, formatter }: TextContext, clouds: CloudLayer[] | null)
   return createQuantity(`${layer.cover} ${base.value}`, base.unit);
 }
 
+function listBadges(context: TextContext, { wind, weather }: Conditions): WeatherBadge[] {
+  const badges = (weather ?? []).map((group) => ({
+    label: describeWeather(context, [group])[0],
+    isHazard: HAZARDOUS_WEATHER.test(group.code),
+  }));
+  if (!wind?.gustKt) return badges;
+  const speed = context.formatter.formatSpeed(wind.gustKt).text;
+  return [{ label: context.t('weather.wind.gusts', { speed }), isHazard: true }, ...badges];
+}
+
 export function MetarSummary({ conditions, runways, isStale }: Props): ReactElement {
   const context = useTextContext();
   const { t, formatter } = context;
   const { isNarrow } = useWindowLayout();
-  const { wind, visibility, clouds, weather, qnhHpa } = conditions;
+  const { wind, visibility, clouds, qnhHpa } = conditions;
   const currentWind = isStale ? null : toSteadyWind(wind);
   const readoutProps = {
     fontSize: isNarrow ? 16 : 19,
     color: isStale ? 'secondaryText' : 'text',
   } as const;
-  const hazards = [
-    ...(wind?.gustKt
-      ? [`${t('weather.label.gusts')} ${formatter.formatSpeed(wind.gustKt).text}`]
-      : []),
-    ...(weather?.length ? describeWeather(context, weather) : []),
-  ];
+  const badges = listBadges(context, conditions);
   return (
     <>
       <View style={styles.row}>
@@ -78,10 +87,15 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
           />
         </View>
       </View>
-      {hazards.length > 0 && (
-        <View style={styles.hazards}>
-          {hazards.map((hazard, index) => (
-            <Badge key={index} label={hazard} tone="neutral" />
+      {badges.length > 0 && (
+        <View style={styles.badges}>
+          {badges.map(({ label, isHazard }, index) => (
+            <Badge
+              key={index}
+              label={label}
+              tone={isHazard ? 'caution' : 'neutral'}
+              icon={isHazard ? 'warning' : undefined}
+            />
           ))}
         </View>
       )}
@@ -92,5 +106,5 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: 12 },
   column: { flexGrow: 1, flexShrink: 1, gap: 8 },
-  hazards: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -59,7 +59,7 @@ export function useStationWeather(stationCode: string | null): StationWeather {
       ageMs: now - taf.issuedAt,
       isStale: isTafStale(taf, decodedTaf?.endAt ?? null, now),
     },
-    status: isOnline ? status : 'offline',
+    status: isOnline || status === 'loading' ? status : 'offline',
     now,
   };
 }

@@ -79,6 +79,7 @@ export const scenes: Scene[] = [
       await capture('undecoded');
       await setBehavior(page, 'stale');
       await addStations(page, 'EDNY EDDS');
+      await page.getByTestId('station-EDDS').getByTestId('metar-age-stale').waitFor();
       await capture('stale');
       await page.evaluate(() => window.preview.services.network.setOnline(false));
       await capture('offline');
