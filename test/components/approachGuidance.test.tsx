@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { GUIDANCE_FIX_TIMEOUT_MS } from '@/constants/limits';
+
 import { getMapLayer } from '../fakes/FakeMapRenderer';
 import {
   layOutFlightDisplay,
@@ -8,15 +10,13 @@ import {
   sendFinalFix,
   startStuttgartApproach,
 } from '../support/approachSteps';
-import { createTestServices, pressByTestId, renderApp, restartApp } from '../support/renderApp';
+import { pressByTestId, renderApp, restartApp } from '../support/renderApp';
 
-async function renderApproach(settings = {}) {
-  const services = await renderApp(createTestServices(), settings);
+async function renderApproach() {
+  const services = await renderApp();
   await startStuttgartApproach();
   return services;
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('the readouts show the distance, the height and the path error', async () => {
   await sendFinalFix(await renderApproach(), { distanceNm: 1.9, abovePathFt: 48 });
@@ -63,11 +63,10 @@ test.each([
 test('three seconds without a fix remove the needles and the tunnel', async () => {
   const services = await renderApproach();
   await layOutFlightDisplay();
-  jest.useFakeTimers();
   await sendFinalFix(services, { distanceNm: 2 });
   expect(queryMovingScene()).not.toBeNull();
 
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await act(() => new Promise((resolve) => setTimeout(resolve, GUIDANCE_FIX_TIMEOUT_MS)));
 
   expect(screen.getByTestId('guidance-flag')).toHaveTextContent('No GPS');
   expect(screen.queryAllByTestId(/-needle$/)).toEqual([]);

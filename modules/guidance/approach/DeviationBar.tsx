@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { FULL_SCALE_DOTS } from '@/aviation/approach/glidepath';
@@ -25,12 +25,9 @@ type NeedleProps = { axis: Axis; offsetPt: number; size: number; color: string }
 
 function Needle({ axis, offsetPt, size, color }: NeedleProps): ReactElement {
   const { colors } = useTheme();
+  const offset = useDerivedValue(() => withTiming(offsetPt, NEEDLE_TIMING));
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [
-      axis === 'lateral'
-        ? { translateX: withTiming(offsetPt, NEEDLE_TIMING) }
-        : { translateY: withTiming(-offsetPt, NEEDLE_TIMING) },
-    ],
+    transform: [axis === 'lateral' ? { translateX: offset.get() } : { translateY: -offset.get() }],
   }));
   const outline = axis === 'lateral' ? 'M1 12 12 3 23 12 12 21Z' : 'M12 1 21 12 12 23 3 12Z';
   return (
