@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorToken, RADIUS } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 
 import { AppText } from './ui/AppText';
@@ -17,9 +18,10 @@ export type FlagTone = keyof typeof TONES;
 
 type Props = { tone: FlagTone; title: string; message: string; testID: string };
 
-/** An instrument's flag, in solid colours that read over sky and ground. */
+/** An instrument's flag, in solid colours that read over sky and ground. A short window omits `message`. */
 export function StatusFlag({ tone, title, message, testID }: Props): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useWindowLayout();
   const { background, foreground, icon } = TONES[tone];
   return (
     <View role="alert" style={[styles.flag, { backgroundColor: colors[background] }]}>
@@ -28,9 +30,11 @@ export function StatusFlag({ tone, title, message, testID }: Props): ReactElemen
         <AppText variant="bodyStrong" color={foreground} testID={testID}>
           {title}
         </AppText>
-        <AppText variant="caption" color={foreground} style={styles.message}>
-          {message}
-        </AppText>
+        {!isShort && (
+          <AppText variant="caption" color={foreground} style={styles.message}>
+            {message}
+          </AppText>
+        )}
       </View>
     </View>
   );

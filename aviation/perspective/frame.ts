@@ -25,7 +25,7 @@ export const MAX_PITCH_DEG = 85;
 export const PLACE_LABEL_SIZE = { width: 64, height: 30 };
 
 /** Looking straight down, the camera is this far above the aircraft, so that the boxes show. */
-const MAX_PULL_BACK_FT = 8000;
+const MAX_PULL_BACK_FT = 5500;
 const OWNSHIP_SIZE_PER_PULL_BACK = 0.04;
 const EYE_HEIGHT_FT = 8;
 /** GPS may put an aircraft on the runway this far under it. */

@@ -18,16 +18,19 @@ export function CockpitReadouts(): ReactElement {
       <Readout
         label={t('approach.groundSpeed')}
         quantity={formatSpeed(fix?.speedKt ?? null)}
+        fontSize={22}
         style={styles.cell}
       />
       <Readout
         label={t('cockpit.altitude')}
         quantity={formatAltitude(fix?.altMslFt ?? null, 10)}
+        fontSize={22}
         style={styles.cell}
       />
       <Readout
         label={t('cockpit.track')}
         quantity={formatBearing(trackMagneticDeg, 'magnetic')}
+        fontSize={22}
         style={styles.cell}
       />
     </View>
@@ -36,5 +39,5 @@ export function CockpitReadouts(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { type FinalPosition, generateFinal, STUTTGART_25 } from '@/dev/simulation/approachFixes';
 
 /** Fills the window over which vertical speed is smoothed. */
-const LEAD_IN_SECONDS = 10;
+const LEAD_IN_SECONDS = 20;
 const POSE_ANIMATION_MS = 700;
-const LEAD_IN_NM = 0.275;
+const LEAD_IN_NM = 0.525;
 
 export async function openRunwayPicker(page: Page, airportIdent: string): Promise<void> {
   await page.getByTestId('approach-search').fill(airportIdent);

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { DEFAULT_THRESHOLD_CROSSING_HEIGHT_FT } from '@/aviation/approach/glidepath';
@@ -17,6 +17,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateView } from '@/components/ui/StateView';
 import { useDeclination } from '@/hooks/useDeclination';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { FieldDiagram } from '@/modules/guidance/approach/setup/FieldDiagram';
 import { RunwayValues } from '@/modules/guidance/approach/setup/RunwayValues';
 import {
@@ -42,6 +43,8 @@ type Props = {
 export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isWide, isShort } = useWindowLayout();
+  const isSideBySide = isWide && isShort;
   const { airport, ends } = field;
   const declinationDeg = useDeclination(airport);
   const [selectedIdent, setSelectedIdent] = useState<string | null>(null);
@@ -145,26 +148,30 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
         </ScrollContent>
       ) : (
         <ScrollContent>
-          <Card style={styles.fieldCard}>
-            <FieldDiagram ends={ends} {...selection} />
-            <RunwayValues end={selectedEnd} declinationDeg={declinationDeg} />
-            <NumberField
-              label={t('approach.setup.tch')}
-              unit={UNIT_SYMBOLS[formatter.units.altitude]}
-              value={crossingHeight.field.value}
-              onChangeText={crossingHeight.field.onChange}
-              error={crossingHeight.fieldState.error?.message}
-              testID="crossing-height"
-            />
-            {selectedEnd?.source === 'confirmed' && (
-              <Button
-                label={t('approach.setup.adjust')}
-                variant="tinted"
-                icon="map-outline"
-                onPress={() => setEndToConfirm(selectedEnd)}
-                testID="adjust-threshold"
+          <Card style={[styles.fieldCard, isSideBySide && styles.row]}>
+            <View style={isSideBySide && styles.column}>
+              <FieldDiagram ends={ends} {...selection} />
+            </View>
+            <View style={[styles.values, isSideBySide && styles.column]}>
+              <RunwayValues end={selectedEnd} declinationDeg={declinationDeg} />
+              <NumberField
+                label={t('approach.setup.tch')}
+                unit={UNIT_SYMBOLS[formatter.units.altitude]}
+                value={crossingHeight.field.value}
+                onChangeText={crossingHeight.field.onChange}
+                error={crossingHeight.fieldState.error?.message}
+                testID="crossing-height"
               />
-            )}
+              {selectedEnd?.source === 'confirmed' && (
+                <Button
+                  label={t('approach.setup.adjust')}
+                  variant="tinted"
+                  icon="map-outline"
+                  onPress={() => setEndToConfirm(selectedEnd)}
+                  testID="adjust-threshold"
+                />
+              )}
+            </View>
           </Card>
           <RunwayEndList field={field} declinationDeg={declinationDeg} {...selection} />
           {airport.runways.length === 0 && addButton}
@@ -176,5 +183,8 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
 
 const styles = StyleSheet.create({
   fieldCard: { padding: 12 },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  values: { gap: 12 },
   advisory: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });

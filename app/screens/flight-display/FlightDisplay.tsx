@@ -23,11 +23,12 @@ import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { CONTROL_SIZE, MAX_CONTENT_WIDTH, NIGHT_THEME, RADIUS } from '@/constants/theme';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SyntheticView } from '@/modules/cockpit/SyntheticView';
 import { ThemeProvider } from '@/providers/ThemeContext';
 
 const EDGE_MARGIN = 12;
-const SIDE_PANEL_WIDTH = 350;
+const SIDE_PANEL_WIDTH = 296;
 
 type Props = PropsWithChildren<{
   title: string;
@@ -64,6 +65,7 @@ export function FlightDisplay(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
+  const { isNarrow } = useWindowLayout();
   const isFocused = useIsFocused();
   const [view, setView] = useState<LayoutRectangle | null>(null);
   const [uncovered, setUncovered] = useState<LayoutRectangle | null>(null);
@@ -126,7 +128,7 @@ export function FlightDisplay(props: Props): ReactElement {
               variant="caption"
               color="onInstrument"
               numberOfLines={2}
-              style={styles.subtitle}>
+              style={[styles.subtitle, isNarrow && styles.narrowText]}>
               {subtitle}
             </AppText>
           </View>
@@ -143,7 +145,7 @@ export function FlightDisplay(props: Props): ReactElement {
       <ThemeProvider value={NIGHT_THEME}>
         <View style={[styles.panel, panelShape, panelPadding]}>
           <ScrollView contentContainerStyle={styles.panelContent}>{props.children}</ScrollView>
-          <AppText variant="caption" style={styles.advisory}>
+          <AppText variant="caption" style={[styles.advisory, isNarrow && styles.narrowText]}>
             {t('approach.advisory')}
           </AppText>
         </View>
@@ -171,9 +173,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     gap: 12,
-    paddingHorizontal: 20,
+    paddingHorizontal: 18,
     paddingTop: 16,
     paddingBottom: 10,
   },
-  advisory: { paddingHorizontal: 16, fontSize: 12, lineHeight: 16, textAlign: 'center' },
+  narrowText: { fontSize: 11, lineHeight: 15 },
+  advisory: { paddingHorizontal: 12, fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });

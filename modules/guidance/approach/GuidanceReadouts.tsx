@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -20,55 +20,49 @@ function selectActualVsFpm({ guidanceFix, verticalSpeedFpm }: PositionState): nu
 export function GuidanceReadouts(): ReactElement {
   const { t } = useTranslation();
   const { formatVerticalSpeed } = useFormatter();
+  const window = useWindowDimensions();
   const { isNarrow } = useWindowLayout();
   const { distance, height, path, requiredVs, speed } = useGuidanceQuantities();
   const isLowPathAlert = useGuidance((guidance) => guidance.isLowPathAlert);
   const actualVs = formatVerticalSpeed(usePosition(selectActualVsFpm));
-  const cell = { fontSize: isNarrow ? 22 : 28, style: styles.cell };
+  const cellStyle = window.width > window.height ? styles.halfCell : styles.thirdCell;
+  const cell = { fontSize: isNarrow ? 22 : 28, style: cellStyle };
   return (
-    <>
-      <View style={styles.row}>
-        <Readout
-          {...cell}
-          label={t('approach.distance')}
-          quantity={distance}
-          testID="threshold-distance"
-        />
-        <Readout
-          {...cell}
-          label={t('approach.height')}
-          quantity={height}
-          testID="threshold-height"
-        />
-        <Readout
-          {...cell}
-          label={t('approach.path')}
-          quantity={path}
-          color={isLowPathAlert ? 'caution' : 'text'}
-          testID="path-error"
-        />
-      </View>
-      <View style={styles.row}>
-        <Readout
-          {...cell}
-          label={t('approach.requiredVs')}
-          quantity={requiredVs}
-          color="courseOnInstrument"
-          testID="required-vs"
-        />
-        <Readout {...cell} label={t('approach.actualVs')} quantity={actualVs} testID="actual-vs" />
-        <Readout
-          {...cell}
-          label={t('approach.groundSpeed')}
-          quantity={speed}
-          testID="approach-speed"
-        />
-      </View>
-    </>
+    <View style={styles.grid}>
+      <Readout
+        {...cell}
+        label={t(isNarrow ? 'approach.distanceShort' : 'approach.distance')}
+        quantity={distance}
+        testID="threshold-distance"
+      />
+      <Readout {...cell} label={t('approach.height')} quantity={height} testID="threshold-height" />
+      <Readout
+        {...cell}
+        label={t('approach.path')}
+        quantity={path}
+        color={isLowPathAlert ? 'caution' : 'text'}
+        testID="path-error"
+      />
+      <Readout
+        {...cell}
+        label={t('approach.groundSpeed')}
+        quantity={speed}
+        testID="approach-speed"
+      />
+      <Readout
+        {...cell}
+        label={t('approach.requiredVs')}
+        quantity={requiredVs}
+        color="courseOnInstrument"
+        testID="required-vs"
+      />
+      <Readout {...cell} label={t('approach.actualVs')} quantity={actualVs} testID="actual-vs" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  cell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
+  halfCell: { width: '50%', paddingRight: 4 },
+  thirdCell: { width: '33.3%', paddingRight: 4 },
 });
