@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useFlight, useTrack } from '@/hooks/useFlight';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { HealthCard } from '@/modules/health/HealthCard';
 import { DeleteFlightDialog } from '@/modules/logbook/DeleteFlightDialog';
 import { DuplicateCard } from '@/modules/logbook/detail/DuplicateCard';
@@ -31,6 +32,7 @@ export function FlightDetailScreen({
 }: StackScreenProps<'FlightDetail'>): ReactElement {
   const { flightId } = route.params;
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const { formatDate } = useFormatter();
   const { data: flight, status, refetch } = useFlight(flightId);
   const track = useTrack(flightId);
@@ -47,7 +49,7 @@ export function FlightDetailScreen({
   }
 
   const points = track.data ?? NO_POINTS;
-  const dateText = formatDate(flight.departedAt, 'dayWithYear');
+  const dateText = formatDate(flight.departedAt, isNarrow ? 'date' : 'dayWithYear');
   const openEditor = (): void => navigation.navigate('FlightEdit', { flightId });
   const header = (
     <ScreenHeader

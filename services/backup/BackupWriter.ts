@@ -65,7 +65,10 @@ export function createBackupWriter({ database, logbook, directory }: Dependencie
     const queue = await database.getAll<PendingBackup>(
       'SELECT sequence, flightId FROM pendingBackups ORDER BY sequence'
     );
-    if (queue.length === 0) return;
+    if (queue.length === 0) {
+      if (status.hasFailed) updateStatus({ hasFailed: false });
+      return;
+    }
     updateStatus({ pendingCount: queue.length });
     const copiesByKey = await listBackupCopies(directory);
     for (const { sequence, flightId } of queue) {

@@ -4,7 +4,7 @@ import type { FlightRecord } from '@/types/flight';
 import type { TrackPoint } from '@/types/track';
 
 import { BackupError } from './BackupError';
-import { flightRecordSchema, MAX_TIME } from './flightRecordSchema';
+import { flightRecordSchema, MAX_TIME, MIN_TIME } from './flightRecordSchema';
 
 /** Raise it for any change that an older app would misread, and keep reading the old versions. */
 const FORMAT_VERSION = 1;
@@ -50,7 +50,7 @@ function isTrackRow(row: unknown): boolean {
   return (
     Array.isArray(row) &&
     row.length === TRACK_COLUMNS.length &&
-    isInRange(row[0], 0, MAX_TIME) &&
+    isInRange(row[0], MIN_TIME, MAX_TIME) &&
     isInRange(row[1], -90, 90) &&
     isInRange(row[2], -180, 180) &&
     row.every((value) => value === null || typeof value === 'number')

@@ -9,9 +9,10 @@ import {
 } from '@/types/flight';
 import { UNIT_CHOICES } from '@/types/units';
 
-export const MAX_TIME = Date.UTC(9999, 0);
+export const MIN_TIME = Date.parse('0000-01-01');
+export const MAX_TIME = Date.parse('9999-12-31');
 
-const time = z.number().min(0).max(MAX_TIME);
+const time = z.number().min(MIN_TIME).max(MAX_TIME);
 const count = z.int().nonnegative();
 const duration = z.number().nonnegative().nullable();
 const measurement = z.number().nullable();

@@ -1,13 +1,12 @@
-import { MS_PER_DAY } from '@/constants/time';
 import type { Flight, FuelType } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 
+import { COUNTED_FLIGHTS_SINCE, getRecentPeriodStart } from './countedFlights';
 import { convertRowToFlight, FLIGHT_COLUMNS, type FlightRow } from './flightRows';
 import { normalizeSearchText } from './searchText';
 import { getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
 
 export const PAGE_SIZE = 30;
-export const RECENT_DAY_COUNT = 90;
 
 const ENTRY_COLUMNS = [
   'id',
@@ -69,9 +68,9 @@ export async function getLogbookTotals(
 ): Promise<LogbookTotals> {
   const [totals] = await database.getAll<LogbookTotals>(
     `SELECT total(entryCount) AS entryCount, total(flightMin) AS flightMin, total(landings) AS landings,
-       (SELECT total(landings) FROM flights WHERE isCounted AND departedAt >= ?) AS recentLandings
+       (SELECT total(landings) FROM ${COUNTED_FLIGHTS_SINCE}) AS recentLandings
      FROM monthTotals`,
-    [now - RECENT_DAY_COUNT * MS_PER_DAY]
+    [getRecentPeriodStart(now)]
   );
   return totals;
 }

@@ -81,7 +81,8 @@ export function FlightEditor({
   return (
     <Screen header={header} testID="flight-edit">
       <FormProvider {...form}>
-        <ScrollContent>
+        {/* iOS scrolls a multi-line field clear of the keyboard only with this property. */}
+        <ScrollContent automaticallyAdjustKeyboardInsets>
           <FlightFields flight={flight} recentAircraft={recentAircraft} />
         </ScrollContent>
       </FormProvider>

@@ -30,8 +30,7 @@ export const SwipeableFlightCard = memo(function SwipeableFlightCard({
 
   // FlashList reuses this component for another flight, which must not appear swiped open.
   useEffect(() => {
-    swipeable.current?.reset();
-    isSwiped.current = false;
+    if (isSwiped.current) swipeable.current?.close();
   }, [entry.id]);
 
   /** Neither the end of a swipe nor the tap that closes the row opens the flight. */

@@ -7,7 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 import { createQuantity } from '@/services/formatting/quantity';
-import { type LogbookTotals, RECENT_DAY_COUNT } from '@/services/logbook/logbookQueries';
+import { RECENT_DAY_COUNT } from '@/services/logbook/countedFlights';
+import type { LogbookTotals } from '@/services/logbook/logbookQueries';
 
 type Props = { totals: LogbookTotals };
 
