@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { BackupFailureNotice } from '@/modules/logbook/backup/BackupFailureNotice';
 import { TrackImportDialog } from '@/modules/logbook/import/TrackImportDialog';
 import { useTrackImport } from '@/modules/logbook/import/useTrackImport';
@@ -25,6 +26,8 @@ type LogbookView = (typeof VIEWS)[number];
 
 export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactElement {
   const { t } = useTranslation();
+  const { isWide, isShort } = useWindowLayout();
+  const hasSingleRowHeader = isWide && isShort;
   const trackImport = useTrackImport();
   const hasFlights = Boolean(useLogbookTotals().data?.entryCount);
   const [view, setView] = useState<LogbookView>('flights');
@@ -45,14 +48,25 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
     setSearchQuery('');
   }
 
+  const viewControl = (
+    <SegmentedControl<LogbookView>
+      options={VIEWS.map((value) => ({ value, label: t(`logbook.view.${value}`) }))}
+      value={view}
+      onChange={setView}
+      style={hasSingleRowHeader && styles.inlineViewControl}
+      testID="logbook-view"
+    />
+  );
+
   const actions = (
     <View style={styles.row}>
+      {hasSingleRowHeader && viewControl}
       {hasFlights && (
         <RoundButton
           icon="search"
           label={t('logbook.search.open')}
           onPress={openSearch}
-          testID="open-search"
+          testID="open-logbook-search"
         />
       )}
       <RoundButton
@@ -69,12 +83,7 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
     searchQuery === null ? (
       <>
         <ScreenHeader title={t('common.tabs.logbook')} action={actions} />
-        <SegmentedControl<LogbookView>
-          options={VIEWS.map((value) => ({ value, label: t(`logbook.view.${value}`) }))}
-          value={view}
-          onChange={setView}
-          testID="logbook-view"
-        />
+        {!hasSingleRowHeader && viewControl}
       </>
     ) : (
       <View style={styles.row}>
@@ -82,7 +91,7 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
           icon="chevron-back"
           label={t('common.back')}
           onPress={() => setSearchQuery(null)}
-          testID="close-search"
+          testID="close-logbook-search"
         />
         <SearchField
           autoFocus
@@ -132,5 +141,6 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
+  inlineViewControl: { width: 240 },
   searchField: { flex: 1 },
 });

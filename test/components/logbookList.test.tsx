@@ -64,7 +64,7 @@ test('loads the next page at the end of the list', async () => {
 test('shows only the flights that match the search', async () => {
   await renderLogbook([LEG, CIRCUITS]);
 
-  await pressByTestId('open-search');
+  await pressByTestId('open-logbook-search');
   await typeByTestId('logbook-search', '2026');
 
   await waitFor(() => expect(screen.queryByTestId('flight-leg')).toBeNull());
@@ -74,7 +74,7 @@ test('shows only the flights that match the search', async () => {
 test('says what to try when no flight matches the search', async () => {
   await renderLogbook([LEG]);
 
-  await pressByTestId('open-search');
+  await pressByTestId('open-logbook-search');
   await typeByTestId('logbook-search', 'kjfk');
 
   expect(await screen.findByText('No matching flights')).toBeOnTheScreen();

@@ -66,12 +66,12 @@ export const scenes: Scene[] = [
       await capture('swiped');
       await click(page, 'delete-flight-sample-1');
       await capture('delete');
-      await click(page, 'dialog-cancel', 'open-search');
+      await click(page, 'dialog-cancel', 'open-logbook-search');
       await page.getByTestId('logbook-search').fill('edny');
       await capture('search');
       await page.getByTestId('logbook-search').fill('lszh');
       await capture('search-no-match');
-      await click(page, 'close-search', 'flight-sample-2');
+      await click(page, 'close-logbook-search', 'flight-sample-2');
       await page.getByTestId('replay-flight').waitFor();
       await capture('detail');
       await page.getByTestId('delete-flight').scrollIntoViewIfNeeded();
