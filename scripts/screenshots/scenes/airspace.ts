@@ -22,6 +22,7 @@ export const scenes: Scene[] = [
     parameters: 'onboarded&start=1760',
     async run(page, capture) {
       await page.getByTestId('airspace-warning').waitFor();
+      await page.getByTestId('marker-airport-EDDS').waitFor();
       await capture('warning');
       await page.evaluate(() => window.preview.player.advance(270));
       await capture('entered');
