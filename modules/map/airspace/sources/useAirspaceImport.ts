@@ -10,6 +10,7 @@ import {
 } from '@/services/airspace/AirspaceFile';
 import { readAirspaceFile } from '@/services/airspace/readAirspaceFile';
 import type { PickedFile } from '@/services/files/FileStore';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import type { AltitudeUnit } from '@/types/airspace';
 
 import { useAirspaceRepository } from '../AirspaceRepositoryContext';
@@ -63,7 +64,7 @@ export function useAirspaceImport(): AirspaceImport {
         altitudeUnit,
         onProgress(fraction) {
           showProgress(fraction * READING_SHARE);
-          return new Promise((resolve) => setTimeout(resolve, 0));
+          return yieldToEventLoop();
         },
       });
       // No timer here: Android stops timers in the background, which would hold the transaction
