@@ -3,8 +3,9 @@ import { Directory, Paths } from 'expo-file-system';
 
 import { STREET_TILES } from '@/services/tiles/tileSets';
 import type { TileSource } from '@/services/tiles/TileSource';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 
-import { isErrorBody, listTileFiles, yieldToEventLoop } from './tileFiles';
+import { isErrorBody, listTileFiles } from './tileFiles';
 
 const FILES_PER_BATCH = 50;
 

@@ -1,5 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
+
 /** Error pages are small. Reading only small files keeps a scan of the whole cache short. */
 const MAX_ERROR_BODY_BYTES = 8192;
 
@@ -8,11 +10,7 @@ const IMAGE_SIGNATURES = ['137,80', '255,216'];
 
 export type TileFile = { file: File; sizeBytes: number; modifiedAt: number };
 
-/** expo-file-system's calls are synchronous, so long loops must let the interface run. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
+/** expo-file-system's calls are synchronous, so the scan yields before each directory. */
 export async function listTileFiles(directory: Directory): Promise<TileFile[]> {
   await yieldToEventLoop();
   if (!directory.exists) return [];
