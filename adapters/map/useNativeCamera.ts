@@ -37,6 +37,8 @@ export function useNativeCamera(options: Options): NativeCamera {
     const key = getCameraKey(camera, viewHeight);
     if (!isReady || key === nativeCameraKey.current) return;
     nativeCameraKey.current = key;
+    // A gesture that moves nothing has no end event. This animation's end must not count as one.
+    isGestureActive.current = false;
     const nativeCamera = toNativeCamera(camera, viewHeight);
     mapRef.current?.animateCamera(nativeCamera, { duration: CAMERA_ANIMATION_MS });
   }, [mapRef, camera, viewHeight, isReady]);
@@ -60,7 +62,7 @@ export function useNativeCamera(options: Options): NativeCamera {
       if (current && isGestureActive.current) setGestureHeadingDeg(current.headingTrueDeg);
     },
     async handleRegionChangeComplete() {
-      if (!isGestureActive.current) return;
+      if (!isGestureActive.current) return setGestureHeadingDeg(null);
       isGestureActive.current = false;
       const current = await readCamera();
       setGestureHeadingDeg(null);

@@ -124,6 +124,15 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(mockHandle.animateCamera).not.toHaveBeenCalled();
   });
 
+  it('does not report a move that the app made after a gesture that moved nothing', async () => {
+    const { onCameraChange, updateScene } = renderMap();
+    setNativeCamera({ heading: 45, zoom: 10, altitude: ZOOM_10_ALTITUDE_M });
+    await emitMapEvent('doublePress');
+    updateScene({ camera: { ...CAMERA, headingTrueDeg: 45 } });
+    await emitMapEvent('regionChangeComplete');
+    expect(onCameraChange).not.toHaveBeenCalled();
+  });
+
   it('reports one gesture start for a whole drag', async () => {
     const { onGestureStart } = renderMap();
     await emitMapEvent('panDrag');
