@@ -6,6 +6,11 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.flarepath';
 const BRAND_COLOR = '#852C3A';
 
+// App Store Connect rejects an upload without a purpose string for each API that a library links
+// (ITMS-90683). The app requests neither permission, so iOS never shows these texts.
+const UNUSED_MOTION_PURPOSE = 'Flarepath does not read motion or fitness activity.';
+const UNUSED_HEALTH_UPDATE_PURPOSE = 'Flarepath does not write to Health.';
+
 const config: ExpoConfig = {
   name: 'Flarepath',
   slug: 'flarepath',
@@ -27,6 +32,7 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: [
+      'android.permission.POST_NOTIFICATIONS',
       // expo-task-manager schedules persisted jobs, and crashes without it.
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.health.READ_HEART_RATE',
@@ -56,7 +62,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: common.permissions.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: UNUSED_MOTION_PURPOSE,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/images/notification-icon.png',
@@ -71,7 +77,7 @@ const config: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription: common.permissions.health,
-        NSHealthUpdateUsageDescription: false,
+        NSHealthUpdateUsageDescription: UNUSED_HEALTH_UPDATE_PURPOSE,
         background: false,
       },
     ],
@@ -83,6 +89,7 @@ const config: ExpoConfig = {
     ['@bacons/apple-targets', { root: './native' }],
     './plugins/withWearApp',
     './plugins/withTileUserAgent',
+    './plugins/withBackupRules',
   ],
 };
 

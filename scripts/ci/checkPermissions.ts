@@ -5,6 +5,8 @@ import { readFileSync } from 'node:fs';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { USER_DATABASE_NAME } from '@/services/database/openUserDatabase';
+
 import { runCommand } from '../runCommand';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -14,6 +16,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
   'health.READ_HEART_RATE',
@@ -24,9 +27,11 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 
 const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
   'NSHealthShareUsageDescription',
+  'NSHealthUpdateUsageDescription',
   // For the development client, whose build phase removes it from a release.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
 ];
 
 function readPlist(filePath: string): Record<string, unknown> {
@@ -43,6 +48,16 @@ async function checkAndroid(): Promise<void> {
   assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
 }
 
+function checkAndroidBackupRules(): void {
+  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+  for (const attribute of ['fullBackupContent', 'dataExtractionRules']) {
+    const resource = new RegExp(`android:${attribute}="@(xml/\\w+)"`).exec(manifest)?.[1];
+    assert.ok(resource, `The manifest has no android:${attribute}`);
+    const rules = readFileSync(`android/app/src/main/res/${resource}.xml`, 'utf8');
+    assert.ok(rules.includes(`/${USER_DATABASE_NAME}"`), `${resource} omits ${USER_DATABASE_NAME}`);
+  }
+}
+
 function checkIos(): void {
   const info = readPlist('ios/Flarepath/Info.plist');
   const usageDescriptions = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
@@ -56,6 +71,7 @@ function checkIos(): void {
 
 runCommand(async () => {
   await checkAndroid();
+  checkAndroidBackupRules();
   checkIos();
-  console.log('Permissions, entitlements and background modes are as expected');
+  console.log('Permissions, backup rules, entitlements and background modes are as expected');
 });

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { Dimensions, PermissionsAndroid, Platform } from 'react-native';
 
 import { createLocationSource } from '@/adapters/location/createLocationSource';
 import { defineLocationTask } from '@/adapters/location/locationTask';
@@ -11,6 +11,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
@@ -101,6 +102,69 @@ test('a watch that is stopped before it has started is removed', async () => {
   await new Promise(setImmediate);
 
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+test.each([
+  [33, [['android.permission.POST_NOTIFICATIONS']]],
+  [32, []],
+])('granting location on Android API %d also requests %j', async (apiLevel, expectedRequests) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true } as never);
+
+  await createLocationSource().requestAccess();
+
+  expect(request.mock.calls).toEqual(expectedRequests);
+});
+
+describe('a failed watch', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    location.watchPositionAsync.mockReset().mockResolvedValue({ remove: jest.fn() });
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('starts again after an error event', async () => {
+    createLocationSource().watchFixes(jest.fn());
+
+    location.watchPositionAsync.mock.lastCall![2]!('Location is unavailable');
+    await jest.runAllTimersAsync();
+
+    expect(location.watchPositionAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('starts again after a rejected start', async () => {
+    location.watchPositionAsync.mockRejectedValueOnce(new Error('Location is unavailable'));
+
+    createLocationSource().watchFixes(jest.fn());
+    await jest.runAllTimersAsync();
+
+    expect(location.watchPositionAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not start again once it is stopped', async () => {
+    location.watchPositionAsync.mockRejectedValueOnce(new Error('Location is unavailable'));
+
+    createLocationSource().watchFixes(jest.fn())();
+    await jest.runAllTimersAsync();
+
+    expect(location.watchPositionAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+test.each([
+  ['portrait', { width: 390, height: 844 }, 120],
+  ['landscape', { width: 844, height: 390 }, null],
+])('in %s (%j) a compass reading of 120° gives %p', (_orientation, size, expectedHeadingDeg) => {
+  const listener = jest.fn();
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ ...size, scale: 3, fontScale: 1 });
+  location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
+  createLocationSource().watchCompass(listener);
+
+  location.watchHeadingAsync.mock.lastCall![0]({ magHeading: 120, trueHeading: 123, accuracy: 3 });
+
+  expect(listener).toHaveBeenCalledWith(expectedHeadingDeg);
 });
 
 test('an uncalibrated compass gives no heading', () => {
