@@ -43,7 +43,7 @@ export function Readout({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[styles.value, { fontSize, lineHeight: Math.round(fontSize * 1.25) }]}
+        style={[styles.value, { fontSize }]}
         testID={testID}>
         {value}
         {unit !== '' && (

@@ -41,7 +41,8 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26, a drag anywhere would otherwise go back, also on a slider or a chart. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
         <Stack.Screen name="FlightEdit" component={FlightEditScreen} />

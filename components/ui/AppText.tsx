@@ -11,10 +11,12 @@ type Props = TextProps & { variant?: TextVariant; color?: ColorToken };
 export function AppText({ variant = 'body', color, style, ...textProps }: Props): ReactElement {
   const { colors } = useTheme();
   const defaultColor = variant === 'label' || variant === 'caption' ? 'secondaryText' : 'text';
+  // iOS scales the font but not the line height, finds that no size fits, and falls to 4 pt.
+  const fittingStyle = textProps.adjustsFontSizeToFit && { lineHeight: undefined };
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], { color: colors[color ?? defaultColor] }, style]}
+      style={[styles[variant], { color: colors[color ?? defaultColor] }, style, fittingStyle]}
       {...textProps}
     />
   );

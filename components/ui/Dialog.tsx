@@ -1,5 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeContext';
@@ -22,7 +30,8 @@ export function Dialog({ title, message, onDismiss, children, testID }: Props): 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a modal that opens while another is still fading out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}>
       <KeyboardAvoidingView

@@ -36,7 +36,7 @@ type Props = Omit<TextInputProps, 'style'> & {
 
 export function SearchField({ trailing, isFloating, style, ...inputProps }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   return (
     <View
       style={[
@@ -51,6 +51,7 @@ export function SearchField({ trailing, isFloating, style, ...inputProps }: Prop
         accessibilityLabel={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        keyboardAppearance={isNight ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors.secondaryText}

@@ -33,7 +33,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.divider;
   const borderColor = error ? colors.warningText : focusColor;
@@ -44,6 +44,7 @@ export function TextField({
         {leading}
         <TextInput
           accessibilityLabel={label}
+          keyboardAppearance={isNight ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           onFocus={(event) => {
