@@ -1,0 +1,110 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { openInfoPanel } from '../support/mapScreen';
+import { addStations, searchStations } from '../support/planning';
+import { createTestServices, pressByTestId, pressByText, renderApp } from '../support/renderApp';
+
+function listShownIdents() {
+  return screen.getAllByTestId(/^station-[A-Z]/).map(({ props }) => props.testID.slice(-4));
+}
+
+test('adds idents in any case, separated by spaces or commas', async () => {
+  await renderApp();
+  await addStations('edds, Edny lszh');
+
+  expect(listShownIdents()).toEqual(['EDDS', 'EDNY', 'LSZH']);
+});
+
+test('adds an airport by name', async () => {
+  await renderApp();
+  await searchStations('zurich');
+  await pressByTestId('add-station-LSZH');
+
+  expect(listShownIdents()).toEqual(['LSZH']);
+});
+
+test('names a word that is no airport', async () => {
+  await renderApp();
+  await searchStations('EDDS qqqqq');
+
+  expect(await screen.findByText('Not found: QQQQQ')).toBeOnTheScreen();
+});
+
+test('a removal can be undone', async () => {
+  await renderApp();
+  await addStations('EDDS');
+  await pressByTestId('remove-station');
+  await pressByText('Undo');
+
+  expect(listShownIdents()).toEqual(['EDDS']);
+});
+
+test('offers the nearest station, with its distance, for an airport without one', async () => {
+  await renderApp();
+  await addStations('EDST');
+
+  expect(await screen.findByTestId('nearest-station')).toHaveTextContent(/EDDS · 9 NM/);
+});
+
+test('a refusal without a cached report gives "No report" until a refresh succeeds', async () => {
+  const { weather } = await renderApp();
+  weather.setBehavior('refused');
+  await addStations('EDDS');
+  expect(screen.getByText('No report')).toBeOnTheScreen();
+
+  weather.setBehavior('normal');
+  await pressByTestId('refresh-weather');
+
+  expect(await screen.findByText('12 min old')).toBeOnTheScreen();
+});
+
+test('loads the reports when the network returns', async () => {
+  const services = createTestServices();
+  services.network.setOnline(false);
+  await renderApp(services);
+  await addStations('EDDS');
+
+  await act(async () => services.network.setOnline(true));
+
+  expect(await screen.findByText('12 min old')).toBeOnTheScreen();
+});
+
+test('shows an undecodable report raw, and says so', async () => {
+  const { weather, clock } = await renderApp();
+  weather.setReport('EDDS', 'METAR', { raw: 'EDDS OUT OF ORDER', issuedAt: clock.now() });
+  await addStations('EDDS');
+
+  expect(screen.getByText('EDDS OUT OF ORDER')).toBeOnTheScreen();
+  expect(screen.getByText(/could not be decoded/)).toBeOnTheScreen();
+});
+
+test('the briefing decodes the METAR and the change groups', async () => {
+  await renderApp();
+  await addStations('LSZH');
+  await pressByTestId('open-briefing');
+
+  expect(await screen.findByLabelText('Ceiling: 1,500 ft')).toBeOnTheScreen();
+  expect(screen.getByText('Thunderstorm with rain (heavy)')).toBeOnTheScreen();
+  expect(screen.getByText('40% chance, temporarily')).toBeOnTheScreen();
+});
+
+test('the airport panel marks only the runway into wind', async () => {
+  await renderApp();
+  await openInfoPanel('EDDS');
+
+  expect(await screen.findByTestId('runway-wind-25')).toHaveTextContent(
+    /Headwind 9 kt · 2 kt from the right.*Into wind/
+  );
+  expect(screen.getByTestId('runway-wind-07')).toHaveTextContent(
+    'Tailwind 9 kt · 2 kt from the left'
+  );
+});
+
+test('a stale METAR gives no wind components', async () => {
+  const { weather } = await renderApp();
+  weather.setBehavior('stale');
+  await openInfoPanel('EDDS');
+
+  expect(await screen.findAllByText('No current wind · METAR 2 h 10 min old')).toHaveLength(2);
+  expect(screen.queryByText(/Headwind|Into wind/)).toBeNull();
+});
