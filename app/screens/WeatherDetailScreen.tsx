@@ -45,7 +45,9 @@ export function WeatherDetailScreen({
             />
           )}
         </Card>
-        {airport && metar?.decoded?.conditions.wind && <RunwayWindCard airport={airport} />}
+        {airport && metar?.decoded?.conditions.wind && !metar.isStale && (
+          <RunwayWindCard airport={airport} />
+        )}
         {(metar || taf) && <TafCard weather={weather} />}
         {airport && <DaylightCard position={airport} now={now} />}
       </RefreshableContent>

@@ -51,6 +51,6 @@ export function FillButtons({ names }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, paddingHorizontal: 12 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1, paddingHorizontal: 8 },
 });

@@ -1,4 +1,4 @@
-import { type Conditions, NO_CONDITIONS } from './Conditions';
+import { type CloudLayer, type Conditions, NO_CONDITIONS } from './Conditions';
 import { decodeGroup } from './decodeGroup';
 
 /** Two groups contain a space: `1 1/2SM`, and a wind with its variation. */
@@ -6,6 +6,8 @@ const GROUP = /\d \d\/\dSM|\S+(?:KT|MPS|KMH) \d{3}V\d{3}\b|\S+/g;
 
 /** Flags, and slashes in place of a measurement. */
 const GROUP_WITHOUT_WEATHER = /^(AUTO|COR|CC[A-Z]|RTD|NOSIG|\$|[AQ]?\/+(KT|SM|MPS)?)$/;
+
+const CEILING_COVER = /^(BKN|OVC|VV)/;
 
 export type DecodedConditions = { conditions: Conditions; undecodedGroups: string[] };
 
@@ -38,6 +40,12 @@ function addGroup(conditions: Conditions, group: Partial<Conditions>): Condition
   };
 }
 
+/** A mistyped ceiling has an unknown base. Dropping it could turn the report into VFR. */
+function salvageCeiling(group: string): Partial<Conditions> {
+  const cover = CEILING_COVER.exec(group)?.[0] as CloudLayer['cover'] | undefined;
+  return cover ? { clouds: [{ cover, baseFt: null, convectiveType: null }] } : {};
+}
+
 /** Decodes group by group, because the parser skips unknown groups without saying which. */
 export function decodeConditions(text: string): DecodedConditions {
   let conditions = NO_CONDITIONS;
@@ -45,8 +53,8 @@ export function decodeConditions(text: string): DecodedConditions {
   for (const group of text.match(GROUP) ?? []) {
     if (GROUP_WITHOUT_WEATHER.test(group)) continue;
     const decodedGroup = decodeGroup(group);
-    if (decodedGroup) conditions = addGroup(conditions, decodedGroup);
-    else undecodedGroups.push(group);
+    if (!decodedGroup) undecodedGroups.push(group);
+    conditions = addGroup(conditions, decodedGroup ?? salvageCeiling(group));
   }
   return { conditions, undecodedGroups };
 }

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '@/constants/time';
+
 import { openInfoPanel } from '../support/mapScreen';
 import { addStations, searchStations } from '../support/planning';
 import { createTestServices, pressByTestId, pressByText, renderApp } from '../support/renderApp';
@@ -107,4 +109,20 @@ test('a stale METAR gives no wind components', async () => {
 
   expect(await screen.findAllByText('No current wind · METAR 2 h 10 min old')).toHaveLength(2);
   expect(screen.queryByText(/Headwind|Into wind/)).toBeNull();
+});
+
+describe('as time passes', () => {
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true, doNotFake: ['queueMicrotask'] }));
+  afterEach(() => jest.useRealTimers());
+
+  test('the age keeps ticking and turns amber', async () => {
+    const { clock, weather } = await renderApp();
+    await addStations('EDDS');
+    weather.setReport('EDDS', 'METAR', null);
+
+    clock.setTime(clock.now() + 79 * MS_PER_MINUTE);
+    await act(() => jest.advanceTimersByTimeAsync(MS_PER_MINUTE));
+
+    expect(screen.getByTestId('metar-age-stale')).toHaveTextContent(/1 h 31 min old/);
+  });
 });

@@ -22,12 +22,12 @@ export function ChangeRow({ title, period, change, category }: Props): ReactElem
   return (
     <View style={styles.container}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {period !== undefined && <AppText variant="caption">{period}</AppText>}
-        </View>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
         <CategoryBadge category={category} />
       </View>
+      {period !== undefined && <AppText variant="caption">{period}</AppText>}
       <AppText variant="caption" color="text">
         {describeConditions(context, change)}
       </AppText>
@@ -36,7 +36,7 @@ export function ChangeRow({ title, period, change, category }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 4, paddingVertical: 10 },
+  container: { gap: 2, paddingVertical: 10 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  titles: { flex: 1 },
+  title: { flex: 1 },
 });

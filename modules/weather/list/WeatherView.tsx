@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,8 @@ export function WeatherView({ selectedIdent, onSelect, onOpen }: Props): ReactEl
   const { addAirports } = useListActions();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  useBackButton(isSearching, () => setQuery(''));
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && isSearching, () => setQuery(''));
 
   function addAndShow(addedIdents: string[]): void {
     if (addedIdents.length === 0 || !addAirports(addedIdents)) return;

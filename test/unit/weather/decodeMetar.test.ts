@@ -45,6 +45,7 @@ test.each([
   ['9999', null],
   ['//// FEW040', null],
   ['9999 BKN///', null],
+  ['9999 FEW003 OVC05', null],
   ['9999 VV///', null],
 ])('%s has the category %s', (groups, expectedCategory) => {
   expect(decodeBody(`27009KT ${groups} 14/06 Q1018`).category).toBe(expectedCategory);

@@ -4,6 +4,7 @@ import { createFakeWeatherSource } from '@/dev/fakes/createFakeWeatherSource';
 import { createReportStore } from '@/modules/weather/reportStore';
 import { listCachedReports } from '@/services/weather/reportCache';
 import { isMetarStale, isTafStale } from '@/services/weather/staleness';
+import { WEATHER_TIMEOUT_MS } from '@/services/weather/WeatherSource';
 
 import { openTestStorage, TEST_TIME } from '../../support/openTestStorage';
 
@@ -18,6 +19,8 @@ async function openStore() {
   };
   return { store, weather, userDatabase, refreshStation };
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('an older reply replaces neither the shown nor the cached report', async () => {
   const { weather, userDatabase, refreshStation } = await openStore();
@@ -42,6 +45,18 @@ test('a refusal keeps the report', async () => {
   weather.setBehavior('refused');
 
   expect(await refreshStation()).toMatchObject({ METAR, status: 'failed' });
+});
+
+test('a timeout keeps the report', async () => {
+  const { weather, refreshStation } = await openStore();
+  const { METAR } = await refreshStation();
+  weather.setBehavior('timeout');
+  jest.useFakeTimers();
+
+  const refresh = refreshStation();
+  await jest.advanceTimersByTimeAsync(WEATHER_TIMEOUT_MS);
+
+  expect(await refresh).toMatchObject({ METAR, status: 'failed' });
 });
 
 test('a report is shown although it cannot be cached', async () => {
