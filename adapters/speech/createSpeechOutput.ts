@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import type { SpeechOutput } from '@/services/speech/SpeechOutput';
 
@@ -13,11 +14,14 @@ export function createSpeechOutput(): SpeechOutput {
   // Keeps the calls in order: an utterance must not start before an earlier `stop` has finished.
   const mutex = new Mutex();
   let latestUtteranceId = 0;
+  // On Android, setting the audio mode ducks nothing and moves a call to the loudspeaker.
+  const hasAudioSession = Platform.OS === 'ios';
 
   // Android starts its speech engine on first use, which would delay the first callout.
   Speech.getAvailableVoicesAsync().catch(ignoreError);
 
   async function activateAudio(): Promise<void> {
+    if (!hasAudioSession) return;
     // Without the playback category, the iOS silent switch mutes speech.
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
     await setIsAudioActiveAsync(true);
@@ -25,7 +29,7 @@ export function createSpeechOutput(): SpeechOutput {
 
   /** Restores the volume of other apps, unless another utterance follows. */
   async function releaseAudio(utteranceId: number): Promise<void> {
-    if (utteranceId === latestUtteranceId) await setIsAudioActiveAsync(false);
+    if (hasAudioSession && utteranceId === latestUtteranceId) await setIsAudioActiveAsync(false);
   }
 
   async function startUtterance(text: string, isUrgent: boolean, id: number): Promise<void> {

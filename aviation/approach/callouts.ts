@@ -5,13 +5,14 @@ export type Callout = '1000' | '500' | 'minimums' | 'glideslope' | 'too low';
 
 export const URGENT_CALLOUTS: Callout[] = ['too low', 'glideslope', 'minimums'];
 
-/** Lowest first: when one fix crosses several heights, only the lowest is still true. */
 const HEIGHT_CALLOUTS: { callout: Callout; heightFt: number }[] = [
   { callout: 'minimums', heightFt: 200 },
   { callout: '500', heightFt: 500 },
   { callout: '1000', heightFt: 1000 },
 ];
 
+/** After a jump in altitude to further below a height, announcing it would be false. */
+const MAX_HEIGHT_OVERSHOOT_FT = 100;
 /** Both distances are far beyond position noise, so that noise cannot start a new approach. */
 const REARM_PAST_THRESHOLD_NM = 0.1;
 const REARM_RETREAT_NM = 0.5;
@@ -64,7 +65,10 @@ function findHeightCallout(
   const isClimbing = verticalSpeedFpm !== null && verticalSpeedFpm >= MIN_CLIMB_FPM;
   if (previousHeightFt === null || heightFt === null || isClimbing) return null;
   const crossed = HEIGHT_CALLOUTS.find(
-    (trigger) => previousHeightFt > trigger.heightFt && heightFt <= trigger.heightFt
+    (trigger) =>
+      previousHeightFt > trigger.heightFt &&
+      heightFt <= trigger.heightFt &&
+      heightFt >= trigger.heightFt - MAX_HEIGHT_OVERSHOOT_FT
   );
   return crossed?.callout ?? null;
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import {
   cancelAnimation,
   Easing,
+  ReduceMotion,
   type SharedValue,
   useSharedValue,
   withTiming,
@@ -16,11 +17,19 @@ import {
   predictPose,
   unwrapPose,
 } from '@/aviation/perspective/pose';
+import { MS_PER_SECOND } from '@/constants/time';
 import { type PositionState, usePositionStore } from '@/modules/position/positionStore';
 
 /** Animating across a longer jump would show positions at which the aircraft never was. */
 const MAX_ANIMATED_DISTANCE_NM = 0.1;
-const TIMING = { duration: PREDICTION_MS, easing: Easing.linear };
+/** react-native-svg redraws on the CPU, which cannot keep up with a 120 Hz display. */
+const FRAMES_PER_SECOND = 30;
+const TIMING = {
+  duration: PREDICTION_MS,
+  easing: Easing.steps((FRAMES_PER_SECOND * PREDICTION_MS) / MS_PER_SECOND),
+  // Skipping the animation would show a position that the aircraft has not reached.
+  reduceMotion: ReduceMotion.Never,
+};
 
 /** Returns `null` without a position or an altitude. With no heading at all, the view faces north. */
 export function getMotion(state: PositionState): Motion | null {

@@ -1,5 +1,6 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createSpeechOutput } from '@/adapters/speech/createSpeechOutput';
 
@@ -44,6 +45,16 @@ test('the silent switch is overridden before speech starts', async () => {
   const setMode = jest.mocked(setAudioModeAsync);
   expect(setMode).toHaveBeenCalledWith({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
   expect(setMode.mock.invocationCallOrder[0]).toBeLessThan(speak.mock.invocationCallOrder[0]);
+});
+
+test('on Android the audio mode is left alone', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  createSpeechOutput().speak('500');
+  await flushPromises();
+  platform.restore();
+
+  expect(getSpokenTexts()).toEqual(['500']);
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
 });
 
 test('an ordinary callout interrupts nothing', async () => {

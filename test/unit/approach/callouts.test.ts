@@ -71,6 +71,10 @@ test('a height crossed without GPS is not announced late', async () => {
   expect(await replayTexts(before, [null], after)).toEqual([]);
 });
 
+test('a jump to far below a height does not announce it', async () => {
+  expect(await replayTexts([5, 2.4].map((distanceNm) => createFix({ distanceNm })))).toEqual([]);
+});
+
 test('a flagged altitude gives no callout', async () => {
   const start = { distanceNm: 3.5, abovePathFt: -160, verticalAccuracyFt: 400 };
 
