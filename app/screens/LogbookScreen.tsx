@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +35,7 @@ export function LogbookScreen({ navigation }: TabScreenProps<'Logbook'>): ReactE
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   /** `null` while the search field is closed. */
   const [searchQuery, setSearchQuery] = useState<string | null>(null);
-  useBackButton(searchQuery !== null, () => setSearchQuery(null));
+  useBackButton(useIsFocused() && searchQuery !== null, () => setSearchQuery(null));
 
   const openFlight = useCallback(
     (flightId: string) => navigation.navigate('FlightDetail', { flightId }),

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ type Props = { onAddByHand(): void; onImport(): void; onClose(): void };
 export function AddFlightMenu({ onAddByHand, onImport, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  useBackButton(true, onClose);
+  useBackButton(useIsFocused(), onClose);
 
   function selectAction(action: () => void): void {
     onClose();

@@ -37,6 +37,9 @@ jest.mock('expo-file-system', () => {
     textSync() {
       return mockFiles.get(this.uri)!;
     }
+    async bytes() {
+      return Uint8Array.from(Buffer.from(this.textSync(), 'latin1'));
+    }
     async text() {
       return this.textSync();
     }
@@ -91,14 +94,12 @@ beforeEach(() => {
 });
 
 describe('pickFiles', () => {
-  async function pickFile() {
-    mockFiles.set('file:///cache/copy', 'abcdef');
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ name: 'track.gpx', uri: 'file:///cache/copy', lastModified: 0 }],
-      });
+  async function pickFile(text = 'abcdef') {
+    mockFiles.set('file:///cache/copy', text);
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'track.gpx', uri: 'file:///cache/copy', lastModified: 0 }],
+    });
     return (await createFileStore().pickFiles({ allowsMultiple: true }))[0];
   }
 
@@ -112,6 +113,10 @@ describe('pickFiles', () => {
     const file = await pickFile();
 
     expect([file.name, file.sizeBytes, await file.readText()]).toEqual(['track.gpx', 6, 'abcdef']);
+  });
+
+  test('replaces a byte that is not UTF-8, and reads the rest', async () => {
+    expect(await (await pickFile('Köln')).readText()).toBe('K\uFFFDln');
   });
 
   test('reads a range of bytes', async () => {
