@@ -73,7 +73,7 @@ const CompassCard = memo(function CompassCard({ radius }: { radius: number }): R
         r={radius - bandWidth / 2}
         fill="none"
         stroke={colors.surface}
-        strokeOpacity={0.35}
+        strokeOpacity={0.7}
         strokeWidth={bandWidth}
       />
       <Circle r={radius} fill="none" stroke={colors.text} strokeOpacity={0.6} />

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
 import { LoadErrorView, LoadingView } from '@/components/ui/StateView';
 import { useAirport } from '@/hooks/useAirport';
+import { useDeclination } from '@/hooks/useDeclination';
 import { useFormatter } from '@/providers/FormatterContext';
 import type { Airport, AirportSummary, Runway } from '@/types/airport';
 
@@ -16,7 +17,6 @@ import { FrequencySection } from './FrequencySection';
 import type { PanelProps } from './PanelProps';
 import { RunwayRow } from './RunwayRow';
 import { useLeg } from './useLeg';
-import { useStationDeclination } from './useStationDeclination';
 import { joinDetails } from './waypointText';
 
 export type AirportWeatherViews = {
@@ -87,7 +87,7 @@ type RunwaySectionProps = { airport: Airport } & Pick<AirportWeatherViews, 'Runw
 
 function RunwaySection({ airport, RunwayWind }: RunwaySectionProps): ReactElement {
   const { t } = useTranslation();
-  const declinationDeg = useStationDeclination(airport);
+  const declinationDeg = useDeclination(airport);
   return (
     <View style={styles.runways}>
       <AppText variant="label">{t('navigation.airport.runways')}</AppText>

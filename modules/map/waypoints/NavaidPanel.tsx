@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BottomPanel } from '@/components/ui/BottomPanel';
 import { Notice } from '@/components/ui/Notice';
+import { useDeclination } from '@/hooks/useDeclination';
 import { usePosition } from '@/modules/position/positionStore';
 import { useFormatter } from '@/providers/FormatterContext';
 import type { Navaid } from '@/types/airport';
@@ -14,7 +15,6 @@ import { DirectToButton } from './DirectToButton';
 import { LegTiles } from './LegTiles';
 import type { PanelProps } from './PanelProps';
 import { ReadoutTile, ReadoutTileGrid } from './ReadoutTile';
-import { useStationDeclination } from './useStationDeclination';
 import { formatNavaidFrequency, formatNavaidType, joinDetails } from './waypointText';
 
 type Props = PanelProps & { navaid: Navaid; onDirectTo(): void };
@@ -37,7 +37,7 @@ function RadialReadouts({ navaid }: { navaid: Navaid }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const fix = usePosition((state) => state.fix);
-  const declinationDeg = useStationDeclination(navaid);
+  const declinationDeg = useDeclination(navaid);
   const radial = fix && computeRadial(navaid, fix, declinationDeg);
   return (
     <>
