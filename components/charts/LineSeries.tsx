@@ -2,8 +2,6 @@ import { area, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { clamp } from '@/aviation/math';
-
 import type { Plot } from './plot';
 import type { ChartPoint } from './series';
 
@@ -26,12 +24,12 @@ function isDefined({ y }: ChartPoint): boolean {
   return y !== null;
 }
 
-/** A line inside a `ChartFrame`, clamped to its plot. A value between two gaps shows as a dot. */
+/** A line inside a `ChartFrame`. A value between two gaps shows as a dot. */
 export function LineSeries(props: Props): ReactElement {
   const { plot, points, color, axis = 'left', width = 2, isFilled, isDashed, testID } = props;
   const toY = axis === 'left' ? plot.toY : plot.toRightY;
   const getX = ({ x }: ChartPoint): number => plot.toX(x);
-  const getY = ({ y }: ChartPoint): number => clamp(toY(y ?? 0), plot.top, plot.bottom);
+  const getY = ({ y }: ChartPoint): number => toY(y ?? 0);
   return (
     <>
       {isFilled && (

@@ -40,8 +40,7 @@ export function ProfilePlot({ points, events, height, renderOverlay }: Props): R
   function createAxis(dimension: keyof ProfileSeries): Axis {
     const values = getKnownValues(series[dimension]);
     const axis = createValueAxis({
-      // GPS altitude dips below zero at a coastal airfield, which must not cost a whole interval.
-      values: values.map((value) => Math.max(0, value)),
+      values,
       formatTick: formatNumber,
       intervalCount: height < MIN_HEIGHT_FOR_THREE_INTERVALS ? 2 : 3,
       unit: UNIT_SYMBOLS[units[dimension]],

@@ -21,7 +21,7 @@ export type ChartAxes = { xAxis: Axis; yAxis: Axis; rightYAxis?: Axis };
 export const LABEL_FONT_SIZE = 11;
 export const LABEL_GAP = 6;
 
-const CHARACTER_WIDTH = 6.4;
+const CHARACTER_WIDTH = 7;
 const TOP_MARGIN = 24;
 const BOTTOM_MARGIN = 20;
 
@@ -58,8 +58,9 @@ export function selectVisibleTicks({ ticks, unit }: Axis, plot: Plot, chartWidth
     ticks.length > 1 ? Math.abs(plot.toX(ticks[1].value) - plot.toX(ticks[0].value)) : Infinity;
   const stride = Math.max(1, Math.ceil((getWidestLabelWidth(ticks) + LABEL_GAP) / spacing));
   const maxX = chartWidth - (unit ? estimateLabelWidth(unit) + LABEL_GAP : 0);
-  return ticks.filter(
-    ({ value, label }, index) =>
-      index % stride === 0 && plot.toX(value) + estimateLabelWidth(label) / 2 <= maxX
-  );
+  return ticks.filter(({ value, label }, index) => {
+    const x = plot.toX(value);
+    const halfWidth = estimateLabelWidth(label) / 2;
+    return index % stride === 0 && x >= halfWidth && x + halfWidth <= maxX;
+  });
 }

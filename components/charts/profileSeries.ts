@@ -10,10 +10,12 @@ export type ProfileSeries = { altitude: ChartPoint[]; speed: ChartPoint[] };
 
 /** Each column yields up to two values. */
 const COLUMN_WIDTH = 3;
+/** GPS altitude dips below zero at a coastal airfield, which must not cost the axis an interval. */
+const SEA_LEVEL_NOISE_FT = 150;
 
 export function createProfileSeries(
   points: TrackPoint[],
-  units: Units,
+  units: Pick<Units, keyof ProfileSeries>,
   width: number
 ): ProfileSeries {
   const options = {
@@ -30,7 +32,9 @@ export function createProfileSeries(
       y: y === null ? null : convertFromBaseUnit(dimension, y, units[dimension]),
     }));
   return {
-    altitude: createSeries('altitude', ({ altMsl }) => altMsl),
+    altitude: createSeries('altitude', ({ altMsl }) =>
+      altMsl !== null && altMsl > -SEA_LEVEL_NOISE_FT ? Math.max(0, altMsl) : altMsl
+    ),
     speed: createSeries('speed', ({ speedKt }) => speedKt),
   };
 }

@@ -1,0 +1,97 @@
+import { getAngleDifference, normalizeBearing, normalizeSignedAngle } from '@/aviation/angles';
+import { clamp, interpolate } from '@/aviation/math';
+import { getMaxDrawnStepMs } from '@/aviation/trackGaps';
+import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
+import type { LatLon } from '@/types/geo';
+import type { EpochMs } from '@/types/time';
+import type { FlightSummary, TrackPoint } from '@/types/track';
+
+import { projectTrack, type Vertex } from './simplifyTrack';
+import { getTrackRanges, type TrackRanges } from './trackColors';
+
+export type ReplayTrack = {
+  points: TrackPoint[];
+  startedAt: EpochMs;
+  endedAt: EpochMs;
+  maxStepMs: number;
+  ranges: TrackRanges;
+  stretches: Vertex[][];
+  /** Two opposite corners of the track's bounding box. */
+  corners: LatLon[];
+};
+
+export type ReplayFrame = {
+  position: LatLon;
+  /** `null` while the aircraft stands still. */
+  trackTrueDeg: number | null;
+  /** The stored point nearest in time, or `null` within a gap. */
+  point: TrackPoint | null;
+};
+
+function getCorners(stretches: Vertex[][]): LatLon[] {
+  const [first] = stretches[0];
+  let [west, east, north, south] = [first, first, first, first];
+  for (const vertices of stretches) {
+    for (const vertex of vertices) {
+      if (vertex.x < west.x) west = vertex;
+      if (vertex.x > east.x) east = vertex;
+      if (vertex.y < north.y) north = vertex;
+      if (vertex.y > south.y) south = vertex;
+    }
+  }
+  return [
+    { lat: north.point.lat, lon: west.point.lon },
+    { lat: south.point.lat, lon: east.point.lon },
+  ];
+}
+
+/** `points` are at least two, in time order. */
+export function createReplayTrack(flight: FlightSummary, points: TrackPoint[]): ReplayTrack {
+  const maxStepMs = getMaxDrawnStepMs(points);
+  const stretches = projectTrack(points, maxStepMs);
+  return {
+    points,
+    startedAt: points[0].t,
+    endedAt: points[points.length - 1].t,
+    maxStepMs,
+    ranges: getTrackRanges(flight, points),
+    stretches,
+    corners: getCorners(stretches),
+  };
+}
+
+/** Returns the index of the point that begins the step containing `time`. */
+function findStepIndex(points: TrackPoint[], time: EpochMs): number {
+  let low = 0;
+  let high = points.length - 2;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (points[middle].t <= time) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+function getTrackTrueDeg(from: TrackPoint, to: TrackPoint, fraction: number): number | null {
+  if (from.trackDeg === null || (from.speedKt ?? 0) < MIN_TRACK_SPEED_KT) return null;
+  const turnDeg = getAngleDifference(from.trackDeg, to.trackDeg ?? from.trackDeg);
+  return normalizeBearing(from.trackDeg + turnDeg * fraction);
+}
+
+/** Within a gap, the aircraft stays at the last known position. */
+export function getFrame({ points, maxStepMs }: ReplayTrack, time: EpochMs): ReplayFrame {
+  const index = findStepIndex(points, time);
+  const from = points[index];
+  const to = points[index + 1];
+  const isInGap = to.t - from.t > maxStepMs && time > from.t && time < to.t;
+  const fraction = isInGap ? 0 : clamp((time - from.t) / (to.t - from.t || 1), 0, 1);
+  const nearestPoint = fraction < 0.5 ? from : to;
+  return {
+    position: {
+      lat: interpolate(from.lat, to.lat, fraction),
+      lon: normalizeSignedAngle(from.lon + normalizeSignedAngle(to.lon - from.lon) * fraction),
+    },
+    trackTrueDeg: getTrackTrueDeg(from, to, fraction),
+    point: isInGap ? null : nearestPoint,
+  };
+}
