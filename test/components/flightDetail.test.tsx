@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFlight } from '../support/createTestFlight';
 import { renderFlightDetail, typeByTestId } from '../support/logbook';
-import { createTestServices, pressByTestId } from '../support/renderApp';
+import { createTestServices, pressByTestId, pressByText } from '../support/renderApp';
 
 const FLIGHT = createTestFlight({ id: 'a', maxAltMsl: 3900 });
 
@@ -72,6 +72,17 @@ describe('fuel', () => {
 
     await screen.findByText('37,5 L');
     expect(await logbook.getFlight('a')).toMatchObject({ fuel: { amount: 37.5 } });
+  });
+
+  test('stays in the form when the pilot dismisses it and then keeps editing', async () => {
+    await renderFlightDetail(FLIGHT);
+    await pressByTestId('flight-fuel');
+    await typeByTestId('fuel-amount', '45');
+
+    fireEvent(screen.getByTestId('fuel-amount'), 'requestClose');
+    await pressByText('Keep editing');
+
+    expect(screen.getByTestId('fuel-amount')).toHaveDisplayValue('45');
   });
 
   test('can be removed', async () => {

@@ -26,7 +26,6 @@ import {
 import { UNIT_CHOICES } from '@/types/units';
 
 import { ChoiceChips } from '../ChoiceChips';
-import { DiscardChangesDialog } from '../DiscardChangesDialog';
 import { getFuelTypeLabel } from '../flightLabels';
 
 type FuelFormValues = Omit<FuelEntry, 'amount'> & { amount: string };
@@ -61,6 +60,20 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
   });
   const submitForm = handleSubmit((newFuel) => saving.mutate(newFuel));
   const amountError = t('logbook.fuel.amountError', { limit: formatNumber(FUEL_AMOUNT_LIMIT) });
+
+  // The question reuses the mounted Dialog: iOS cannot dismiss two stacked modals at once.
+  if (isConfirmingDiscard) {
+    const resumeEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Dialog
+        title={t('logbook.discard.title')}
+        message={t('logbook.discard.message')}
+        onDismiss={resumeEditing}>
+        <Button variant="danger" label={t('logbook.discard.confirm')} onPress={onClose} />
+        <Button variant="plain" label={t('logbook.discard.cancel')} onPress={resumeEditing} />
+      </Dialog>
+    );
+  }
 
   return (
     <Dialog
@@ -129,12 +142,6 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
           label={t('logbook.fuel.remove')}
           onPress={() => saving.mutate(null)}
           testID="remove-fuel"
-        />
-      )}
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog
-          onDiscard={onClose}
-          onKeepEditing={() => setIsConfirmingDiscard(false)}
         />
       )}
     </Dialog>

@@ -14,8 +14,8 @@ import { useServices, useStorage } from '@/providers/ServicesContext';
 import type { RecentAircraft } from '@/services/logbook/logbookQueries';
 import type { FlightRecord } from '@/types/flight';
 
-import { DiscardChangesDialog } from '../DiscardChangesDialog';
 import { applyFormValues } from './applyFormValues';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { FlightFields } from './FlightFields';
 import { createFlightFormSchema, createFormValues, type FlightFormValues } from './flightForm';
 
