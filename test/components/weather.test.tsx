@@ -4,7 +4,13 @@ import { MS_PER_MINUTE } from '@/constants/time';
 
 import { openInfoPanel } from '../support/mapScreen';
 import { addStations, searchStations } from '../support/planning';
-import { createTestServices, pressByTestId, pressByText, renderApp } from '../support/renderApp';
+import {
+  createTestServices,
+  flushPendingWork,
+  pressByTestId,
+  pressByText,
+  renderApp,
+} from '../support/renderApp';
 
 function listShownIdents() {
   return screen.getAllByTestId(/^station-[A-Z]/).map(({ props }) => props.testID.slice(-4));
@@ -111,18 +117,17 @@ test('a stale METAR gives no wind components', async () => {
   expect(screen.queryByText(/Headwind|Into wind/)).toBeNull();
 });
 
-describe('as time passes', () => {
-  beforeEach(() => jest.useFakeTimers({ advanceTimers: true, doNotFake: ['queueMicrotask'] }));
-  afterEach(() => jest.useRealTimers());
+test('the age keeps ticking and turns amber', async () => {
+  const { clock, weather } = await renderApp();
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await addStations('EDDS');
+  const intervalCallbacks = setIntervalSpy.mock.calls.map(([callback]) => callback);
+  setIntervalSpy.mockRestore();
+  weather.setReport('EDDS', 'METAR', null);
 
-  test('the age keeps ticking and turns amber', async () => {
-    const { clock, weather } = await renderApp();
-    await addStations('EDDS');
-    weather.setReport('EDDS', 'METAR', null);
+  clock.setTime(clock.now() + 79 * MS_PER_MINUTE);
+  await act(async () => intervalCallbacks.forEach((callback) => callback()));
+  await flushPendingWork();
 
-    clock.setTime(clock.now() + 79 * MS_PER_MINUTE);
-    await act(() => jest.advanceTimersByTimeAsync(MS_PER_MINUTE));
-
-    expect(screen.getByTestId('metar-age-stale')).toHaveTextContent(/1 h 31 min old/);
-  });
+  expect(screen.getByTestId('metar-age-stale')).toHaveTextContent(/1 h 31 min old/);
 });
