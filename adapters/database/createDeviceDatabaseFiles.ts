@@ -25,11 +25,12 @@ async function openConnection(directory: Directory, fileName: string): Promise<S
 
 export function createDeviceDatabaseFiles(): DatabaseFiles {
   const directory = getPrivateDirectory();
+  // The cache is the only directory that expo-file-system offers and neither platform backs up.
+  const excludedDirectory = new Directory(Paths.cache, DIRECTORY_NAME);
   return {
     open: (fileName) => openConnection(directory, fileName),
-    // The cache is the only directory that expo-file-system offers and neither platform backs up.
-    openExcludedFromBackup: (fileName) =>
-      openConnection(new Directory(Paths.cache, DIRECTORY_NAME), fileName),
+    openExcludedFromBackup: (fileName) => openConnection(excludedDirectory, fileName),
+    deleteExcludedFromBackup: async (fileName) => new File(excludedDirectory, fileName).delete(),
     async copyBundledDatabase(fileName) {
       const { localUri } = await Asset.fromModule(bundledDatabaseAssetId).downloadAsync();
       if (!localUri) throw new Error('The bundled aviation database has no localUri');

@@ -35,6 +35,7 @@ export function createBrowserDatabaseFiles(): DatabaseFiles {
       return openStoredDatabase(fileName);
     },
     openExcludedFromBackup: openStoredDatabase,
+    deleteExcludedFromBackup: deleteFile,
     async copyBundledDatabase() {
       throw new Error('assets/data/aviation.db does not have the version in aviation.json');
     },

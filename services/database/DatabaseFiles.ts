@@ -8,6 +8,8 @@ export type DatabaseFiles = {
    * empty that directory, so it suits only data that can be read again from its source.
    */
   openExcludedFromBackup(fileName: string): Promise<SqlConnection>;
+  /** Deletes a closed file that `openExcludedFromBackup` created. */
+  deleteExcludedFromBackup(fileName: string): Promise<void>;
   /** Copies the aviation database from the app bundle to `fileName`, which must not exist. */
   copyBundledDatabase(fileName: string): Promise<void>;
   /** Includes SQLite's `-wal`, `-shm` and `-journal` files. */

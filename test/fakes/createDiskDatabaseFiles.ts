@@ -11,14 +11,17 @@ import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 export function createDiskDatabaseFiles() {
   const directory = createTemporaryDirectory();
   const getPath = (fileName: string) => path.join(directory, fileName);
+  const excludedDirectory = createTemporaryDirectory();
+  const getExcludedPath = (fileName: string) => path.join(excludedDirectory, fileName);
   const databaseFiles: DatabaseFiles = {
     open: async (fileName) => openNodeConnection(getPath(fileName)),
-    openExcludedFromBackup: async () => openNodeConnection(':memory:'),
+    openExcludedFromBackup: async (fileName) => openNodeConnection(getExcludedPath(fileName)),
+    deleteExcludedFromBackup: (fileName) => rm(getExcludedPath(fileName)),
     copyBundledDatabase: (fileName) => copyFile(BUNDLED_DATABASE_PATH, getPath(fileName)),
     // The Node driver's locks are directories.
     listFileNames: async () => (await readdir(directory)).filter((name) => !name.endsWith('.lock')),
     rename: (fileName, newFileName) => rename(getPath(fileName), getPath(newFileName)),
     delete: (fileName) => rm(getPath(fileName)),
   };
-  return { ...databaseFiles, getPath };
+  return { ...databaseFiles, getPath, getExcludedPath };
 }

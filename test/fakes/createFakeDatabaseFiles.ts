@@ -21,6 +21,7 @@ export function createFakeDatabaseFiles(): DatabaseFiles {
   return {
     open: async (fileName) => openInMemory(connections, fileName),
     openExcludedFromBackup: async (fileName) => openInMemory(excludedConnections, fileName),
+    deleteExcludedFromBackup: async (fileName) => void excludedConnections.delete(fileName),
     copyBundledDatabase: async (fileName) => void connections.set(fileName, bundled),
     listFileNames: async () => [...connections.keys()],
     async rename(fileName, newFileName) {
