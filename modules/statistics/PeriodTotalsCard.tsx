@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Readout } from '@/components/Readout';
+import { Card } from '@/components/ui/Card';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useFormatter } from '@/providers/FormatterContext';
+import { useTheme } from '@/providers/ThemeContext';
+import type { Totals } from '@/services/statistics/statisticsQueries';
+
+type Props = { totals: Totals };
+
+export function PeriodTotalsCard({ totals }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDistance, formatHoursMinutes, formatNumber } = useFormatter();
+  const { isNarrow } = useWindowLayout();
+
+  const amounts = [
+    ['flightMin', t('logbook.field.flightTime'), formatHoursMinutes(totals.flightMin)],
+    ['blockMin', t('statistics.blockTime'), formatHoursMinutes(totals.blockMin)],
+    ['distanceNm', t('logbook.field.distance'), formatDistance(totals.distanceNm, 0)],
+  ] as const;
+  const counts = [
+    ['flightCount', t('statistics.flights')],
+    ['takeoffs', t('logbook.field.takeoffs')],
+    ['landings', t('logbook.field.landings')],
+    ['patternCount', t('logbook.field.patternCount')],
+  ] as const;
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        {amounts.map(([name, label, quantity]) => (
+          <Readout
+            key={name}
+            label={label}
+            quantity={quantity}
+            fontSize={isNarrow ? 22 : 26}
+            color={name === 'flightMin' ? 'accent' : 'text'}
+            testID={`statistics-${name}`}
+          />
+        ))}
+      </View>
+      <View style={[styles.row, styles.counts, { borderTopColor: colors.divider }]}>
+        {counts.map(([name, label]) => (
+          <Readout
+            key={name}
+            label={label}
+            quantity={formatNumber(totals[name])}
+            fontSize={20}
+            testID={`statistics-${name}`}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  counts: { paddingTop: 12, borderTopWidth: 1 },
+});
