@@ -61,7 +61,7 @@ export function createFakeServices(options: Options): FakeServices {
     tiles: createFakeTileSource(environment),
     weather: createFakeWeatherSource(environment),
     watch: createFakeWatchInbox(environment),
-    health: createFakeHealthSource(environment),
+    health: createFakeHealthSource(),
     MapRenderer,
     DateTimePicker: FakeDateTimePicker,
   };
