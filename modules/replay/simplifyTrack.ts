@@ -3,6 +3,7 @@ import simplify from 'simplify-js';
 import { normalizeSignedAngle } from '@/aviation/angles';
 import { splitBetween } from '@/aviation/flight-analysis/series';
 import { getMetersPerPoint, getWorldSize, toWorldY } from '@/aviation/mercator';
+import type { ScreenPoint } from '@/types/mapScene';
 import type { TrackPoint } from '@/types/track';
 
 import { getColorLevel, type TrackRanges } from './trackColors';
@@ -12,7 +13,9 @@ export type Vertex = { x: number; y: number; point: TrackPoint };
 
 const TOLERANCE_PT = 0.5;
 /** Finer detail is GPS noise, and would keep every point when zoomed in. */
-const MIN_TOLERANCE_M = 2;
+const MIN_TOLERANCE_M = 3;
+/** Douglas-Peucker is quadratic in the number of circuits, so it runs on blocks of this size. */
+const BLOCK_VERTEX_COUNT = 200;
 const MIN_COLOR_SPACING_PT = 4;
 const MAX_COLOR_LEVEL_CHANGE = 1.5;
 
@@ -25,6 +28,15 @@ export function projectTrack(points: TrackPoint[], maxStepMs: number): Vertex[][
     point,
   }));
   return splitBetween(vertices, (previous, next) => next.point.t - previous.point.t > maxStepMs);
+}
+
+function findCorners(vertices: Vertex[], tolerance: number): ScreenPoint[] {
+  const corners: ScreenPoint[] = [vertices[0]];
+  for (let start = 0; start < vertices.length - 1; start += BLOCK_VERTEX_COUNT) {
+    const block = vertices.slice(start, start + BLOCK_VERTEX_COUNT + 1);
+    corners.push(...simplify(block, tolerance).slice(1));
+  }
+  return corners;
 }
 
 function hasLevelChanged(from: number | null, to: number | null): boolean {
@@ -46,7 +58,7 @@ export function simplifyStretch(vertices: Vertex[], ranges: TrackRanges, zoom: n
   const metersPerPoint = getMetersPerPoint({ center: vertices[0].point, zoom, headingTrueDeg: 0 });
   const tolerance = Math.max(TOLERANCE_PT, MIN_TOLERANCE_M / metersPerPoint) / worldSize;
   const minSpacing = MIN_COLOR_SPACING_PT / worldSize;
-  const corners = simplify(vertices, tolerance);
+  const corners = findCorners(vertices, tolerance);
 
   const kept: Vertex[] = [];
   let cornerIndex = 0;
