@@ -1,27 +1,19 @@
 import { isSurface } from '@/aviation/airspace/limits';
 import { createRing, getRingBounds } from '@/aviation/airspace/rings';
-import type { AirspaceDefinition } from '@/types/airspace';
+import type { AirspaceDefinition, AirspaceKind } from '@/types/airspace';
 import type { LatLon } from '@/types/geo';
 
 import { type AirspaceFile, RecordError } from './AirspaceFile';
-import { classifyAirspace, type StatedKind } from './classifyAirspace';
-
-const FREQUENCY_PATTERN = /\b1(?:1[89]|2\d|3[0-6])[.,]\d{1,3}\b/;
+import { classifyAirspace } from './classifyAirspace';
 
 /** What a reader finds in one record, whatever the file's format. */
 export type AirspaceFields = Omit<AirspaceDefinition, 'kind' | 'rings' | 'bounds'> & {
-  statedKind: StatedKind | null;
+  statedKind: AirspaceKind | null;
   /** Each polygon is a boundary followed by its holes. */
   polygons: LatLon[][][];
 };
 
 export type ReadResult = Pick<AirspaceFile, 'airspaces' | 'skippedRecords'>;
-
-/** Returns the first frequency of the VHF airband in `text`. */
-export function findFrequencyMhz(text: string): number | null {
-  const match = FREQUENCY_PATTERN.exec(text);
-  return match && Number(match[0].replace(',', '.'));
-}
 
 function createAirspaces(fields: AirspaceFields): AirspaceDefinition[] {
   const { statedKind, polygons, ...properties } = fields;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { convertToBaseUnit } from '@/aviation/units';
-import { type AirspaceLimit, ICAO_CLASSES } from '@/types/airspace';
+import { type AirspaceKind, type AirspaceLimit, ICAO_CLASSES } from '@/types/airspace';
 import type { LatLon } from '@/types/geo';
 
 import {
@@ -10,18 +10,13 @@ import {
   type ReadOptions,
   RecordError,
 } from './AirspaceFile';
-import type { StatedKind } from './classifyAirspace';
-import {
-  addRecord,
-  type AirspaceFields,
-  findFrequencyMhz,
-  type ReadResult,
-} from './createAirspaces';
+import { addRecord, type AirspaceFields, type ReadResult } from './createAirspaces';
+import { findFrequencyMhz } from './frequencies';
 
 const CREDIT = 'openAIP (openaip.net), CC BY-NC 4.0';
 const FEATURES_PER_PROGRESS_STEP = 50;
 
-const KINDS_BY_TYPE = new Map<number, StatedKind>([
+const KINDS_BY_TYPE = new Map<number, AirspaceKind>([
   [1, 'restricted'],
   [2, 'danger'],
   [3, 'prohibited'],
@@ -29,11 +24,11 @@ const KINDS_BY_TYPE = new Map<number, StatedKind>([
   [5, 'TMZ'],
   [6, 'RMZ'],
   [7, 'TMA'],
-  [13, 'ATZ'],
-  [14, 'ATZ'],
   [26, 'TMA'],
   [36, 'CTR'],
 ]);
+/** No type, ATZ and MATZ. Their name may show them to be a CTR or an RMZ. */
+const TYPES_CLASSIFIED_BY_NAME = [0, 13, 14];
 /** A FIR or UIR spans many classes, whichever one it states. */
 const INFORMATION_REGION_TYPES = [10, 11];
 
@@ -103,7 +98,9 @@ function readFields({ properties, geometry }: z.infer<typeof featureSchema>): Ai
   const hasClass = icaoClass !== null && !INFORMATION_REGION_TYPES.includes(type);
   return {
     name: name.trim(),
-    statedKind: KINDS_BY_TYPE.get(type) ?? 'other',
+    statedKind: TYPES_CLASSIFIED_BY_NAME.includes(type)
+      ? null
+      : (KINDS_BY_TYPE.get(type) ?? 'other'),
     icaoClass: hasClass ? (ICAO_CLASSES[icaoClass] ?? null) : null,
     frequencyMhz: findFrequencyMhz(frequency?.value ?? ''),
     isByNotam: properties.byNotam,

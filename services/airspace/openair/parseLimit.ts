@@ -9,12 +9,15 @@ export type WrittenLimit = {
   reference: AirspaceLimit['reference'];
 };
 
-const UNLIMITED_PATTERN = /^(UNL|UNLIM|UNLTD|UNLIMITED|ILLIMITE)$/;
-const SURFACE_PATTERN = /^(GND|SFC|GROUND|SURFACE|SOL|AGL)$/;
+const UNLIMITED_PATTERN = /^(UNL|UNLIM|UNLTD|UNLIMITED|ILLIMITE)(FT)?$/;
+const SURFACE_PATTERN = /^(GND|SFC|GROUND|SURFACE|SOL|AGL)(FT)?$/;
 const SEA_LEVEL_PATTERN = /^A?MSL$/;
 /** `2,500`, `2.500` and `2 500` are thousands: no limit is given to three decimals. */
 const GROUPED_NUMBER_PATTERN = /\b(\d{1,2})[.,' ](\d{3})(?!\d)/;
 const NUMBER_PATTERN = /-?\d+(?:[.,]\d+)?/g;
+
+/** Matches the unit of `2900 AMSL FT`, where it follows the reference. */
+const TRAILING_UNIT_PATTERN = /^(A?MSL|AGL)(FT|M)$/;
 
 /** What may surround the number, once spaces and punctuation are removed. */
 const QUALIFIER_PATTERN = new RegExp(
@@ -39,10 +42,10 @@ export function parseLimit(text: string): WrittenLimit | null {
   if (numbers.length !== 1) return null;
 
   const value = Number(numbers[0].replace(',', '.'));
-  if (/^FL(STD)?$/.test(qualifier) || /^F ?\d+$/.test(normalizedText)) {
+  if (/^FL(STD|A?MSL)?$/.test(qualifier) || /^F ?\d+$/.test(normalizedText)) {
     return value >= 0 && value < 1000 ? { value: value * 100, unit: 'ft', reference: 'FL' } : null;
   }
-  const match = QUALIFIER_PATTERN.exec(qualifier);
+  const match = QUALIFIER_PATTERN.exec(qualifier.replace(TRAILING_UNIT_PATTERN, '$2$1'));
   if (!match) return null;
   const [, feet, meters, ground, standardPressure] = match;
   const isGround = ground !== undefined || (value === 0 && qualifier === '');
@@ -53,11 +56,7 @@ export function parseLimit(text: string): WrittenLimit | null {
   };
 }
 
-export function resolveLimit(
-  limit: WrittenLimit | null,
-  defaultUnit: AltitudeUnit
-): AirspaceLimit | null {
-  if (!limit) return null;
+export function resolveLimit(limit: WrittenLimit, defaultUnit: AltitudeUnit): AirspaceLimit {
   const publishedUnit = limit.unit ?? defaultUnit;
   const valueFt = Math.round(convertToBaseUnit('altitude', limit.value, publishedUnit));
   return { valueFt, reference: limit.reference, publishedUnit };

@@ -1,13 +1,8 @@
-import { type AltitudeUnit, ICAO_CLASSES } from '@/types/airspace';
+import { type AirspaceKind, type AltitudeUnit, ICAO_CLASSES } from '@/types/airspace';
 
 import { type AirspaceFile, AirspaceFileError, type ReadOptions } from '../AirspaceFile';
-import type { StatedKind } from '../classifyAirspace';
-import {
-  addRecord,
-  type AirspaceFields,
-  findFrequencyMhz,
-  type ReadResult,
-} from '../createAirspaces';
+import { addRecord, type AirspaceFields, type ReadResult } from '../createAirspaces';
+import { findFrequencyMhz } from '../frequencies';
 import { findDefaultUnit } from './findDefaultUnit';
 import { parseLimit, resolveLimit, type WrittenLimit } from './parseLimit';
 import { readBoundaries } from './readBoundaries';
@@ -19,8 +14,11 @@ const BOUNDARY_LINES_PER_PROGRESS_STEP = 1000;
 /** The share of the reading time that splitting the lines into records takes. */
 const SPLITTING_SHARE = 0.25;
 
-/** The codes of AY, which older files put in AC. GP bars only gliders, and W is a wave window. */
-const CODES_BY_KIND: [StatedKind, string[]][] = [
+/**
+ * The codes of AY, which older files put in AC. W is a wave window. Any other code leaves the kind
+ * to the name: GP, "glider prohibited", marks nature reserves and prohibited areas alike.
+ */
+const CODES_BY_KIND: [AirspaceKind, string[]][] = [
   ['CTR', ['CTR', 'MCTR', 'CZ']],
   ['TMA', ['TMA', 'MTMA', 'CTA', 'TCA']],
   ['prohibited', ['P', 'PROHIBITED']],
@@ -28,17 +26,16 @@ const CODES_BY_KIND: [StatedKind, string[]][] = [
   ['danger', ['Q', 'DANGER']],
   ['RMZ', ['RMZ']],
   ['TMZ', ['TMZ']],
-  ['ATZ', ['ATZ', 'MATZ']],
-  ['other', ['GP', 'W', 'WAVE', 'GSEC', 'GLIDING', 'ASRA', 'FIR', 'UIR', 'FIS']],
+  ['other', ['W', 'WAVE', 'GS', 'GSEC', 'GLIDING', 'ASRA', 'FIR', 'UIR', 'FIS']],
 ];
 const INFORMATION_REGION_CODES = ['FIR', 'UIR', 'FIS'];
 
-function findKind(code: string): StatedKind | null {
+function findKind(code: string): AirspaceKind | null {
   return CODES_BY_KIND.find(([, codes]) => codes.includes(code))?.[0] ?? null;
 }
 
 function normalizeCode(text = ''): string {
-  return text.toUpperCase().replace(/^CLASS\s*/, '');
+  return text.toUpperCase().replace(/^CLASS|[^A-Z]/g, '');
 }
 
 function readFields(
@@ -50,6 +47,8 @@ function readFields(
   const classCode = normalizeCode(record.classCode);
   const typeCode = normalizeCode(record.typeCode);
   const hasClass = !INFORMATION_REGION_CODES.includes(typeCode);
+  const floor = readLimit(record.floor);
+  const ceiling = readLimit(record.ceiling);
   return {
     name,
     // D is a danger area in AY, but class D in AC.
@@ -57,8 +56,8 @@ function readFields(
     icaoClass: ICAO_CLASSES.find((icaoClass) => hasClass && icaoClass === classCode) ?? null,
     frequencyMhz: findFrequencyMhz(record.frequency ?? name),
     isByNotam: /NOTAM/i.test(`${name} ${record.floor} ${record.ceiling}`),
-    floor: resolveLimit(readLimit(record.floor), defaultUnit),
-    ceiling: resolveLimit(readLimit(record.ceiling), defaultUnit),
+    floor: floor && resolveLimit(floor, defaultUnit),
+    ceiling: ceiling && resolveLimit(ceiling, defaultUnit),
     polygons: readBoundaries(record.boundaryLines).map((boundary) => [boundary]),
   };
 }
@@ -86,9 +85,10 @@ export async function readOpenAir(
   }
 
   const readLimit = createLimitReader();
-  const limits = records
-    .flatMap(({ floor, ceiling }) => [readLimit(floor), readLimit(ceiling)])
-    .filter((limit) => limit !== null);
+  const limits = records.map(({ floor, ceiling }) => ({
+    floor: readLimit(floor),
+    ceiling: readLimit(ceiling),
+  }));
   const defaultUnit = findDefaultUnit(limits, altitudeUnit);
 
   const result: ReadResult = { airspaces: [], skippedRecords: [] };

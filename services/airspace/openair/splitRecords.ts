@@ -2,7 +2,7 @@ import type { ProgressListener } from '../AirspaceFile';
 
 const LINES_PER_PROGRESS_STEP = 5000;
 /** A command, and its argument without the inline comment. */
-const LINE_PATTERN = /^\s*(A[CYNLHF]|D[PABCY]|V|T[OC])(?:[\s:]+|$|(?=\d))([^*]*)/i;
+const LINE_PATTERN = /^\s*(A[CYNLHF]|D[PABCY]|V|S[PB]|T[OC])(?:[\s:]+|$|(?=\d))([^*]*)/i;
 
 const PROPERTIES_BY_COMMAND = {
   AC: 'classCode',
@@ -11,6 +11,8 @@ const PROPERTIES_BY_COMMAND = {
   AL: 'floor',
   AH: 'ceiling',
   AF: 'frequency',
+  SP: 'style',
+  SB: 'style',
 } as const;
 
 type PropertyCommand = keyof typeof PROPERTIES_BY_COMMAND;
@@ -35,7 +37,12 @@ function startsNewRecord(record: OpenAirRecord, command: PropertyCommand): boole
   return command === 'AN' && record.name !== undefined && hasBoundary;
 }
 
-/** Groups lines into records. Comments, styles and unknown commands are ignored. */
+/** A block that only sets the colours of a class, sometimes with a dummy circle. */
+function isStyleBlock({ style, name, floor, ceiling }: OpenAirRecord): boolean {
+  return style !== undefined && !name && !floor && !ceiling;
+}
+
+/** Groups lines into records. Comments, style blocks and unknown commands are ignored. */
 export async function splitRecords(
   lines: string[],
   onProgress: ProgressListener
@@ -63,5 +70,7 @@ export async function splitRecords(
       record?.boundaryLines.push({ command, argument, lineNumber });
     }
   }
-  return records.filter(({ classCode, boundaryLines }) => classCode || boundaryLines.length > 0);
+  return records
+    .filter(({ classCode, boundaryLines }) => classCode || boundaryLines.length > 0)
+    .filter((candidate) => !isStyleBlock(candidate));
 }

@@ -23,7 +23,8 @@ test.each([
   [26, 0, 'TMA', 'A'],
   [0, 2, 'TMA', 'C'],
   [10, 2, 'other', null],
-  [13, 3, 'other', 'D'],
+  [13, 3, 'TMA', 'D'],
+  [13, 6, 'other', 'G'],
   [21, 8, 'other', null],
 ])('type %d of class %d is %s', async (type, classCode, kind, icaoClass) => {
   const lowerLimit = { value: 1500, unit: 1, referenceDatum: 1 };

@@ -8,6 +8,11 @@ async function readCeilings(ceilings: string[], altitudeUnit?: AltitudeUnit) {
   return airspaces.map(({ ceiling }) => ceiling);
 }
 
+async function readFloor(floor: string, ceiling: string, otherRecords = '', unit?: AltitudeUnit) {
+  const text = createOpenAirRecord({ floor, ceiling }) + otherRecords;
+  return (await readAirspaceFile(text, { altitudeUnit: unit })).airspaces[0].floor;
+}
+
 describe('limit spellings', () => {
   test.each([
     ['FL 65', 6500, 'FL'],
@@ -34,8 +39,11 @@ describe('limit spellings', () => {
     ['1000 ft (AGL)', 1000, 'AGL'],
     ['1000FT ASFC', 1000, 'AGL'],
     ['300m AGL', 984, 'AGL'],
+    ['2900AMSL FT', 2900, 'MSL'],
+    ['UNL FT', 99900, 'FL'],
+    ['FL195 AMSL', 19500, 'FL'],
   ])('%s is %d ft %s', async (text, valueFt, reference) => {
-    expect(await readCeilings([text])).toMatchObject([{ valueFt, reference }]);
+    expect(await readCeilings([text], 'ft')).toMatchObject([{ valueFt, reference }]);
   });
 
   test.each(['NOTAM', '', 'Ask on 122.8', 'FL65 or 1000ft AGL', '3 km', 'FL 6500', '25OO ft'])(
@@ -67,6 +75,8 @@ describe('limits without a unit', () => {
   test.each([
     ['converted from feet', ['1371 MSL', '762 MSL']],
     ['in steps typical of metres', ['300 AGL', '600 MSL', '1200 MSL', '1500 MSL']],
+    ['in multiples of 500', ['1000 MSL', '1500 MSL', '2500 MSL']],
+    ['with one very high ceiling', ['1500 MSL', '20000 MSL']],
     ['beside flight levels', ['FL95', '1371 MSL']],
   ])('values %s are refused as ambiguous', async (_, ceilings) => {
     await expect(readCeilings(ceilings)).rejects.toMatchObject({ code: 'ambiguousAltitudeUnit' });
@@ -88,6 +98,29 @@ describe('limits without a unit', () => {
   });
 
   test('the chosen unit does not apply to a file that is clearly in feet', async () => {
-    expect(await readCeilings(['12500MSL'], 'm')).toMatchObject([{ valueFt: 12500 }]);
+    expect(await readFloor('12500MSL', '18000MSL', '', 'm')).toMatchObject({ valueFt: 12500 });
+  });
+
+  test('a floor that would be above its ceiling in metres is in feet', async () => {
+    expect(await readFloor('3500 MSL', 'FL55')).toMatchObject({ valueFt: 3500 });
+  });
+
+  test('one such floor among many is no proof of feet', async () => {
+    const records = createOpenAirRecord({ floor: '1000 MSL', ceiling: 'FL95' }).repeat(20);
+    await expect(readFloor('3500 MSL', 'FL55', records)).rejects.toMatchObject({
+      code: 'ambiguousAltitudeUnit',
+    });
+  });
+
+  test('a rare omission in a file that states feet is in feet', async () => {
+    const records = createOpenAirRecord().repeat(100);
+    expect(await readFloor('700 AGL', 'FL95', records)).toMatchObject({ valueFt: 700 });
+  });
+
+  test('a rare omission is ambiguous in a file that also states metres', async () => {
+    const records = createOpenAirRecord().repeat(100) + createOpenAirRecord({ ceiling: '900 m' });
+    await expect(readFloor('700 AGL', 'FL95', records)).rejects.toMatchObject({
+      code: 'ambiguousAltitudeUnit',
+    });
   });
 });

@@ -18,7 +18,17 @@ test.each([
   ['D', 'AWY', 'R10', '1500 ft', 'TMA', 'D'],
   ['D', 'GSEC', 'TMA Testville', '1500 ft', 'TMA', 'D'],
   ['G', 'GSEC', 'TMA Testville', '1500 ft', 'other', 'G'],
-  ['D', '', 'Testville ATZ', 'GND', 'other', 'D'],
+  ['D', '', 'Testville ATZ', 'GND', 'CTR', 'D'],
+  ['G', 'ATZ', 'Testville', 'GND', 'other', 'G'],
+  ['G', 'ATZ', 'Testville ATZ/RMZ', 'GND', 'RMZ', 'G'],
+  ['C', '', 'TESTVILLE_CTZ_B', '1500 ft', 'CTR', 'C'],
+  ['GP', '', 'XXP12 Palace', 'GND', 'prohibited', null],
+  ['GP', '', 'Nature reserve', 'GND', 'other', null],
+  ['E', '', 'XXRMZ2 Testville', 'GND', 'RMZ', 'E'],
+  ['E', '', 'Testville XPNDR MANDATORY', '1500 ft', 'TMZ', 'E'],
+  ['E', '', 'Testville CZ XPNDR MANDATORY', 'GND', 'CTR', 'E'],
+  ['G', '', 'TOR 126.7', 'GND', 'other', 'G'],
+  ['RMZƒ', '', 'Testville', 'GND', 'RMZ', null],
   ['C', 'FIR', 'Testland', 'GND', 'other', null],
   ['R', '', 'Range', 'GND', 'restricted', null],
   ['UNC', 'P', 'Palace', 'GND', 'prohibited', null],
@@ -59,6 +69,12 @@ test.each<[string, (text: string) => string]>([
 ])('%s does not change the result', async (_, transform) => {
   const { airspaces } = await readAirspaceFile(transform(TWO_RECORDS));
   expect(airspaces).toEqual((await readAirspaceFile(TWO_RECORDS)).airspaces);
+});
+
+test('a style block is neither an airspace nor a skipped record', async () => {
+  const styleBlock = 'AC A\nSP 0,2,255,0,0\nV X=50:00:00 N 003:00:00 E\nDC 0.05\n';
+  const { airspaces, skippedRecords } = await readAirspaceFile(styleBlock + TWO_RECORDS);
+  expect([airspaces.length, skippedRecords.length]).toEqual([2, 0]);
 });
 
 test('a floor above the ceiling is reported', async () => {
