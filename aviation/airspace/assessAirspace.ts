@@ -1,8 +1,8 @@
-import type { Airspace, AirspaceKind } from '@/types/airspace';
+import type { Airspace } from '@/types/airspace';
 import type { Fix } from '@/types/position';
 
 import { getDestination } from '../geodesy';
-import { isClearanceClass } from './classes';
+import { needsWarning } from './classes';
 import { compareByFloor, getVerticalRelation } from './limits';
 import { type PredictedPath, predictEntryFraction } from './predictEntry';
 import { containsPosition, createOverlapTest, getSegmentBounds } from './rings';
@@ -20,18 +20,18 @@ export type AirspaceAssessment = {
   occupied: Airspace[];
   /** Soonest first. */
   entries: PredictedEntry[];
+  isAirborne: boolean;
+  /** Above MSL. */
+  altitudeFt: number | null;
 };
 
-const WARNED_KINDS: AirspaceKind[] = ['CTR', 'prohibited', 'restricted', 'danger'];
-
-function needsWarning({ kind, icaoClass }: Airspace): boolean {
-  const isTmaOfUnknownClass = kind === 'TMA' && icaoClass === null;
-  return WARNED_KINDS.includes(kind) || isClearanceClass(icaoClass) || isTmaOfUnknownClass;
+function isAirborne({ speedKt }: Fix): boolean {
+  return speedKt !== null && speedKt >= MIN_AIRBORNE_SPEED_KT;
 }
 
 function predictPath(fix: Fix, verticalSpeedFpm: number): PredictedPath | null {
   const { speedKt, trackTrueDeg } = fix;
-  if (speedKt === null || trackTrueDeg === null || speedKt < MIN_AIRBORNE_SPEED_KT) return null;
+  if (speedKt === null || trackTrueDeg === null || !isAirborne(fix)) return null;
   const isLevel = Math.abs(verticalSpeedFpm) < MIN_VERTICAL_SPEED_FPM;
   return {
     from: fix,
@@ -68,5 +68,7 @@ export function assessAirspace(
   return {
     occupied: occupied.sort(compareByFloor),
     entries: entries.sort((first, second) => first.minutesToEntry - second.minutesToEntry),
+    isAirborne: isAirborne(fix),
+    altitudeFt: fix.altMslFt,
   };
 }

@@ -57,6 +57,18 @@ export function unwrapBounds(bounds: GeoBounds): GeoBounds {
   return bounds.west <= bounds.east ? bounds : { ...bounds, east: bounds.east + 360 };
 }
 
+export function containsBounds(outerBounds: GeoBounds, innerBounds: GeoBounds): boolean {
+  const outer = unwrapBounds(outerBounds);
+  const inner = unwrapBounds(innerBounds);
+  const lonOffset = unwrapLongitude(inner.west, (outer.west + outer.east) / 2) - inner.west;
+  return (
+    inner.south >= outer.south &&
+    inner.north <= outer.north &&
+    inner.west + lonOffset >= outer.west &&
+    inner.east + lonOffset <= outer.east
+  );
+}
+
 /** Returns a predicate that tells whether an area's bounds overlap `region`. */
 export function createOverlapTest(region: GeoBounds): (area: Area) => boolean {
   const { south, west, north, east } = unwrapBounds(region);

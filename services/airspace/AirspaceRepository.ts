@@ -17,6 +17,8 @@ import { type NewAirspaceSource, writeAirspaceSource } from './writeAirspaceSour
 import type { SqlDatabase, SqlExecutor } from '../database/SqlDatabase';
 
 const COVERAGE_RADIUS_NM = 60;
+/** The bounds of a larger airspace, such as a FIR, reach far into countries without data. */
+const MAX_SMALL_EXTENT_DEG = 1;
 /** SQLite reads a negative LIMIT as none. */
 const NO_LIMIT = -1;
 
@@ -109,9 +111,19 @@ export function createAirspaceRepository(databases: Databases): AirspaceReposito
       .map((row) => toAirspace(row, row.origin));
   }
 
-  async function hasAirspaceInBounds(bounds: GeoBounds): Promise<boolean> {
-    const sql = `SELECT 1 FROM airspaces WHERE ${OVERLAP_CONDITION} LIMIT 1`;
-    return (await queryBothDatabases(sql, toBoundsParameters(bounds))).length > 0;
+  async function findAtPosition(position: LatLon): Promise<Airspace[]> {
+    const { lat, lon } = position;
+    const airspaces = await findInBounds({ south: lat, west: lon, north: lat, east: lon });
+    return airspaces
+      .filter((airspace) => containsPosition(airspace, position))
+      .sort(compareByFloor);
+  }
+
+  async function hasSmallAirspaceInBounds(bounds: GeoBounds): Promise<boolean> {
+    const sql = `SELECT 1 FROM airspaces WHERE ${OVERLAP_CONDITION}
+      AND north - south <= ?5 AND east - west <= ?5 LIMIT 1`;
+    const parameters = [...toBoundsParameters(bounds), MAX_SMALL_EXTENT_DEG];
+    return (await queryBothDatabases(sql, parameters)).length > 0;
   }
 
   return {
@@ -122,16 +134,10 @@ export function createAirspaceRepository(databases: Databases): AirspaceReposito
 
     findInBounds,
 
-    async findAtPosition(position) {
-      const { lat, lon } = position;
-      const airspaces = await findInBounds({ south: lat, west: lon, north: lat, east: lon });
-      return airspaces
-        .filter((airspace) => containsPosition(airspace, position))
-        .sort(compareByFloor);
-    },
+    findAtPosition,
 
     // Files do not state their coverage. Airspace on one side only is what a border looks like, so
-    // all four quadrants must have some.
+    // all four quadrants must have some, unless the position is within an airspace.
     async isCovered({ lat, lon }) {
       const { south, west, north, east } = getBoundsAround({ lat, lon }, COVERAGE_RADIUS_NM);
       const quadrants = [
@@ -140,7 +146,10 @@ export function createAirspaceRepository(databases: Databases): AirspaceReposito
         { south: lat, west, north, east: lon },
         { south: lat, west: lon, north, east },
       ];
-      return (await Promise.all(quadrants.map(hasAirspaceInBounds))).every(Boolean);
+      const isSurrounded = (await Promise.all(quadrants.map(hasSmallAirspaceInBounds))).every(
+        Boolean
+      );
+      return isSurrounded || (await findAtPosition({ lat, lon })).length > 0;
     },
 
     async saveSource(source, { replacedSourceId, onProgress } = {}) {

@@ -16,6 +16,7 @@ import type { Fix } from '@/types/position';
 import type { Settings } from '@/types/settings';
 
 const INSIDE = { lat: 48.62, lon: 9.05 };
+const LARGE_BOUNDS = { south: 35, west: -5, north: 60, east: 25 };
 const CTR = createOpenAirRecord();
 const HIGH_TMA = createOpenAirRecord({
   classCode: 'C',
@@ -63,6 +64,12 @@ describe('warning', () => {
     const services = await renderFlight(CTR);
     await fly(services, { lat: 48.55 });
     expect(services.speech.spokenTexts).toEqual(['Control zone in 4 minutes']);
+  });
+
+  test('an entry that was not predicted is spoken', async () => {
+    const services = await renderFlight(createOpenAirRecord({ ceiling: '3000 ft' }));
+    await fly(services, { lat: 48.61, altMslFt: 2900 });
+    expect(services.speech.spokenTexts).toEqual(['Control zone entered']);
   });
 
   test('it is silent with callouts off', async () => {
@@ -141,12 +148,27 @@ describe('an incomplete map says so', () => {
     await renderFlight(CTR);
     await moveMapCamera({ center: INSIDE, zoom: 10 });
     await flushPendingWork();
-    expect(screen.queryByTestId(/^airspace-(coverage|zoom-in)$/)).toBeNull();
+    expect(screen.queryByTestId(/^airspace-(coverage|zoom-in|loading|hidden)$/)).toBeNull();
+  });
+
+  test('while the view is being read', async () => {
+    const services = await renderFlight(createOpenAirRecord({ bounds: LARGE_BOUNDS }));
+    const { userDatabase } = await services.openStorage();
+    jest.spyOn(userDatabase, 'getAll').mockReturnValue(new Promise(() => {}));
+    await moveMapCamera({ center: { lat: 52, lon: 13 }, zoom: 10 });
+    expect(await screen.findByText('Loading airspace…')).toBeOnTheScreen();
+  });
+
+  test('when all the airspace in view is hidden', async () => {
+    await renderFlight(createOpenAirRecord({ bounds: LARGE_BOUNDS }));
+    await pressByTestId('open-layers');
+    await pressByTestId('airspace-kind-CTR');
+    await pressByTestId('close-panel');
+    expect(await screen.findByTestId('airspace-hidden')).toBeOnTheScreen();
   });
 
   test('when zoomed far out', async () => {
-    const bounds = { south: 35, west: -5, north: 60, east: 25 };
-    await renderFlight(createOpenAirRecord({ bounds }));
+    await renderFlight(createOpenAirRecord({ bounds: LARGE_BOUNDS }));
     await moveMapCamera({ zoom: 5 });
     expect(await screen.findByText('Zoom in to see all airspace')).toBeOnTheScreen();
   });

@@ -52,6 +52,28 @@ export function AirspaceCoverageNotice({ center, onImport }: Props): ReactElemen
       />
     );
   }
+  if (coverage.isPending || drawingStatus === 'loading') {
+    return (
+      <Notice
+        isFloating
+        tone="info"
+        icon="hourglass"
+        title={t('airspace.coverage.loading')}
+        testID="airspace-loading"
+      />
+    );
+  }
+  if (drawingStatus === 'hidden') {
+    return (
+      <Notice
+        isFloating
+        tone="info"
+        icon="eye-off"
+        title={t('airspace.coverage.hidden')}
+        testID="airspace-hidden"
+      />
+    );
+  }
   if (drawingStatus === 'partial') {
     return (
       <Notice

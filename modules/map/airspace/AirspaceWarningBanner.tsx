@@ -21,12 +21,12 @@ export function AirspaceWarningBanner(): ReactElement | null {
   const acknowledgeWarning = useAirspaceStatus((state) => state.acknowledgeWarning);
   if (!warning) return null;
 
-  const { airspace, minutesToEntry } = warning;
+  const { airspace, minutesToEntry, isUncertain } = warning;
   const hasEntered = minutesToEntry === 0;
   const foreground = hasEntered ? 'onWarning' : 'onCaution';
   const limits = `${formatLimit(airspace.floor, formatter)} – ${formatLimit(airspace.ceiling, formatter)}`;
   const time = hasEntered
-    ? t('airspace.warning.inside')
+    ? t(isUncertain ? 'airspace.warning.possiblyInside' : 'airspace.warning.inside')
     : t('airspace.warning.timeToEntry', { time: formatter.formatDuration(minutesToEntry).text });
   return (
     <Touchable

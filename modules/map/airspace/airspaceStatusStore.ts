@@ -19,7 +19,7 @@ const RELOAD_DISTANCE_NM = 15;
 const COARSE_ALTITUDE_STEP_FT = 300;
 
 /** Whether the moving map draws all the airspace in its view. */
-export type DrawingStatus = 'complete' | 'partial' | 'failed';
+export type DrawingStatus = 'loading' | 'complete' | 'partial' | 'hidden' | 'failed';
 
 /** Each value keeps its identity until it changes, so that a fix alone renders nothing. */
 export type AirspaceStatusState = {
@@ -59,13 +59,13 @@ export function createAirspaceStatusStore({
   const tracker = createWarningTracker();
   let currentFix: Fix | null = null;
   let currentVerticalSpeedFpm: number | null = null;
-  let nearbyAirspaces: Airspace[] = [];
+  let nearbyAirspaces: Airspace[] | null = null;
   let loadCenter: LatLon | null = null;
 
   return createStore<AirspaceStatusState>()((set, get) => {
     function assessCurrentFix(): void {
       const { occupiedIds, warning, coarseAltitudeFt } = get();
-      if (!currentFix) {
+      if (!currentFix || !nearbyAirspaces) {
         set({ occupiedIds: keepIfEqual(occupiedIds, []), warning: null, coarseAltitudeFt: null });
         return;
       }
@@ -103,7 +103,7 @@ export function createAirspaceStatusStore({
       warning: null,
       coarseAltitudeFt: null,
       hasLoadError: false,
-      drawingStatus: 'complete',
+      drawingStatus: 'loading',
 
       receiveFix(fix, verticalSpeedFpm) {
         currentFix = fix;
@@ -117,7 +117,7 @@ export function createAirspaceStatusStore({
       reload() {
         loadCenter = null;
         if (currentFix) void loadAround(currentFix);
-        else nearbyAirspaces = [];
+        else nearbyAirspaces = null;
       },
 
       acknowledgeWarning() {

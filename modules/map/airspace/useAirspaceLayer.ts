@@ -8,7 +8,7 @@ import type { Airspace } from '@/types/airspace';
 import type { MapLayer, MapViewport } from '@/types/mapScene';
 
 import { FAR_ABOVE_FT, useAirspaceOptions } from './airspaceOptionsStore';
-import { useAirspaceStatus } from './airspaceStatusStore';
+import { type DrawingStatus, useAirspaceStatus } from './airspaceStatusStore';
 import { createLabelCandidates } from './layer/createLabelCandidates';
 import { createShapeBuilder } from './layer/createShapeBuilder';
 import { useLoadedAirspaces } from './layer/useLoadedAirspaces';
@@ -44,7 +44,10 @@ function selectShownAirspaces(
 export function useAirspaceLayer(viewport: MapViewport, isLive = false): MapLayer {
   const { colors } = useTheme();
   const zoomLevel = Math.round(viewport.camera.zoom);
-  const { airspaces, isTruncated, isError } = useLoadedAirspaces(viewport, zoomLevel);
+  const { airspaces, isTruncated, isLoading, isError } = useLoadedAirspaces(viewport, zoomLevel);
+  const hidesKinds = useAirspaceOptions(({ hiddenKinds }) =>
+    hiddenKinds.some((kind) => kind !== 'other')
+  );
   const hidesFarAbove = useAirspaceOptions((state) => isLive && state.hidesFarAbove);
   const altitudeFt = useAirspaceStatus((state) => (hidesFarAbove ? state.coarseAltitudeFt : null));
   const occupiedIds = useAirspaceStatus((state) => (isLive ? state.occupiedIds : NO_IDS));
@@ -70,11 +73,19 @@ export function useAirspaceLayer(viewport: MapViewport, isLive = false): MapLaye
   }, [buildShapes, shownAirspaces, occupiedIds, warnedAirspace]);
 
   const view = useMemo(() => getViewportBounds(viewport), [viewport]);
-  const isPartial =
-    isTruncated || shownAirspaces.slice(MAX_DRAWN_AIRSPACE_COUNT).some(createOverlapTest(view));
+  const drawingStatus = getDrawingStatus();
   useEffect(() => {
-    if (isLive) setDrawingStatus(isError ? 'failed' : isPartial ? 'partial' : 'complete');
-  }, [isLive, isError, isPartial, setDrawingStatus]);
+    if (isLive) setDrawingStatus(drawingStatus);
+  }, [isLive, drawingStatus, setDrawingStatus]);
+
+  function getDrawingStatus(): DrawingStatus {
+    if (isError) return 'failed';
+    if (isLoading) return 'loading';
+    const isInView = createOverlapTest(view);
+    if (isTruncated || shownAirspaces.slice(MAX_DRAWN_AIRSPACE_COUNT).some(isInView))
+      return 'partial';
+    return hidesKinds && !shownAirspaces.some(isInView) ? 'hidden' : 'complete';
+  }
 
   return useMemo(() => {
     const markers = createLabelCandidates(allShapes, view, colors);

@@ -35,6 +35,12 @@ export const scenes: Scene[] = [
       await page.getByTestId('open-layers').click();
       await page.getByTestId('airspace-hide-far-above').scrollIntoViewIfNeeded();
       await capture('layer-options');
+      for (const kind of ['CTR', 'TMA', 'restricted', 'danger', 'RMZ']) {
+        await page.getByTestId(`airspace-kind-${kind}`).click();
+      }
+      await page.getByTestId('close-panel').click();
+      await page.getByTestId('airspace-hidden').waitFor();
+      await capture('hidden');
     },
   },
   {

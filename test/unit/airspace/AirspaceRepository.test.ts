@@ -74,6 +74,23 @@ describe('coverage', () => {
     expect(await (await createRepository([west, east])).isCovered(INSIDE)).toBe(true);
   });
 
+  test('the bounds of a large airspace do not cover what lies outside its boundary', async () => {
+    const triangle = createAirspace({ bounds: REGION });
+    const [southWest, northWest, northEast] = triangle.rings[0];
+    const rings = [[southWest, northWest, northEast, southWest]];
+    const repository = await createRepository([]);
+    const source = createSource('region.txt', []);
+    await repository.saveSource({
+      ...source,
+      file: { ...source.file, airspaces: [{ ...triangle, rings }] },
+    });
+    expect(await repository.isCovered({ lat: 47.5, lon: 11 })).toBe(false);
+  });
+
+  test('a position within a large airspace is covered', async () => {
+    expect(await (await createRepository([{ bounds: REGION }])).isCovered(INSIDE)).toBe(true);
+  });
+
   test('a position beyond the last airspace is not covered', async () => {
     expect(await (await createRepository([west])).isCovered(INSIDE)).toBe(false);
   });

@@ -28,6 +28,12 @@ test('a failed load is reported until the next fix repeats it', async () => {
   expect(store.getState().hasLoadError).toBe(false);
 });
 
+test('a first fix inside an airspace gives no warning once it has loaded', async () => {
+  const { store, sendFix } = createStore();
+  await sendFix({ lat: 48.7, lon: 9.2 });
+  expect(store.getState().warning).toBeNull();
+});
+
 test('an expired fix clears the warning', async () => {
   const { store, sendFix } = createStore();
   await sendFix();

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { containsBounds } from '@/aviation/airspace/rings';
 import { getViewportBounds, getWorldSize } from '@/aviation/mercator';
 import { type Airspace, AIRSPACE_KINDS } from '@/types/airspace';
 import type { GeoBounds } from '@/types/geo';
@@ -19,6 +20,8 @@ type LoadedAirspaces = {
   /** Nearest to the centre of the view first. */
   airspaces: Airspace[];
   isTruncated: boolean;
+  /** Part of the view has not been read yet. */
+  isLoading: boolean;
   isError: boolean;
 };
 
@@ -40,11 +43,23 @@ export function useLoadedAirspaces(viewport: MapViewport, zoomLevel: number): Lo
   const hiddenKinds = useAirspaceOptions((state) => state.hiddenKinds);
   const kinds = AIRSPACE_KINDS.filter((kind) => !hiddenKinds.includes(kind));
   const bounds = zoomLevel >= MIN_ZOOM_LEVEL ? getLoadBounds(viewport, zoomLevel) : null;
-  const { data: airspaces = NO_AIRSPACES, isError } = useQuery({
+  const { data, isPlaceholderData, isError } = useQuery({
     queryKey: [AIRSPACE_QUERY_KEY, 'inBounds', bounds, kinds],
-    queryFn: () =>
-      bounds ? repository.findInBounds(bounds, { kinds, limit: MAX_LOADED_COUNT }) : NO_AIRSPACES,
+    queryFn: async () =>
+      bounds && {
+        bounds,
+        airspaces: await repository.findInBounds(bounds, { kinds, limit: MAX_LOADED_COUNT }),
+      },
     placeholderData: keepPreviousData,
   });
-  return { airspaces, isTruncated: !bounds || airspaces.length === MAX_LOADED_COUNT, isError };
+  const airspaces = data?.airspaces ?? NO_AIRSPACES;
+  // While the next query runs, the margin of the previous result usually still fills the view.
+  const isViewLoaded =
+    data && (!isPlaceholderData || containsBounds(data.bounds, getViewportBounds(viewport)));
+  return {
+    airspaces,
+    isTruncated: !bounds || airspaces.length === MAX_LOADED_COUNT,
+    isLoading: bounds !== null && !isViewLoaded,
+    isError,
+  };
 }
