@@ -4,6 +4,7 @@ import type { AddTrackResult, Logbook } from '@/services/logbook/Logbook';
 import { getTrackId } from '@/services/tracks/getTrackId';
 import { type ProgressListener, readTrackFile } from '@/services/tracks/readTrackFile';
 import { TrackFileError } from '@/services/tracks/TrackFileError';
+import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import type { TrackPoint } from '@/types/track';
 
 /** The part of one file's progress that reading takes. Analysing and saving take the rest. */
@@ -24,10 +25,6 @@ export type ImportProgress = {
 };
 
 type Options = { onProgress(progress: ImportProgress): void; signal: AbortSignal };
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 async function importTrackFile(
   file: PickedFile,
