@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from '@/constants/time';
 import type { Airport } from '@/types/airport';
 import type { AnalyzedFlight, FlightSummary, TrackPoint } from '@/types/track';
 
-import { createAirfieldIndex } from './airfields';
+import { type AirfieldIndex, createAirfieldIndex } from './airfields';
 import { countPatterns } from './countPatterns';
 import type { ApproachContext } from './findApproaches';
 import { findLegs } from './findLegs';
@@ -25,6 +25,22 @@ const PARKED_MARGIN_MS = MIN_PARKED_DURATION_MS / 2 - 1;
 const MAX_PARKED_SPEED_KT = 10;
 /** The ground roll on each side of a touch-and-go's slowest point. */
 const GROUND_ROLL_HALF_DURATION_MS = 8_000;
+/** A lookup for every point would be the largest cost of the analysis. */
+const ELEVATION_LOOKUP_INTERVAL_MS = 5_000;
+/** One circuit. A track that ends in the air longer after a landing has an unknown destination. */
+const MAX_FINAL_CLIMB_MS = 5 * MS_PER_MINUTE;
+
+function addGroundElevation(points: TrackPoint[], airfields: AirfieldIndex): TrackPoint[] {
+  let lookupTime = -Infinity;
+  let elevationFt: number | null = null;
+  return points.map((point) => {
+    if (point.t - lookupTime >= ELEVATION_LOOKUP_INTERVAL_MS) {
+      lookupTime = point.t;
+      elevationFt = airfields.getGroundElevationFt(point);
+    }
+    return { ...point, groundElev: point.groundElev ?? elevationFt };
+  });
+}
 
 /** Returns the points of the block time, and the stationary ones just before and after it. */
 function selectPoints({ blockOff, blockOn }: LegGroup, points: TrackPoint[]): TrackPoint[] {
@@ -63,18 +79,23 @@ function summarizeFlight(
   const legSamples = legs.map(({ samples }) => samples);
   const flightSamples = legSamples.flat();
   const flightMs = legs.reduce((sum, leg) => sum + getLegEnd(leg) - getLegStart(leg), 0);
-  const blockMs = blockOn - blockOff;
+  const startsInAir = legs[0].liftoff === null;
+  const endsInAir = legs[legs.length - 1].touchdown === null;
+  const blockMs = startsInAir || endsInAir ? null : blockOn - blockOff;
+  const finalLanding = landings
+    .filter(({ sample }) => !endsInAir || blockOn - sample.t <= MAX_FINAL_CLIMB_MS)
+    .at(-1);
 
   return {
     startedAt: Math.min(points[0].t, blockOff),
     endedAt: Math.max(points[points.length - 1].t, blockOn),
-    blockOff,
-    blockOn,
+    blockOff: startsInAir ? null : blockOff,
+    blockOn: endsInAir ? null : blockOn,
     takeoffAt: legs[0].liftoff?.t ?? null,
-    landingAt: landings.at(-1)?.sample.t ?? null,
-    taxiMin: (blockMs - flightMs) / MS_PER_MINUTE,
+    landingAt: finalLanding?.sample.t ?? null,
+    taxiMin: blockMs === null ? null : (blockMs - flightMs) / MS_PER_MINUTE,
     flightMin: flightMs / MS_PER_MINUTE,
-    blockMin: blockMs / MS_PER_MINUTE,
+    blockMin: blockMs === null ? null : blockMs / MS_PER_MINUTE,
     nightMin: measureNightMin(sliceByTime(points, blockOff, blockOn)),
     takeoffs: liftoffs.length,
     landings: landings.length,
@@ -82,7 +103,7 @@ function summarizeFlight(
     distanceNm: legSamples.reduce((sum, samples) => sum + measureDistanceNm(samples), 0),
     ...measureExtremes(removeGroundRolls(flightSamples, events)),
     fromIdent: legs[0].departure?.airport?.ident ?? null,
-    toIdent: landings.at(-1)?.airport?.ident ?? null,
+    toIdent: finalLanding?.airport?.ident ?? null,
     events: events.map(toFlightEvent),
     speedBandSeconds: measureSpeedBands(legSamples),
   };
@@ -94,10 +115,7 @@ function summarizeFlight(
  */
 export function analyzeFlights(cleanPoints: TrackPoint[], airports: Airport[]): AnalyzedFlight[] {
   const airfields = createAirfieldIndex(airports);
-  const points = cleanPoints.map((point) => ({
-    ...point,
-    groundElev: point.groundElev ?? airfields.getGroundElevationFt(point),
-  }));
+  const points = addGroundElevation(cleanPoints, airfields);
   const samples = createSamples(points);
   const legs = findLegs(samples, airfields);
   const groundSites = legs

@@ -5,17 +5,16 @@ import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
 
 import { getBearingTrueDeg, getDistanceNm } from '../geodesy';
+import { removeAltitudeDropouts } from './removeAltitudeDropouts';
 import { repairClockJumps } from './repairClockJumps';
 import { splitBetween } from './series';
-import { MAX_STEP_MS } from './thresholds';
+import { MAX_OUTLIER_COUNT, MAX_STEP_MS } from './thresholds';
 
 const MAX_SPEED_KT = 700;
 const MIN_ALTITUDE_FT = -2_000;
 const MAX_ALTITUDE_FT = 60_000;
 /** Position noise, which at a high sampling rate would imply any speed. */
 const POSITION_NOISE_NM = 0.05;
-/** Up to this many points next to a position jump are outliers; more are a new position. */
-const MAX_OUTLIER_COUNT = 5;
 /** Phones misdate fixes by up to a second, so speed is derived over this time on each side. */
 const DERIVATION_HALF_WINDOW_MS = 3_000;
 
@@ -87,16 +86,15 @@ export function cleanTrack(sourcePoints: TrackPoint[]): TrackPoint[] {
   );
 
   // Some loggers write 0 in every point for a value that they do not measure.
-  const hasAltitude = points.some(({ altMsl }) => altMsl);
   const hasSpeed = points.some(({ speedKt }) => speedKt);
   const hasTrack = points.some(({ trackDeg }) => trackDeg);
 
-  return points
+  return removeAltitudeDropouts(points)
     .map((point) => {
       const trackDeg = hasTrack ? keepWithin(point.trackDeg, 0, 360) : null;
       return {
         ...point,
-        altMsl: hasAltitude ? keepWithin(point.altMsl, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT) : null,
+        altMsl: keepWithin(point.altMsl, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT),
         speedKt: hasSpeed ? keepWithin(point.speedKt, 0, MAX_SPEED_KT) : null,
         trackDeg: trackDeg === 360 ? 0 : trackDeg,
       };

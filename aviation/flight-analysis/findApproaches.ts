@@ -35,6 +35,8 @@ const BOTTOM_HEIGHT_FT = 30;
 const MAX_ALTITUDE_LAG_MS = 15_000;
 /** Flying speed is measured this long before and after the slowest point. */
 const FLYING_SPEED_WINDOW_MS = { from: 10_000, to: 25_000 };
+/** The same, measured from the ends of a bottom that is at runway height. */
+const BESIDE_BOTTOM_WINDOW_MS = { from: 5_000, to: 20_000 };
 /** A dip that flying does not explain: approach speed is about 15 kt above the stall. */
 const DEEP_SPEED_DIP_KT = 14;
 /** A smaller dip, which a gust can cause too, counts only with a bottom as long as a ground roll. */
@@ -43,6 +45,7 @@ const MIN_GROUND_ROLL_MS = 15_000;
 /** No circuit is shorter, so closer low points are noise within one approach. */
 const MIN_APPROACH_INTERVAL_MS = 60_000;
 
+type TimeRange = { from: EpochMs; to: EpochMs };
 type Approach = Site & { kind: 'touchAndGo' | 'goAround' };
 
 export type ApproachContext = {
@@ -51,17 +54,24 @@ export type ApproachContext = {
   groundSites: StopSite[];
 };
 
-function getSpeedDipKt(samples: Sample[], { t, speedKt }: Sample): number {
-  const { from, to } = FLYING_SPEED_WINDOW_MS;
+/** Returns how much slower `slowest` is than the flight in both windows beside `range`. */
+function getSpeedDipKt(
+  samples: Sample[],
+  slowest: Sample,
+  range: TimeRange = { from: slowest.t, to: slowest.t },
+  windowMs = FLYING_SPEED_WINDOW_MS
+): number {
   const flyingSpeedsKt = [
-    getMedian(getSpeeds(sliceByTime(samples, t - to, t - from))),
-    getMedian(getSpeeds(sliceByTime(samples, t + from, t + to))),
-  ].filter((flyingSpeedKt) => flyingSpeedKt !== null);
-  return (getMinimum(flyingSpeedsKt) ?? speedKt) - speedKt;
+    sliceByTime(samples, range.from - windowMs.to, range.from - windowMs.from),
+    sliceByTime(samples, range.to + windowMs.from, range.to + windowMs.to),
+  ]
+    .map((windowSamples) => getMedian(getSpeeds(windowSamples)))
+    .filter((flyingSpeedKt) => flyingSpeedKt !== null);
+  return (getMinimum(flyingSpeedsKt) ?? slowest.speedKt) - slowest.speedKt;
 }
 
 /** The limits lie midway between samples, so that the duration does not shrink with their rate. */
-function findBottom(samples: Sample[], lowestIndex: number): { from: EpochMs; to: EpochMs } {
+function findBottom(samples: Sample[], lowestIndex: number): TimeRange {
   const ceilingFt = (samples[lowestIndex].altMsl ?? 0) + BOTTOM_HEIGHT_FT;
   const { firstIndex, lastIndex } = expandRange(
     samples,
@@ -93,8 +103,14 @@ function classifyLowPoint(
   );
   const speedDipKt = getSpeedDipKt(samples, slowest);
   const isDeepDip = speedDipKt >= DEEP_SPEED_DIP_KT;
+  // A long ground roll is slow throughout, which hides its dip. So is a low pass, but higher.
+  const isSlowOnRunway =
+    heightFt !== null &&
+    heightFt < BOTTOM_HEIGHT_FT &&
+    getSpeedDipKt(samples, slowest, bottom, BESIDE_BOTTOM_WINDOW_MS) >= MIN_SPEED_DIP_KT;
   const isGroundRoll =
-    speedDipKt >= MIN_SPEED_DIP_KT && bottom.to - bottom.from >= MIN_GROUND_ROLL_MS;
+    (speedDipKt >= MIN_SPEED_DIP_KT || isSlowOnRunway) &&
+    bottom.to - bottom.from >= MIN_GROUND_ROLL_MS;
   const isAligned = !airport || canBeOnRunway(airport, lowest.trackDeg);
 
   // Where the elevation is unknown, slow flight overhead must be ruled out by all other evidence.

@@ -4,6 +4,7 @@ import { getDistanceNm } from '../geodesy';
 import type { AirfieldIndex } from './airfields';
 import { findRunwayTransition } from './findRunwayTransition';
 import { getArrivalEnd, isFlightSegment, risesFromSite, type Segment } from './flightEvidence';
+import { removeAirborneStops } from './removeAirborneStops';
 import { getAltitudes, type Sample, sliceByTime } from './samples';
 import { getMinimum, splitBetween } from './series';
 import { findStops, type Stop } from './stops';
@@ -33,10 +34,14 @@ function isInterruption(previous: Sample, next: Sample): boolean {
 }
 
 /** Tells a stop on the ground from flight into a wind as fast as the aircraft. */
-function isLanding({ start, end, durationMs }: Stop, samples: Sample[]): boolean {
+function isLanding(stop: Stop, samples: Sample[]): boolean {
+  const { start, end, durationMs, hasStandstill, lastIndex } = stop;
   const isParked = durationMs >= MIN_PARKED_DURATION_MS;
   if (start.altitudeFt === null) return start.airport !== null || isParked;
   if (start.airport && start.airport.elevFt !== null) return true;
+
+  // A glider that starts to circle in a thermal is slow and at a low point too, but keeps moving.
+  if (!hasStandstill && lastIndex < samples.length - 1) return false;
 
   const stopTime = start.sample.t;
   const before = sliceByTime(samples, stopTime - OUTLANDING_WINDOW_MS, stopTime);
@@ -71,7 +76,9 @@ function findRecordingLegs(samples: Sample[], airfields: AirfieldIndex): Leg[] {
   let lastGroundStop: Stop | null = null;
   let isAirborne = false;
 
-  for (const stop of [...findStops(samples, airfields), null]) {
+  const stops = removeAirborneStops(findStops(samples, airfields), samples);
+  // The final `null` stands for the end of the track, which closes the last segment.
+  for (const stop of [...stops, null]) {
     if (isAirborne && stop && !isLanding(stop, samples)) continue;
     const segment: Segment = {
       samples: samples.slice(lastGroundStop?.lastIndex, stop ? stop.firstIndex + 1 : undefined),

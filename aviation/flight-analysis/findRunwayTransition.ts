@@ -3,7 +3,7 @@ import { MS_PER_HOUR } from '@/constants/time';
 import { getDistanceNm } from '../geodesy';
 import type { SegmentEnd } from './flightEvidence';
 import { findTakeoffSpeedSample, type Sample } from './samples';
-import { LANDING_SPEED_KT, MAX_STEP_MS, TAKEOFF_SPEED_KT } from './thresholds';
+import { LANDING_SPEED_KT, MAX_STEP_MS, MIN_CLIMB_FT, TAKEOFF_SPEED_KT } from './thresholds';
 
 /** Certainly in the air, whatever the noise and the slope of the runway. */
 const AIRBORNE_HEIGHT_FT = 100;
@@ -38,12 +38,16 @@ function estimateWithinGap(ground: Sample, airborne: Sample): Sample {
  * within the limits that the speed sets, since the altitude of a phone can lag by half a minute.
  */
 export function findRunwayTransition(end: SegmentEnd): Sample {
-  const { samples } = end;
+  const { site, samples } = end;
+  // Into a strong wind, the aircraft is still slower than `LANDING_SPEED_KT` in the climb.
+  const isRolling = ({ speedKt, altMsl }: Sample): boolean =>
+    speedKt < LANDING_SPEED_KT &&
+    (altMsl === null || site.altitudeFt === null || altMsl - site.altitudeFt < MIN_CLIMB_FT);
   const fastSample = findTakeoffSpeedSample(samples) ?? samples[0];
   const fastIndex = samples.indexOf(fastSample);
   let index = findLastRunwayIndex(end) ?? fastIndex;
   while (index > fastIndex && Math.abs(samples[index].t - fastSample.t) > MAX_FAST_ROLL_MS) index--;
-  while (index < fastIndex && samples[index].speedKt < LANDING_SPEED_KT) index++;
+  while (index < fastIndex && isRolling(samples[index])) index++;
 
   const slowIndex = Math.min(index, fastIndex) - 1;
   const isInGap =

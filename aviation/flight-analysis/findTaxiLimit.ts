@@ -4,9 +4,8 @@ import { getDistanceNm } from '../geodesy';
 import type { AirfieldIndex } from './airfields';
 import { getDurationMs, type Sample } from './samples';
 import { findMinimumBy, findRuns, sliceRange, splitBetween } from './series';
-import { MAX_STEP_MS, MIN_PARKED_DURATION_MS } from './thresholds';
+import { MAX_STEP_MS, MIN_PARKED_DURATION_MS, MOVEMENT_SPEED_KT } from './thresholds';
 
-const MOVEMENT_SPEED_KT = 3;
 /** Walking stays below this, and position noise exceeds it only for a few seconds. */
 const TAXI_SPEED_KT = 5;
 const MIN_TAXI_SPEED_DURATION_MS = 5_000;

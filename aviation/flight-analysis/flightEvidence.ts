@@ -7,11 +7,12 @@ import {
   getAltitudes,
   getDurationMs,
   getSpeeds,
+  getTurnRangeDeg,
   type Sample,
 } from './samples';
 import { getMaximum, getMedian } from './series';
 import { isSameAirfield, type StopSite } from './stops';
-import { LANDING_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
+import { FULL_STOP_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
 
 /** At 60 kt this is an 8% gradient, which roads and railways built for that speed do not have. */
 const MIN_AIRCRAFT_VERTICAL_SPEED_FPM = 500;
@@ -24,6 +25,8 @@ const CLIMB_WINDOW_MS = 90_000;
 const MIN_FLIGHT_DURATION_MS = 2 * MS_PER_MINUTE;
 /** Above the speed limit of country roads. */
 const MIN_CRUISE_SPEED_KT = 50;
+/** Two circuits. No road turns this far in one direction at cruise speed. */
+const MIN_CIRCUITS_TURN_DEG = 720;
 
 /** The samples between two stops, from the last of one to the first of the next. */
 export type Segment = {
@@ -64,7 +67,7 @@ function hasAircraftVerticalSpeed(samples: Sample[]): boolean {
   let previousDirection = 0;
   for (const { t, altMsl, speedKt } of samples) {
     if (altMsl === null) continue;
-    if (!intervalStart || speedKt < LANDING_SPEED_KT) {
+    if (!intervalStart || speedKt < FULL_STOP_SPEED_KT) {
       intervalStart = { t, altMsl };
       previousDirection = 0;
     }
@@ -96,6 +99,11 @@ export function isFlightSegment({ samples, departure, arrival }: Segment): boole
   ].filter((end) => end !== null);
   const hasCruiseSpeed = (getMedian(getSpeeds(samples)) ?? 0) >= MIN_CRUISE_SPEED_KT;
 
+  // Circuits show in the ground track alone, even where the altitude is unusable.
+  const isAtRunway = ends.some(usesRunway);
+  if (hasCruiseSpeed && isAtRunway && getTurnRangeDeg(samples) >= MIN_CIRCUITS_TURN_DEG)
+    return true;
+
   if (!hasAltitudeProfile(samples)) {
     const isBetweenRunways = ends.filter(usesRunway).length === 2;
     return hasCruiseSpeed && isBetweenRunways && getDurationMs(samples) >= MIN_FLIGHT_DURATION_MS;
@@ -104,5 +112,5 @@ export function isFlightSegment({ samples, departure, arrival }: Segment): boole
 
   // A road can match a gentle climb, so it counts only together with the other evidence.
   const isRoundTrip = departure !== null && arrival !== null && isSameAirfield(departure, arrival);
-  return hasCruiseSpeed && (isRoundTrip || ends.some(usesRunway)) && ends.every(risesFromSite);
+  return hasCruiseSpeed && (isRoundTrip || isAtRunway) && ends.every(risesFromSite);
 }

@@ -12,6 +12,10 @@ function isOrdinaryStep(from: TrackPoint, to: TrackPoint): boolean {
   return to.t > from.t && to.t - from.t <= MAX_STEP_MS;
 }
 
+function isFlyingStep(from: TrackPoint, to: TrackPoint): boolean {
+  return (getDistanceNm(from, to) / (to.t - from.t)) * MS_PER_HOUR > TAKEOFF_SPEED_KT;
+}
+
 /** In a clock jump the time leaps between `index - 1` and `index` while the position continues. */
 function isClockJump(points: TrackPoint[], index: number): boolean {
   const jumpMs = points[index].t - points[index - 1].t;
@@ -24,8 +28,9 @@ function isClockJump(points: TrackPoint[], index: number): boolean {
   const stepNm = getDistanceNm(earlier, before);
   if (getDistanceNm(before, after) > 2 * stepNm + POSITION_TOLERANCE_NM) return false;
 
+  // One fast step can be the position noise of a parked receiver, so both sides must be fast.
+  const isFlying = isFlyingStep(earlier, before) && isFlyingStep(after, later);
   // On the ground, a leap forward is a pause and a leap to before the start is an older recording.
-  const isFlying = (stepNm / (before.t - earlier.t)) * MS_PER_HOUR > TAKEOFF_SPEED_KT;
   return isFlying || (jumpMs < 0 && after.t > points[0].t);
 }
 

@@ -1,6 +1,7 @@
 import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
 
+import { getAngleDifference } from '../angles';
 import { findRuns, getMovingMedians, sliceRange } from './series';
 import { TAKEOFF_SPEED_DURATION_MS, TAKEOFF_SPEED_KT } from './thresholds';
 
@@ -45,6 +46,20 @@ export function getAltitudes(points: TrackPoint[]): number[] {
 
 export function getSpeeds(points: TrackPoint[]): number[] {
   return points.map(({ speedKt }) => speedKt).filter((speedKt) => speedKt !== null);
+}
+
+/** Returns the range of the accumulated turn, which an orbit the other way does not cancel. */
+export function getTurnRangeDeg(samples: Sample[]): number {
+  const tracksDeg = samples.map(({ trackDeg }) => trackDeg).filter((track) => track !== null);
+  let turnDeg = 0;
+  let minTurnDeg = 0;
+  let maxTurnDeg = 0;
+  for (let index = 1; index < tracksDeg.length; index++) {
+    turnDeg += getAngleDifference(tracksDeg[index - 1], tracksDeg[index]);
+    minTurnDeg = Math.min(minTurnDeg, turnDeg);
+    maxTurnDeg = Math.max(maxTurnDeg, turnDeg);
+  }
+  return maxTurnDeg - minTurnDeg;
 }
 
 /** Returns the first sample of the first run at takeoff speed. Works in either time direction. */

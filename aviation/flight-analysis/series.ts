@@ -51,10 +51,12 @@ export function splitBetween<Item>(
   isBoundary: (previous: Item, next: Item) => boolean
 ): Item[][] {
   const groups: Item[][] = [];
-  items.forEach((item, index) => {
-    if (index === 0 || isBoundary(items[index - 1], item)) groups.push([]);
-    groups[groups.length - 1].push(item);
-  });
+  let startIndex = 0;
+  for (let index = 1; index <= items.length; index++) {
+    if (index < items.length && !isBoundary(items[index - 1], items[index])) continue;
+    groups.push(items.slice(startIndex, index));
+    startIndex = index;
+  }
   return groups;
 }
 

@@ -9,6 +9,7 @@ import {
   LANDING_SPEED_DURATION_MS,
   LANDING_SPEED_KT,
   MAX_ALTITUDE_ERROR_FT,
+  MOVEMENT_SPEED_KT,
 } from './thresholds';
 
 const GROUND_ALTITUDE_WINDOW_MS = 15_000;
@@ -26,7 +27,12 @@ export type StopSite = Site & {
 };
 
 /** A period at taxi speed or less. It may be in the air, as when a glider soars in a strong wind. */
-export type Stop = IndexRange & { start: StopSite; end: StopSite; durationMs: number };
+export type Stop = IndexRange & {
+  start: StopSite;
+  end: StopSite;
+  durationMs: number;
+  hasStandstill: boolean;
+};
 
 /** A strip that the database lacks is identified by its position. */
 export function isSameAirfield(a: Site, b: Site): boolean {
@@ -73,6 +79,7 @@ export function findStops(samples: Sample[], airfields: AirfieldIndex): Stop[] {
         start: createSite(stopSamples, 0, airfields),
         end: createSite(stopSamples, stopSamples.length - 1, airfields),
         durationMs: getDurationMs(stopSamples),
+        hasStandstill: stopSamples.some(({ speedKt }) => speedKt <= MOVEMENT_SPEED_KT),
       };
     });
 }

@@ -1,5 +1,5 @@
 import { cleanTrack } from '@/aviation/flight-analysis/cleanTrack';
-import { buildTrack, ONE_CIRCUIT } from '@/test/support/buildTrack';
+import { buildTrack, FIELD_ELEVATION_FT, ONE_CIRCUIT } from '@/test/support/buildTrack';
 import type { TrackPoint } from '@/types/track';
 
 const POINTS = buildTrack(ONE_CIRCUIT);
@@ -44,6 +44,24 @@ test('an impossible altitude becomes unknown', () => {
   expect(cleanTrack(changeDownwindPoint({ altMsl: -9999 }))[DOWNWIND_INDEX].altMsl).toBeNull();
 });
 
+test.each([
+  ['a spike of 3 points', 3, 5000],
+  ['a run of 20 zeros', 20, 0],
+])('the altitude of %s becomes unknown', (_name, pointCount, altMsl) => {
+  const replaceAltitudes = (value: number | null) =>
+    POINTS.map((point, index) =>
+      index >= DOWNWIND_INDEX && index < DOWNWIND_INDEX + pointCount
+        ? { ...point, altMsl: value }
+        : point
+    );
+  expect(cleanTrack(replaceAltitudes(altMsl))).toEqual(replaceAltitudes(null));
+});
+
+test('the altitude 0 of an airfield at sea level is kept', () => {
+  const points = POINTS.map((point) => ({ ...point, altMsl: point.altMsl! - FIELD_ELEVATION_FT }));
+  expect(cleanTrack(points)).toEqual(points);
+});
+
 test.each([null, 0, -1])('speed and track are derived when the source always gives %s', (value) => {
   const points = cleanTrack(POINTS.map((point) => ({ ...point, speedKt: value, trackDeg: value })));
   expect(points[DOWNWIND_INDEX].speedKt).toBeCloseTo(70, 1);
@@ -56,6 +74,13 @@ test.each([HOUR_MS, -HOUR_MS])('a clock jump of %i ms in flight is undone', (off
 
 test('a clock jump back into the flight while parked is undone', () => {
   expect(getTimes(cleanTrack(shiftClock(POINTS.length - 10, -300_000)))).toEqual(getTimes(POINTS));
+});
+
+test('a pause in the recording after a step of position noise is kept', () => {
+  const points = shiftClock(PARKED_INDEX, HOUR_MS).map((point, index) =>
+    index === PARKED_INDEX - 2 ? { ...point, lat: point.lat + 0.0005 } : point
+  );
+  expect(getTimes(cleanTrack(points))).toEqual(getTimes(points));
 });
 
 test('a pause in the recording while parked is kept', () => {

@@ -42,6 +42,55 @@ describe('approaches', () => {
     expect(getEventKinds(buildTwoCircuits([{ seconds: 25 }]))).toEqual(GO_AROUND_KINDS);
   });
 
+  test('a go-around from 100 ft is no landing', () => {
+    const approach = [...CIRCUIT.slice(0, -1), { seconds: 60, speedKt: 56, heightFt: 100 }];
+    const points = buildTrack([...DEPARTURE, ...approach, ...CIRCUIT, ...ARRIVAL]);
+    expect(getEventKinds(points)).toEqual(GO_AROUND_KINDS);
+  });
+
+  test.each([
+    [0, TOUCH_AND_GO_KINDS],
+    [40, GO_AROUND_KINDS],
+  ])('35 s at a steady low speed %i ft above the runway gives %j', (heightFt, expectedKinds) => {
+    const slowPass = [
+      ...CIRCUIT.slice(0, -1),
+      { seconds: 50, heightFt: 100 },
+      { seconds: 10, speedKt: 58, heightFt },
+      { seconds: 35 },
+      { seconds: 10, speedKt: 70, heightFt: 120 },
+    ];
+    const points = buildTrack([...DEPARTURE, ...slowPass, ...CIRCUIT, ...ARRIVAL]);
+    expect(getEventKinds(points)).toEqual(expectedKinds);
+  });
+
+  test('a touch-and-go belongs to the nearer of two adjacent airfields', () => {
+    const neighbor = createAirfield({ ident: 'NEXT', ...getDestination(FIELD_POSITION, 0, 0.6) });
+    const { events } = summarizeFlight(buildTwoCircuits(TOUCH_AND_GO), [
+      neighbor,
+      createAirfield(),
+    ]);
+    expect(events.map(({ airportIdent }) => airportIdent)).toEqual(['HOME', 'HOME', 'HOME']);
+  });
+
+  test('a touch-and-go at the low end of a sloping runway is a landing', () => {
+    const uphillRoll = [
+      { seconds: 8, speedKt: 55, heightFt: -60 },
+      { seconds: 8, speedKt: 40, heightFt: -40 },
+      { seconds: 10, speedKt: 60, heightFt: -10 },
+    ];
+    expect(getEventKinds(buildTwoCircuits(uphillRoll))).toEqual(TOUCH_AND_GO_KINDS);
+  });
+
+  test('circuits whose altitude hardly changes are a flight', () => {
+    const points = buildTwoCircuits([...TOUCH_AND_GO, ...CIRCUIT, ...TOUCH_AND_GO]).map(
+      (point) => ({
+        ...point,
+        altMsl: 900 + point.altMsl! / 10,
+      })
+    );
+    expect(analyzePoints(points)).toHaveLength(1);
+  });
+
   test('a stop-and-go is a full stop and a new takeoff within one flight', () => {
     const kinds = getEventKinds(buildTwoCircuits([...FULL_STOP, ...TAKEOFF_ROLL]));
     expect(kinds).toEqual(['takeoff', 'fullStop', 'takeoff', 'fullStop']);
@@ -213,6 +262,31 @@ describe('incomplete tracks', () => {
     });
   });
 
+  test('a track that starts in the air has no block off and no block time', () => {
+    expect(summarizeFlight(points.slice(liftoffSecond + 100))).toMatchObject({
+      blockOff: null,
+      blockMin: null,
+      taxiMin: null,
+    });
+  });
+
+  test('a track that ends in the air has no block on and no block time', () => {
+    expect(summarizeFlight(points.slice(0, touchdownSecond - 30))).toMatchObject({
+      blockOn: null,
+      blockMin: null,
+      taxiMin: null,
+    });
+  });
+
+  test('a track that ends in the air long after a touch-and-go has no destination', () => {
+    const phases = [...DEPARTURE, ...CIRCUIT, ...TOUCH_AND_GO, ...CLIMB, { seconds: 600 }];
+    expect(summarizeFlight(buildTrack(phases))).toMatchObject({
+      landings: 1,
+      landingAt: null,
+      toIdent: null,
+    });
+  });
+
   test('a gap from the air to the ground holds a landing', () => {
     const { landingAt } = summarizeFlight(
       removeSeconds(touchdownSecond - 50, touchdownSecond + 80)
@@ -267,6 +341,13 @@ describe('gliders', () => {
       expect(getEventKinds(points, [createAirfield({ elevFt })])).toEqual(['takeoff']);
     }
   );
+
+  test('slow circling at the bottom of a thermal is no outlanding', () => {
+    const glide = { seconds: 200, heightFt: 2500 };
+    const circling = [{ seconds: 10, speedKt: 10 }, { seconds: 20 }, { seconds: 10, speedKt: 50 }];
+    const points = buildTrack([...LAUNCH, glide, ...circling, { seconds: 200, heightFt: 4000 }]);
+    expect(getEventKinds(points)).toEqual(['takeoff']);
+  });
 
   test('an outlanding is a landing without an airport', () => {
     const summary = summarizeFlight(buildTrack([...LAUNCH, ...DESCENT, ...FULL_STOP, ...park(60)]));
