@@ -123,6 +123,15 @@ function findCountErrors(
   return errors;
 }
 
+/** The night landings beyond the number of touch-and-goes. It is 0 while another count is invalid. */
+function getMinNightFullStops(values: FlightFormValues): number {
+  const landings = parseCount(values.landings) ?? 0;
+  const fullStops = parseCount(values.fullStops) ?? 0;
+  const nightLandings = parseCount(values.nightLandings) ?? 0;
+  if (Math.max(fullStops, nightLandings) > landings) return 0;
+  return nightLandings - (landings - fullStops);
+}
+
 function findNightErrors(
   values: FlightFormValues,
   flight: FlightRecord,
@@ -137,6 +146,10 @@ function findNightErrors(
     },
     t
   );
+  const minimumCount = getMinNightFullStops(values);
+  if (!errors.nightFullStops && Number(values.nightFullStops) < minimumCount) {
+    errors.nightFullStops = t('logbook.edit.error.minimum', { limit: minimumCount });
+  }
   const { blockMin, flightMin } = getDurations(resolveTimes(values.date, values).times, flight);
   const limitMin = blockMin ?? flightMin ?? 0;
   if (isInvalidClockTime(values.nightTime)) {

@@ -153,6 +153,8 @@ describe('validation', () => {
     [{ landings: '1.5' }, { landings: 'Enter a whole number.' }],
     [{ fullStops: '2' }, { fullStops: 'Enter 1 or less.' }],
     [{ isNightCorrected: true, nightLandings: '2' }, { nightLandings: 'Enter 1 or less.' }],
+    [{ isNightCorrected: true, nightLandings: '1' }, { nightFullStops: 'Enter 1 or more.' }],
+    [{ isNightCorrected: true, landings: '2', nightLandings: '1' }, {}],
     [{ isNightCorrected: true, nightTime: '1:07' }, { nightTime: 'Enter 01:06 or less.' }],
     [{ isNightCorrected: true, nightTime: 'x' }, { nightTime: 'Enter a duration such as 0:45.' }],
     [{ isNightCorrected: false, nightTime: 'x' }, {}],
