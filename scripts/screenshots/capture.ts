@@ -1,10 +1,12 @@
 // Saves every scene in `scenes/` as screenshots/<variant>/<scene>-<step>.png.
 // Options: --scene REGEX, --variant NAME[,NAME], and --url URL to use a running preview.
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { type Browser, chromium } from '@playwright/test';
+import { Semaphore } from 'async-mutex';
 
 import { CHROMIUM_ARGUMENTS, findChromium } from '../preview/findChromium';
 import { startPreviewServer } from '../preview/startPreviewServer';
@@ -71,9 +73,14 @@ runCommand(async () => {
     executablePath: findChromium(),
     args: CHROMIUM_ARGUMENTS,
   });
-  for (const variantName of variantNames) {
-    for (const scene of scenes) await captureScene(browser, server.url, scene, variantName);
-  }
+  const pageSlots = new Semaphore(Math.ceil(availableParallelism() / 2));
+  await Promise.all(
+    variantNames.flatMap((variantName) =>
+      scenes.map((scene) =>
+        pageSlots.runExclusive(() => captureScene(browser, server.url, scene, variantName))
+      )
+    )
+  );
   await browser.close();
   server.stop();
 });
