@@ -11,6 +11,8 @@ import { getTrackRanges, type TrackRanges } from './trackColors';
 
 export type ReplayTrack = {
   points: TrackPoint[];
+  /** The points' times in contiguous memory, which a search reads with fewer cache misses. */
+  times: Float64Array;
   startedAt: EpochMs;
   endedAt: EpochMs;
   maxStepMs: number;
@@ -51,6 +53,7 @@ export function createReplayTrack(flight: FlightSummary, points: TrackPoint[]): 
   const stretches = projectTrack(points, maxStepMs);
   return {
     points,
+    times: new Float64Array(points.map(({ t }) => t)),
     startedAt: points[0].t,
     endedAt: points[points.length - 1].t,
     maxStepMs,
@@ -61,12 +64,12 @@ export function createReplayTrack(flight: FlightSummary, points: TrackPoint[]): 
 }
 
 /** Returns the index of the point that begins the step containing `time`. */
-function findStepIndex(points: TrackPoint[], time: EpochMs): number {
+function findStepIndex(times: Float64Array, time: EpochMs): number {
   let low = 0;
-  let high = points.length - 2;
+  let high = times.length - 2;
   while (low < high) {
     const middle = (low + high + 1) >> 1;
-    if (points[middle].t <= time) low = middle;
+    if (times[middle] <= time) low = middle;
     else high = middle - 1;
   }
   return low;
@@ -79,8 +82,8 @@ function getTrackTrueDeg(from: TrackPoint, to: TrackPoint, fraction: number): nu
 }
 
 /** Within a gap, the aircraft stays at the last known position. */
-export function getFrame({ points, maxStepMs }: ReplayTrack, time: EpochMs): ReplayFrame {
-  const index = findStepIndex(points, time);
+export function getFrame({ points, times, maxStepMs }: ReplayTrack, time: EpochMs): ReplayFrame {
+  const index = findStepIndex(times, time);
   const from = points[index];
   const to = points[index + 1];
   const isInGap = to.t - from.t > maxStepMs && time > from.t && time < to.t;
