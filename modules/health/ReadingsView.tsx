@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8, marginTop: -4 },
   figures: { flexDirection: 'row', gap: 4 },
   figure: { flex: 1 },
-  source: { fontSize: 13, marginBottom: -10 },
+  source: { fontSize: 13 },
 });

@@ -17,7 +17,7 @@ const MIN_SECONDS_FOR_HOURS = 3 * 3600;
 
 function SpeedChart({ speedBandSeconds }: Props): ReactElement {
   const { t } = useTranslation();
-  const { units, formatSpeed, formatDuration, formatNumber } = useFormatter();
+  const { units, formatSpeed, formatNumber } = useFormatter();
   const chartColors = useChartColors();
   const speedUnit = UNIT_SYMBOLS[units.speed];
   const formatBandStart = (index: number): string => formatSpeed(index * SPEED_BAND_WIDTH_KT).value;
@@ -35,7 +35,6 @@ function SpeedChart({ speedBandSeconds }: Props): ReactElement {
     peakIndex === speedBandSeconds.length - 1 ? '+' : `–${formatBandStart(peakIndex + 1)}`;
   const summary = t('statistics.speedSummary', {
     band: `${formatBandStart(peakIndex)}${peakBandEnd} ${speedUnit}`,
-    duration: formatDuration(peakSeconds / 60).text,
     percent: formatNumber((100 * peakSeconds) / totalSeconds),
   });
   const bars = speedBandSeconds.map((seconds, index) => ({

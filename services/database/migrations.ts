@@ -3,6 +3,7 @@ import { APPROACH_SCHEMA } from './schema/approach';
 import { LOGBOOK_SCHEMA } from './schema/logbook';
 import { PREFERENCES_SCHEMA } from './schema/preferences';
 import { RECORDING_SCHEMA } from './schema/recording';
+import { STATISTICS_SCHEMA } from './schema/statistics';
 import { WATCH_SCHEMA } from './schema/watch';
 import { WEATHER_SCHEMA } from './schema/weather';
 import type { SqlDatabase } from './SqlDatabase';
@@ -16,6 +17,7 @@ export const USER_DATABASE_MIGRATIONS = [
     PREFERENCES_SCHEMA,
     RECORDING_SCHEMA,
     LOGBOOK_SCHEMA,
+    STATISTICS_SCHEMA,
     AIRSPACE_SCHEMA,
     APPROACH_SCHEMA,
     WEATHER_SCHEMA,

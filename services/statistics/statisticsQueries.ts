@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import type { Flight, FuelEntry } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 
@@ -36,33 +38,30 @@ export async function getTotals(database: SqlExecutor, since: EpochMs): Promise<
   return { ...totals, speedBandSeconds: JSON.parse(speedBandsJson) };
 }
 
-const EXTREME_AGGREGATES = {
-  maxAltMsl: 'max',
-  minAltMsl: 'min',
-  maxAltAgl: 'max',
-  minAltAgl: 'min',
-  maxSpeedKt: 'max',
-  minSpeedKt: 'min',
-} as const satisfies Partial<Record<keyof Flight, 'min' | 'max'>>;
+const EXTREME_ORDERS = {
+  maxAltMsl: 'DESC',
+  minAltMsl: 'ASC',
+  maxAltAgl: 'DESC',
+  minAltAgl: 'ASC',
+  maxSpeedKt: 'DESC',
+  minSpeedKt: 'ASC',
+} as const satisfies Partial<Record<keyof Flight, 'ASC' | 'DESC'>>;
 
-export type ExtremeName = keyof typeof EXTREME_AGGREGATES;
+export type ExtremeName = keyof typeof EXTREME_ORDERS;
 export type Extreme = { name: ExtremeName; value: number; flightId: string; departedAt: EpochMs };
 
 /** Leaves out an extreme that no flight has a value for. */
 export function getExtremes(database: SqlExecutor, since: EpochMs): Promise<Extreme[]> {
-  // With a single min() or max(), SQLite takes the other columns from the row that holds it.
-  const selects = Object.entries(EXTREME_AGGREGATES).map(
-    ([column, aggregate]) =>
-      `SELECT '${column}' AS name, ${aggregate}(${column}) AS value, id AS flightId, departedAt
-       FROM counted`
+  const selects = Object.entries(EXTREME_ORDERS).map(
+    ([column, order]) => `SELECT * FROM (
+       SELECT '${column}' AS name, ${column} AS value, id AS flightId, departedAt
+       FROM ${COUNTED_FLIGHTS_SINCE} AND ${column} IS NOT NULL
+       ORDER BY ${column} ${order} LIMIT 1
+     )`
   );
   return database.getAll<Extreme>(
-    `WITH counted AS MATERIALIZED (
-       SELECT id, departedAt, ${Object.keys(EXTREME_AGGREGATES).join(', ')}
-       FROM ${COUNTED_FLIGHTS_SINCE}
-     )
-     SELECT * FROM (${selects.join(' UNION ALL ')}) WHERE value IS NOT NULL`,
-    [since]
+    selects.join(' UNION ALL '),
+    selects.map(() => since)
   );
 }
 
@@ -84,11 +83,15 @@ export function getMonthFlightTimes(
   database: SqlExecutor,
   since: EpochMs
 ): Promise<MonthFlightTime[]> {
+  const firstMonth = moment.utc(since).format('YYYY-MM');
   return database.getAll<MonthFlightTime>(
-    `SELECT strftime('%Y-%m', departedAt / 1000, 'unixepoch') AS month, total(flightMin) AS flightMin
-     FROM ${COUNTED_FLIGHTS_SINCE} AND flightMin > 0
-     GROUP BY month ORDER BY month`,
-    [since]
+    // The logbook keeps totals of whole months. Only the period's first month can be partial.
+    `SELECT month, flightMin FROM (
+       SELECT ? AS month, total(flightMin) AS flightMin
+       FROM ${COUNTED_FLIGHTS_SINCE} AND departedAt <= ?
+       UNION ALL SELECT month, flightMin FROM monthTotals WHERE month > ?
+     ) WHERE flightMin > 0 ORDER BY month`,
+    [firstMonth, since, moment.utc(since).endOf('month').valueOf(), firstMonth]
   );
 }
 
@@ -101,12 +104,13 @@ export function getAirportFlightCounts(
   limit: number
 ): Promise<AirportFlightCount[]> {
   return database.getAll<AirportFlightCount>(
-    `WITH counted AS MATERIALIZED (
-       SELECT fromIdent, toIdent FROM ${COUNTED_FLIGHTS_SINCE} AND ${IS_FLIGHT}
+    `WITH routes AS MATERIALIZED (
+       SELECT fromIdent, toIdent, count(*) AS routeCount FROM ${COUNTED_FLIGHTS_SINCE}
+       GROUP BY fromIdent, toIdent
      )
-     SELECT ident, count(*) AS flightCount FROM (
-       SELECT fromIdent AS ident FROM counted
-       UNION ALL SELECT toIdent FROM counted WHERE toIdent IS NOT fromIdent
+     SELECT ident, sum(routeCount) AS flightCount FROM (
+       SELECT fromIdent AS ident, routeCount FROM routes
+       UNION ALL SELECT toIdent, routeCount FROM routes WHERE toIdent IS NOT fromIdent
      )
      WHERE ident IS NOT NULL
      GROUP BY ident ORDER BY flightCount DESC, ident LIMIT ?`,

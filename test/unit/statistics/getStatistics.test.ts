@@ -103,12 +103,12 @@ it('names the flight of each extreme, and leaves out unknown ones', async () => 
 it('ranks airports by flights, counting a local flight once', async () => {
   const { airports } = await computeStatistics([
     { fromIdent: 'EDDS', toIdent: 'EDDS' },
-    { fromIdent: 'FARM', toIdent: 'EDDS' },
+    { fromIdent: 'MY-STRIP', toIdent: 'EDDS' },
     { fromIdent: null, toIdent: 'EDDS' },
   ]);
   expect(airports).toEqual([
     { ident: 'EDDS', name: expect.stringContaining('Stuttgart'), flightCount: 3 },
-    { ident: 'FARM', name: null, flightCount: 1 },
+    { ident: 'MY-STRIP', name: null, flightCount: 1 },
   ]);
 });
 
@@ -129,6 +129,11 @@ describe('flight time series', () => {
   it('includes the months without flights', async () => {
     const { months } = await computeStatistics([{}, onDate('2026-11-03')], 'recent');
     expect(months.map(({ flightMin }) => flightMin)).toEqual([0, 52, 0, 52]);
+  });
+
+  it('leaves out the days of the first month that precede the period', async () => {
+    const { months } = await computeStatistics(['2026-10-05', '2026-10-20'].map(onDate), 'recent');
+    expect(months[0]).toEqual({ startsAt: Date.UTC(2026, 9), flightMin: 52 });
   });
 
   it('has no years while the last twelve months hold every flight', async () => {
