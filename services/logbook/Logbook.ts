@@ -17,6 +17,7 @@ import {
 } from './flightTables';
 import { getEditTime } from './flightTimes';
 import { getRecentAircraft } from './logbookQueries';
+import { addSearchText } from './searchText';
 import type { SqlDatabase, SqlExecutor } from '../database/SqlDatabase';
 import type { Clock } from '../device/Clock';
 import { analyzeTrack } from '../tracks/analyzeTrack';
@@ -93,7 +94,8 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
           source: track.source,
           createdAt: clock.now(),
         });
-        await insertFlight(transaction, { ...record, ...aircraft }, points);
+        const searchableRecord = await addSearchText({ ...record, ...aircraft }, aviation);
+        await insertFlight(transaction, searchableRecord, points);
         addedIds.push(id);
       }
       return selectFlights(transaction, addedIds);
@@ -109,7 +111,8 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
       if (!stored) throw new Error(`Flight ${id} does not exist`);
       // An edit is later than the previous one even after the clock was set back.
       const updatedAt = Math.max(clock.now(), stored.updatedAt + 1);
-      await replaceFlight(transaction, stored, { ...stored, ...changes, updatedAt });
+      const record = await addSearchText({ ...stored, ...changes, updatedAt }, aviation);
+      await replaceFlight(transaction, stored, record);
     });
     changeEvents.emit({ kind: 'saved', flightIds: [id] });
   }
@@ -134,12 +137,12 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
       const result = await database.runTransaction<PutFlightResult>(async (transaction) => {
         const stored = await selectFlight(transaction, record.id);
         if (!stored) {
-          await insertFlight(transaction, record, points);
+          await insertFlight(transaction, await addSearchText(record, aviation), points);
           return 'added';
         }
         if (getEditTime(record) === getEditTime(stored)) return 'unchanged';
         if (getEditTime(record) < getEditTime(stored)) return 'outdated';
-        await replaceFlight(transaction, stored, record);
+        await replaceFlight(transaction, stored, await addSearchText(record, aviation));
         return 'updated';
       });
       if (result === 'added' || result === 'updated') {

@@ -2,7 +2,7 @@ import type { Flight, FlightRecord, FuelType } from '@/types/flight';
 import type { FuelUnit } from '@/types/units';
 
 import { getDepartureTime } from './flightTimes';
-import { createSearchText } from './searchText';
+import type { SearchableRecord } from './searchText';
 import { SPEED_BAND_COLUMNS } from '../database/schema/logbook';
 import type { SqlValue } from '../database/SqlDatabase';
 
@@ -86,7 +86,7 @@ function convertSpeedBandsToColumns(speedBandSeconds: number[]): Record<string, 
   return columns;
 }
 
-export function convertRecordToColumns(record: FlightRecord): Record<string, SqlValue> {
+export function convertRecordToColumns(record: SearchableRecord): Record<string, SqlValue> {
   return {
     ...Object.fromEntries(PLAIN_COLUMNS.map((column) => [column, record[column]])),
     ...convertSpeedBandsToColumns(record.speedBandSeconds),
@@ -95,7 +95,7 @@ export function convertRecordToColumns(record: FlightRecord): Record<string, Sql
     fuelAmount: record.fuel?.amount ?? null,
     fuelUnit: record.fuel?.unit ?? null,
     fuelType: record.fuel?.type ?? null,
-    searchText: createSearchText(record),
+    searchText: record.searchText,
     eventsJson: JSON.stringify(record.events),
   };
 }

@@ -1,4 +1,4 @@
-import type { Flight, FlightRecord } from '@/types/flight';
+import type { Flight } from '@/types/flight';
 import type { TrackPoint } from '@/types/track';
 
 import { createThumbnail } from './createThumbnail';
@@ -10,6 +10,7 @@ import {
   type FlightRow,
 } from './flightRows';
 import { getDepartureTime } from './flightTimes';
+import type { SearchableRecord } from './searchText';
 import { decodeTrack, encodeTrack } from './trackCodec';
 import { createPlaceholders, getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
 
@@ -56,7 +57,7 @@ async function queueBackup(transaction: SqlExecutor, flightId: string): Promise<
 
 export async function insertFlight(
   transaction: SqlExecutor,
-  record: FlightRecord,
+  record: SearchableRecord,
   points: TrackPoint[]
 ): Promise<void> {
   const columns = {
@@ -84,7 +85,7 @@ export async function insertFlight(
 export async function replaceFlight(
   transaction: SqlExecutor,
   stored: Flight,
-  record: FlightRecord
+  record: SearchableRecord
 ): Promise<void> {
   const columns = { ...convertRecordToColumns(record), isCounted: 1 };
   const assignments = Object.keys(columns).map((name) => `${name} = ?`);

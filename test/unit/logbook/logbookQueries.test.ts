@@ -66,22 +66,39 @@ describe('getEntryPage', () => {
     ]);
   });
 
-  test.each(['lszh', 'deflp', 'D-EF', 'BÖIG', 'boig', 'c172 lszh', '2026-12', '100%'])(
-    'finds a flight by "%s"',
-    async (query) => {
-      const database = await openDatabaseWith(
-        createFlightDaysAgo(1),
-        createFlightDaysAgo(20, {
-          toIdent: 'LSZH',
-          registration: 'D-EFLP',
-          aircraftType: 'C172',
-          notes: 'Böig, 100% fun',
-        })
-      );
+  test.each([
+    'lszh',
+    'Zürich',
+    'zurich c172',
+    'deflp',
+    'D-EF',
+    'BÖIG',
+    'boig',
+    'c172 lszh',
+    '2026-12',
+    '100%',
+  ])('finds a flight by "%s"', async (query) => {
+    const database = await openDatabaseWith(
+      createFlightDaysAgo(1),
+      createFlightDaysAgo(20, {
+        toIdent: 'LSZH',
+        registration: 'D-EFLP',
+        aircraftType: 'C172',
+        notes: 'Böig, 100% fun',
+      })
+    );
 
-      expect(await getEntryPage(database, query, null)).toMatchObject([{ id: 'day-20' }]);
-    }
-  );
+    expect(await getEntryPage(database, query, null)).toMatchObject([{ id: 'day-20' }]);
+  });
+
+  test('finds a flight by the name of an airport that an edit added', async () => {
+    const { logbook, userDatabase } = await openTestStorage();
+    await logbook.putFlight(createTestFlight({ id: 'a' }), []);
+
+    await logbook.updateFlight('a', { toIdent: 'EDFM' });
+
+    expect(await getEntryPage(userDatabase, 'mannheim', null)).toMatchObject([{ id: 'a' }]);
+  });
 });
 
 describe('getLogbookTotals', () => {
