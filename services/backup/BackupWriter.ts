@@ -13,6 +13,9 @@ import type { BackupDirectory, BackupLocation } from '../files/FileStore';
 import { getEditTime } from '../logbook/flightTimes';
 import type { Logbook } from '../logbook/Logbook';
 
+/** One bad file must not hold up the other flights, but on a full disk every write fails. */
+const MAX_FAILURES_PER_RUN = 5;
+
 export type BackupStatus = {
   location: BackupLocation;
   /** Flights whose file is still to be written or removed. */
@@ -61,21 +64,44 @@ export function createBackupWriter({ database, logbook, directory }: Dependencie
     }
   }
 
-  async function processQueue(): Promise<void> {
-    const queue = await database.getAll<PendingBackup>(
-      'SELECT sequence, flightId FROM pendingBackups ORDER BY sequence'
+  function selectQueue(): Promise<PendingBackup[]> {
+    return database.getAll('SELECT sequence, flightId FROM pendingBackups ORDER BY sequence');
+  }
+
+  /** Covers a file that the pilot deleted, and a crash just after a change of directory. */
+  async function queueFlightsWithoutCopy(copiesByKey: Map<string, BackupCopy[]>): Promise<void> {
+    const flights = await database.getAll<{ id: string }>('SELECT id FROM flights');
+    const ids = flights.map(({ id }) => id).filter((id) => !copiesByKey.has(getFlightKey(id)));
+    await database.run(
+      'INSERT OR IGNORE INTO pendingBackups (flightId) SELECT value FROM json_each(?)',
+      [JSON.stringify(ids)]
     );
-    if (queue.length === 0) {
+  }
+
+  async function processQueue(): Promise<void> {
+    const { length: pendingCount } = await selectQueue();
+    if (pendingCount === 0) {
       if (status.hasFailed) updateStatus({ hasFailed: false });
       return;
     }
-    updateStatus({ pendingCount: queue.length });
+    updateStatus({ pendingCount });
     const copiesByKey = await listBackupCopies(directory);
+    await queueFlightsWithoutCopy(copiesByKey);
+    const queue = await selectQueue();
+    updateStatus({ pendingCount: queue.length });
+
+    let failureCount = 0;
     for (const { sequence, flightId } of queue) {
-      await replaceCopies(flightId, copiesByKey.get(getFlightKey(flightId)) ?? []);
-      // A change made during the write has a new sequence number, and stays pending.
-      await database.run('DELETE FROM pendingBackups WHERE sequence = ?', [sequence]);
-      updateStatus({ pendingCount: status.pendingCount - 1, hasFailed: false });
+      try {
+        await replaceCopies(flightId, copiesByKey.get(getFlightKey(flightId)) ?? []);
+        // A change made during the write has a new sequence number, and stays pending.
+        await database.run('DELETE FROM pendingBackups WHERE sequence = ?', [sequence]);
+        updateStatus({ pendingCount: status.pendingCount - 1, hasFailed: failureCount > 0 });
+      } catch {
+        failureCount += 1;
+        updateStatus({ hasFailed: true });
+        if (failureCount === MAX_FAILURES_PER_RUN) return;
+      }
     }
   }
 

@@ -93,6 +93,38 @@ describe.each(['diskFull', 'revoked'] as const)('with the fault %s', (fault) => 
   });
 });
 
+describe('when the file of one flight cannot be written', () => {
+  async function failFirstBackup() {
+    const storage = await openStorageWithWriter();
+    for (const id of ['a', 'b']) await storage.logbook.putFlight(createTestFlight({ id }), []);
+    jest.spyOn(storage.directory, 'createFile').mockRejectedValueOnce(new Error('I/O error'));
+    await storage.writer.writePendingBackups();
+    return storage;
+  }
+
+  test('writes the flights queued after it', async () => {
+    const { files } = await failFirstBackup();
+
+    expect([...files.backupFiles.keys()]).toEqual(['2027-01-09_b_0-1.json']);
+  });
+
+  test('still reports the failure', async () => {
+    const { writer } = await failFirstBackup();
+
+    expect(writer.getStatus()).toMatchObject({ hasFailed: true, pendingCount: 1 });
+  });
+});
+
+test('writes a missing backup again with the next change to any flight', async () => {
+  const { logbook, writer, files, getBackedUpNotes } = await openWithBackedUpFlight();
+  files.backupFiles.clear();
+
+  await logbook.putFlight(createTestFlight({ id: 'b', notes: 'Other' }), []);
+  await writer.writePendingBackups();
+
+  expect(getBackedUpNotes()).toEqual(['Other', 'Original']);
+});
+
 test('backs every flight up to a newly chosen directory', async () => {
   const { writer, getBackedUpNotes } = await openWithBackedUpFlight();
 
