@@ -74,7 +74,11 @@ function estimateThreshold(
 
   function estimatePosition(): LatLon {
     if (courseTrueDeg === null || lengthM === null) return { lat: airport.lat, lon: airport.lon };
-    const offsetM = displacedThresholdM - (oppositeEnd ? lengthM : lengthM / 2);
+    const oppositeRunway = airport.runways.find(
+      ({ endIdent }) => endIdent === runway.oppositeEndIdent
+    );
+    const oppositeThresholdM = lengthM - (oppositeRunway?.displacedThresholdM ?? 0);
+    const offsetM = displacedThresholdM - (oppositeEnd ? oppositeThresholdM : lengthM / 2);
     return getDestination(
       oppositeEnd?.threshold ?? airport,
       courseTrueDeg,

@@ -57,6 +57,16 @@ test('confirming one end improves the estimate of the other, but does not confir
   expect(getDistanceNm(end25.data.threshold, CONFIRMED_07.threshold) * 1852).toBeCloseTo(800);
 });
 
+test('an estimate from the opposite end allows for its displaced threshold', async () => {
+  const airport = await getAirport('LSZQ');
+  const [runway07, runway25] = airport.runways;
+  const runways = [{ ...runway07, displacedThresholdM: 150 }, runway25];
+
+  const [, end25] = listRunwayEnds({ ...airport, runways }, [CONFIRMED_07]);
+
+  expect(getDistanceNm(end25.data.threshold, CONFIRMED_07.threshold) * 1852).toBeCloseTo(650);
+});
+
 test('a survey overrides an earlier confirmation', async () => {
   expect(listRunwayEnds(await getAirport('EDDS'), [CONFIRMED_07])[0].source).toBe('surveyed');
 });
