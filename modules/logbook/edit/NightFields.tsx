@@ -75,7 +75,7 @@ export function NightFields({ flight }: Props): ReactElement {
           <Readout
             fontSize={20}
             label={t('logbook.field.nightLandings')}
-            quantity={formatNumber(night.nightLandings)}
+            quantity={formatNumber(night.nightMin === null ? null : night.nightLandings)}
             testID="computed-nightLandings"
           />
         </FieldGrid>

@@ -16,7 +16,7 @@ import { applyTypedValues } from './applyFormValues';
 import { FieldGrid } from './FieldGrid';
 import type { FlightFormValues } from './flightForm';
 import { ClockTimeField } from './FormField';
-import { getStartOfDay } from './typedTimes';
+import { getStartOfDay, resolveTimes } from './typedTimes';
 import { useFormValues } from './useFormValues';
 
 type Props = { flight: FlightRecord };
@@ -27,8 +27,10 @@ export function TimeFields({ flight }: Props): ReactElement {
   const { DateTimePicker, clock } = useServices();
   const { field: date } = useController<FlightFormValues, 'date'>({ name: 'date' });
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const draft = applyTypedValues(flight, useFormValues());
-  const dateText = formatDate(date.value, 'dayWithYear');
+  const values = useFormValues();
+  const draft = applyTypedValues(flight, values);
+  const draftDate = resolveTimes(flight, values).date;
+  const dateText = formatDate(draftDate, 'dayWithYear');
 
   return (
     <Card style={styles.card}>
@@ -44,7 +46,7 @@ export function TimeFields({ flight }: Props): ReactElement {
       />
       <FieldGrid>
         {TIME_FIELDS.map((name) => {
-          const isNextDay = (draft[name] ?? 0) >= date.value + MS_PER_DAY;
+          const isNextDay = (draft[name] ?? 0) >= draftDate + MS_PER_DAY;
           return (
             <ClockTimeField
               key={name}
@@ -63,8 +65,8 @@ export function TimeFields({ flight }: Props): ReactElement {
       {isPickingDate && (
         <DateTimePicker
           title={t('logbook.edit.date')}
-          value={date.value}
-          maximum={Math.max(clock.now(), date.value)}
+          value={draftDate}
+          maximum={Math.max(clock.now(), draftDate)}
           onPick={(time) => {
             setIsPickingDate(false);
             date.onChange(getStartOfDay(time));

@@ -9,14 +9,7 @@ import { type FlightFormValues, parseCount } from './flightForm';
 import { parseClockTime, resolveTimes } from './typedTimes';
 
 /** The night counts that a track gave stay valid for as long as none of these changes. */
-const NIGHT_COUNT_INPUTS = [
-  'takeoffAt',
-  'landingAt',
-  'takeoffs',
-  'landings',
-  'fullStops',
-  'isNightCorrected',
-] as const;
+const NIGHT_COUNT_INPUTS = ['takeoffAt', 'landingAt', 'takeoffs', 'landings', 'fullStops'] as const;
 
 export function normalizeIdent(text: string): string | null {
   return text.trim().toUpperCase() || null;
@@ -24,7 +17,7 @@ export function normalizeIdent(text: string): string | null {
 
 /** A time that the pilot left alone keeps its recorded seconds. */
 function getEditedTimes(flight: FlightRecord, values: FlightFormValues): FlightTimes {
-  const { times } = resolveTimes(values.date, values);
+  const { times } = resolveTimes(flight, values);
   for (const field of TIME_FIELDS) {
     const storedTime = flight[field];
     if (storedTime !== null && storedTime - (storedTime % MS_PER_MINUTE) === times[field])
@@ -91,8 +84,13 @@ export async function applyFormValues(
   const edited = applyTypedValues(flight, values);
   if (values.isNightCorrected) return { ...edited, ...getTypedNight(values) };
   const isUnchanged = (field: keyof FlightRecord): boolean => edited[field] === flight[field];
-  const keepsNightCounts = flight.source !== 'manual' && NIGHT_COUNT_INPUTS.every(isUnchanged);
-  if (keepsNightCounts && TIME_FIELDS.every(isUnchanged)) return edited;
-  const night = await computeNight(edited, aviation);
-  return keepsNightCounts ? { ...edited, nightMin: night.nightMin } : { ...edited, ...night };
+  const hasRecordedNight = flight.source !== 'manual' && !flight.isNightCorrected;
+  const keepsNightTime = hasRecordedNight && TIME_FIELDS.every(isUnchanged);
+  const keepsNightCounts = hasRecordedNight && NIGHT_COUNT_INPUTS.every(isUnchanged);
+  const { nightMin, ...nightCounts } = await computeNight(edited, aviation);
+  return {
+    ...edited,
+    ...(keepsNightTime ? {} : { nightMin }),
+    ...(keepsNightCounts ? {} : nightCounts),
+  };
 }

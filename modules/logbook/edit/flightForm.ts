@@ -10,7 +10,7 @@ import type { EpochMs } from '@/types/time';
 import {
   formatClockTime,
   getMinuteOfDay,
-  getStartOfDay,
+  getFormDate,
   parseClockTime,
   resolveTimes,
 } from './typedTimes';
@@ -52,9 +52,8 @@ export function createNightFormValues(
 }
 
 export function createFormValues(flight: FlightRecord): FlightFormValues {
-  const firstTime = flight.blockOff ?? flight.takeoffAt ?? flight.landingAt ?? flight.startedAt;
   return {
-    date: getStartOfDay(firstTime),
+    date: getFormDate(flight),
     blockOff: formatClockTime(getMinuteOfDay(flight.blockOff)),
     takeoffAt: formatClockTime(getMinuteOfDay(flight.takeoffAt)),
     landingAt: formatClockTime(getMinuteOfDay(flight.landingAt)),
@@ -93,7 +92,7 @@ function findTimeErrors(
 ): FieldErrors {
   const errors: FieldErrors = {};
   const isManual = flight.source === 'manual';
-  const { times, outOfOrderField } = resolveTimes(values.date, values);
+  const { times, outOfOrderField } = resolveTimes(flight, values);
   if (outOfOrderField) errors[outOfOrderField] = t('logbook.edit.error.order');
   for (const field of TIME_FIELDS) {
     // A recording may start or end in the air, and then lacks these times.
@@ -150,7 +149,7 @@ function findNightErrors(
   if (!errors.nightFullStops && Number(values.nightFullStops) < minimumCount) {
     errors.nightFullStops = t('logbook.edit.error.minimum', { limit: minimumCount });
   }
-  const { blockMin, flightMin } = getDurations(resolveTimes(values.date, values).times, flight);
+  const { blockMin, flightMin } = getDurations(resolveTimes(flight, values).times, flight);
   const limitMin = blockMin ?? flightMin ?? 0;
   if (isInvalidClockTime(values.nightTime)) {
     errors.nightTime = t('logbook.edit.error.duration');

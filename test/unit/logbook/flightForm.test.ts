@@ -66,6 +66,29 @@ describe('times', () => {
     });
   });
 
+  test.each([
+    ['2027-01-09T23:55Z', '0001', Date.parse('2027-01-10T00:01Z')],
+    ['2027-01-10T00:03Z', '2358', Date.parse('2027-01-09T23:58Z')],
+    ['2027-01-09T23:55Z', '', null],
+  ])(
+    'changing block off from %s to %j keeps the day of the takeoff',
+    async (time, text, blockOff) => {
+      const flight = createTestFlight({ blockOff: Date.parse(time) });
+
+      expect(await editFlight(flight, { blockOff: text })).toMatchObject({
+        blockOff,
+        takeoffAt: flight.takeoffAt,
+      });
+    }
+  );
+
+  test('picking another date moves every time', async () => {
+    expect(await editFlight(RECORDED, { date: Date.parse('2027-01-02') })).toMatchObject({
+      blockOff: Date.parse('2027-01-02T13:52Z'),
+      blockOn: Date.parse('2027-01-02T14:58Z'),
+    });
+  });
+
   test('a corrected landing time keeps the minutes spent on the ground between circuits', async () => {
     const edited = await editFlight({ ...RECORDED, flightMin: 45 }, { landingAt: '1455' });
 
@@ -79,6 +102,32 @@ describe('times', () => {
     );
 
     expect(edited.flightMin).toBe(52);
+  });
+
+  test.each([
+    ['a corrected landing time', { landingAt: '1443' }, 42],
+    ['another date', { date: Date.parse('2027-01-02') }, 52],
+  ])(
+    'the flight time of a recording that starts in the air allows for %s',
+    async (_, changes, expectedMin) => {
+      const edited = await editFlight({ ...RECORDED, takeoffAt: null }, changes);
+
+      expect(edited.flightMin).toBe(expectedMin);
+    }
+  );
+
+  describe('a recording that ends in the air 30 minutes after a touch-and-go', () => {
+    const flight = { ...RECORDED, landingAt: Date.parse('2027-01-09T14:23Z') };
+
+    test('does not count those minutes twice when the real landing is entered', async () => {
+      const edited = await editFlight(flight, { landingAt: '1501', blockOn: '1505' });
+
+      expect(edited.flightMin).toBe(60);
+    });
+
+    test('keeps those minutes when the takeoff is corrected', async () => {
+      expect((await editFlight(flight, { takeoffAt: '1400' })).flightMin).toBe(53);
+    });
   });
 
   test('clearing the block times clears block and taxi time', async () => {
@@ -130,6 +179,21 @@ describe('night', () => {
     const edited = await editFlight({ ...RECORDED, nightLandings: 1 }, { blockOn: '1500' });
 
     expect(edited.nightLandings).toBe(1);
+  });
+
+  test('keeps the recorded night time when only a count changes', async () => {
+    const edited = await editFlight({ ...RECORDED, nightMin: 7 }, { landings: '2' });
+
+    expect(edited.nightMin).toBe(7);
+  });
+
+  test('is computed again when the pilot withdraws a correction', async () => {
+    const corrected = { ...RECORDED, isNightCorrected: true, nightMin: 20, nightLandings: 1 };
+
+    expect(await editFlight(corrected, { isNightCorrected: false })).toMatchObject({
+      nightMin: 0,
+      nightLandings: 0,
+    });
   });
 
   test('keeps the correction of the pilot through a later change of times', async () => {
