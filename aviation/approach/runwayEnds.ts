@@ -106,7 +106,10 @@ export function listRunwayEnds(airport: Airport, confirmed: ConfirmedThreshold[]
   );
   const addedRunways = confirmed
     .filter(({ runwayEnd }) => !airport.runways.some(({ endIdent }) => endIdent === runwayEnd))
-    .map(({ runwayEnd }) => createUnlistedRunway(airport.ident, runwayEnd));
+    .map(({ runwayEnd, courseTrueDeg }) => ({
+      ...createUnlistedRunway(airport.ident, runwayEnd),
+      trueHdg: courseTrueDeg,
+    }));
 
   return [...airport.runways, ...addedRunways].map((runway): RunwayEnd => {
     const surveyedData = getSurveyedThreshold(runway);

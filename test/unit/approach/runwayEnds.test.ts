@@ -2,6 +2,7 @@ import {
   createApproach,
   type FlyableRunwayEnd,
   getRunwayNumber,
+  isPlausibleCourse,
   listRunwayEnds,
 } from '@/aviation/approach/runwayEnds';
 import { getBearingTrueDeg, getDistanceNm } from '@/aviation/geodesy';
@@ -65,6 +66,14 @@ test('an estimate from the opposite end allows for its displaced threshold', asy
   const [, end25] = listRunwayEnds({ ...airport, runways }, [CONFIRMED_07]);
 
   expect(getDistanceNm(end25.data.threshold, CONFIRMED_07.threshold) * 1852).toBeCloseTo(650);
+});
+
+test('an end that the pilot added cannot be adjusted to the opposite course', async () => {
+  const airport = { ...(await getAirport('LSZQ')), runways: [] };
+
+  const [{ runway }] = listRunwayEnds(airport, [CONFIRMED_07]);
+
+  expect(isPlausibleCourse(runway, 248)).toBe(false);
 });
 
 test('a survey overrides an earlier confirmation', async () => {
