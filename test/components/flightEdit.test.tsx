@@ -44,6 +44,12 @@ test('adds a night flight across midnight by hand', async () => {
   expect(screen.getByTestId('flight-nightLandings')).toHaveTextContent('1');
 });
 
+test('shows night landings as unknown until the airfield and times are known', async () => {
+  await openNewFlightForm([]);
+
+  expect(await screen.findByLabelText('Night ldg: —')).toBeOnTheScreen();
+});
+
 test('starts a new flight with the last aircraft and role', async () => {
   await openNewFlightForm();
 
