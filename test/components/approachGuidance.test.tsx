@@ -104,6 +104,15 @@ test('guidance and callouts continue on the map', async () => {
   expect(services.speech.spokenTexts).toEqual(['glideslope']);
 });
 
+test('the terrain notice stays on the map beside a flag', async () => {
+  const services = await renderApproach();
+  await pressByTestId('back');
+
+  await sendFinalFix(services, { distanceNm: 3, abovePathFt: -150 });
+
+  expect(screen.getByTestId('approach-bar')).toHaveTextContent(/Terrain not checked/);
+});
+
 test('the map shows the extended centreline with distance marks', async () => {
   await renderApproach();
   await pressByTestId('back');

@@ -88,15 +88,12 @@ function CompactGuidance({ approach }: { approach: Approach }): ReactElement {
           testID="compact-lateral-bar"
         />
         <View style={styles.status}>
-          {flag === null ? (
-            <AppText variant="caption" style={styles.advisory}>
-              {t('approach.advisoryShort')}
-            </AppText>
-          ) : (
-            <Badge label={t(`approach.status.${flag}`)} tone={FLAG_TONES[flag]} />
-          )}
+          {flag !== null && <Badge label={t(`approach.status.${flag}`)} tone={FLAG_TONES[flag]} />}
         </View>
       </View>
+      <AppText variant="caption" style={styles.advisory}>
+        {t('approach.advisoryShort')}
+      </AppText>
     </View>
   );
 }
@@ -119,7 +116,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: 6,
   },
-  values: { flex: 1, gap: 6 },
+  values: { flex: 1, gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   cell: { flexGrow: 1, flexShrink: 1 },
   status: { flex: 1, alignItems: 'flex-start' },
