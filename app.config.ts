@@ -1,6 +1,9 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
-import common from './locales/en/common.json';
+import { common } from './locales/en.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.flarepath';
@@ -11,6 +14,21 @@ const BRAND_COLOR = '#852C3A';
 const UNUSED_MOTION_PURPOSE = 'Flarepath does not read motion or fitness activity.';
 const UNUSED_HEALTH_UPDATE_PURPOSE = 'Flarepath does not write to Health.';
 
+/** Returns the iOS permission prompts of every file in locales/. Android words its own. */
+function readPermissionPrompts(): ExpoConfig['locales'] {
+  const directory = path.join(__dirname, 'locales');
+  const entries = readdirSync(directory).map((fileName) => {
+    const language = path.basename(fileName, '.json');
+    const { permissions } = JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).common;
+    const ios = {
+      NSLocationWhenInUseUsageDescription: permissions.location,
+      NSHealthShareUsageDescription: permissions.health,
+    };
+    return [language === 'zh' ? 'zh-Hans' : language, { ios }];
+  });
+  return Object.fromEntries(entries);
+}
+
 const config: ExpoConfig = {
   name: 'Flarepath',
   slug: 'flarepath',
@@ -19,6 +37,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  locales: readPermissionPrompts(),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,

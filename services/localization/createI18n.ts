@@ -3,15 +3,18 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import en from '@/locales/en';
-import type { Language } from '@/types/settings';
+import { type Language, LANGUAGES } from '@/types/settings';
+
+import { TRANSLATIONS } from './translations';
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: Object.fromEntries(
+      LANGUAGES.map((code) => [code, { translation: TRANSLATIONS[code] }])
+    ),
     initAsync: false,
     // React renders text, not HTML.
     interpolation: { escapeValue: false },

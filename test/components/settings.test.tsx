@@ -55,3 +55,18 @@ test('a credit opens the page of its source', async () => {
 
   expect(device.openedUrls).toEqual(['https://ourairports.com/data/']);
 });
+
+test('the app starts in the language of the phone', async () => {
+  await renderSettings(createTestServices({ languageTag: 'de-DE' }));
+
+  expect(screen.getByText('Sprache')).toBeOnTheScreen();
+});
+
+test('a change of language applies at once', async () => {
+  await renderSettings();
+  await pressByTestId('language-row');
+
+  await pressByTestId('language-fr');
+
+  expect(await screen.findByText('Langue')).toBeOnTheScreen();
+});
