@@ -32,8 +32,13 @@ async function captureScene(
   scene: Scene,
   variantName: string
 ): Promise<void> {
-  const { insets, ...contextOptions } = VARIANTS[variantName];
-  const context = await browser.newContext({ ...contextOptions, deviceScaleFactor: 2 });
+  const { insets, fontScalePercent, ...contextOptions } = VARIANTS[variantName];
+  const context = await browser.newContext({
+    ...contextOptions,
+    deviceScaleFactor: 2,
+    // Chromium applies text-size-adjust only when it emulates a phone.
+    isMobile: fontScalePercent !== undefined,
+  });
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
   const session = await context.newCDPSession(page);
@@ -41,6 +46,9 @@ async function captureScene(
 
   async function capture(stepName: string): Promise<void> {
     const filePath = `screenshots/${variantName}/${scene.name}-${stepName}.png`;
+    if (fontScalePercent) {
+      await page.addStyleTag({ content: `* { text-size-adjust: ${fontScalePercent}% }` });
+    }
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: filePath });
     console.log(filePath);
@@ -73,7 +81,7 @@ runCommand(async () => {
     executablePath: findChromium(),
     args: CHROMIUM_ARGUMENTS,
   });
-  const pageSlots = new Semaphore(Math.ceil(availableParallelism() / 2));
+  const pageSlots = new Semaphore(Math.max(1, availableParallelism() - 1));
   await Promise.all(
     variantNames.flatMap((variantName) =>
       scenes.map((scene) =>

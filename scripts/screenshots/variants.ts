@@ -3,6 +3,7 @@ export type Variant = {
   insets: { top: number; right: number; bottom: number; left: number };
   colorScheme: 'light' | 'dark';
   locale: string;
+  fontScalePercent?: number;
 };
 
 const PHONE: Variant = {
@@ -31,5 +32,6 @@ export const VARIANTS: Record<string, Variant> = {
     insets: { top: 24, right: 0, bottom: 20, left: 0 },
   },
   german: { ...PHONE, locale: 'de-DE' },
+  largeText: { ...PHONE, fontScalePercent: 130 },
   japanese: { ...PHONE, locale: 'ja-JP' },
 };

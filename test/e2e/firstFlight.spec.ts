@@ -51,6 +51,6 @@ test('a new pilot flies Direct-To, records, and finds the flight after a restart
   await page.reload();
   await page.getByTestId('tab-logbook').click();
   await expect(page.getByText('EDFM → EDDS', { exact: true })).toBeVisible();
-  await expect(page.getByText('1 landing', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('logbook-landings')).toHaveText('1');
   expect(pageErrors).toEqual([]);
 });

@@ -22,6 +22,7 @@ export const scenes: Scene[] = [
       await page.getByTestId('stop-recording').click();
       await page.getByTestId('dialog-confirm').click();
       await page.getByTestId('start-recording').waitFor();
+      await page.getByTestId('toast').waitFor();
       await capture('saved');
     },
   },
