@@ -8,6 +8,8 @@ import { ShowToastProvider, type Toast } from '@/providers/ToastContext';
 import { Notice } from './Notice';
 
 const TOAST_DURATION_MS = 6_000;
+/** A plain confirmation covers the map's toolbar, so it leaves sooner. */
+const CONFIRMATION_DURATION_MS = 3_000;
 const TAB_BAR_CLEARANCE = 68;
 
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
@@ -16,7 +18,11 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const isConfirmation = toast.tone === 'success' && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      isConfirmation ? CONFIRMATION_DURATION_MS : TOAST_DURATION_MS
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -30,7 +36,7 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
       {children}
       {toast && (
         <View style={[styles.row, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-          <View style={styles.toast}>
+          <View style={[styles.toast, !toast.action && styles.passThrough]}>
             <Notice
               isFloating
               tone={toast.tone === 'error' ? 'warning' : 'normal'}
@@ -55,4 +61,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: { width: '100%', maxWidth: SIDE_PANEL_WIDTH },
+  passThrough: { pointerEvents: 'none' },
 });
