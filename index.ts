@@ -16,6 +16,7 @@ import { createTileSource } from '@/adapters/tiles/createTileSource';
 import { createWatchInbox } from '@/adapters/watch/createWatchInbox';
 import { createWeatherSource } from '@/adapters/weather/createWeatherSource';
 import { AppRoot } from '@/app/AppRoot';
+import { runRecordingTask } from '@/services/recording/runRecordingTask';
 import type { Services } from '@/services/Services';
 import { createStorageOpener } from '@/services/Storage';
 
@@ -39,10 +40,7 @@ const services: Services = {
   DateTimePicker: NativeDateTimePicker,
 };
 
-defineLocationTask(async (fixes) => {
-  const { recorder } = await services.openStorage();
-  await recorder.appendFixes(fixes);
-});
+defineLocationTask((fixes) => runRecordingTask(services, fixes));
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(AppRoot, { services }));

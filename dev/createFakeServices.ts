@@ -1,6 +1,7 @@
 import type { DatabaseFiles } from '@/services/database/DatabaseFiles';
 import type { FileStore } from '@/services/files/FileStore';
 import type { MapRenderer } from '@/services/map/MapRenderer';
+import { runRecordingTask } from '@/services/recording/runRecordingTask';
 import type { Services } from '@/services/Services';
 import { createStorageOpener } from '@/services/Storage';
 import type { LocationAccess } from '@/types/position';
@@ -46,6 +47,9 @@ export function createFakeServices(options: Options): FakeServices {
   const { clock, databaseFiles, files, MapRenderer, languageTag, locationAccess } = options;
   const network = createFakeNetworkStatus();
   const openStorage = createStorageOpener({ databaseFiles, clock });
+  const location: FakeLocationSource = createFakeLocationSource(locationAccess, (fixes) =>
+    runRecordingTask({ openStorage, location }, fixes)
+  );
   const environment = { clock, network };
   return {
     openStorage,
@@ -54,9 +58,7 @@ export function createFakeServices(options: Options): FakeServices {
     network,
     files,
     device: createFakeDevice(languageTag),
-    location: createFakeLocationSource(locationAccess, async (fixes) =>
-      (await openStorage()).recorder.appendFixes(fixes)
-    ),
+    location,
     speech: createFakeSpeechOutput(),
     tiles: createFakeTileSource(environment),
     weather: createFakeWeatherSource(environment),

@@ -57,6 +57,11 @@ export function createPositionStore({
     return isRecent || (previousFixTime !== null && Math.abs(t - previousFixTime) < FIX_TIMEOUT_MS);
   }
 
+  /** A repeated or overtaken fix. A larger step back is a change of the clock. */
+  function isSuperseded({ t }: Fix): boolean {
+    return previousFixTime !== null && t <= previousFixTime && previousFixTime - t < FIX_TIMEOUT_MS;
+  }
+
   function addAltitudeSample({ t, altMslFt }: Fix): void {
     const recentSamples = altitudeSamples.filter(
       (sample) => sample.t < t && t - sample.t <= VERTICAL_SPEED_WINDOW_MS
@@ -78,7 +83,7 @@ export function createPositionStore({
 
     receiveFix(rawFix) {
       const fix = removeNoisyTrack(correctWeekRollover(rawFix, clock.now()));
-      if (fix.t === previousFixTime) return;
+      if (isSuperseded(fix)) return;
       const isUsable = isLive(fix) && isAccurateFix(fix);
       previousFixTime = fix.t;
       if (!isUsable) return get().expireFix();

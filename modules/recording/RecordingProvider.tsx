@@ -9,9 +9,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices, useStorage } from '@/providers/ServicesContext';
 import { useShowToast } from '@/providers/ToastContext';
+import type { Flight } from '@/types/flight';
 
 import { NoFlightDialog } from './NoFlightDialog';
-import { createRecordingStore, RecordingStoreProvider, useRecording } from './recordingStore';
+import { createRecordingStore, RecordingStoreProvider, useRecordingStore } from './recordingStore';
 import { useAutoRecord } from './useAutoRecord';
 import { useFixDelivery } from './useFixDelivery';
 
@@ -30,20 +31,28 @@ export function RecordingProvider({ children }: PropsWithChildren): ReactElement
 
 function RecordingEffects(): null {
   const { t } = useTranslation();
+  const { recorder } = useStorage();
   const showToast = useShowToast();
-  const recover = useRecording((state) => state.recover);
+  const { recover, stop } = useRecordingStore().getState();
   useFixDelivery();
   useAutoRecord();
 
-  const recoverAndReport = useEffectEvent(async () => {
-    try {
-      const { length: count } = await recover();
-      if (count > 0) showToast({ tone: 'success', message: t('recording.recovered', { count }) });
-    } catch {
-      showToast({ tone: 'error', message: t('recording.saveFailed') });
+  const reportSave = useEffectEvent(
+    async (saving: Promise<Flight[]>, messageKey: 'recovered' | 'saved') => {
+      try {
+        const { length: count } = await saving;
+        if (count === 0) return;
+        showToast({ tone: 'success', message: t(`recording.${messageKey}`, { count }) });
+      } catch {
+        showToast({ tone: 'error', message: t('recording.saveFailed') });
+      }
     }
-  });
-  useEffect(() => void recoverAndReport(), []);
+  );
+  useEffect(() => void reportSave(recover(), 'recovered'), [recover]);
+  useEffect(
+    () => recorder.onAutomaticStop(() => void reportSave(stop(), 'saved')),
+    [recorder, stop]
+  );
 
   return null;
 }

@@ -20,7 +20,7 @@ export type RecordingState = {
   idsWithoutFlight: string[];
   /** Resolves to the flights that an earlier launch left unsaved. */
   recover(): Promise<Flight[]>;
-  start(initialPoints?: TrackPoint[]): Promise<void>;
+  start(takeoffPoints?: TrackPoint[]): Promise<void>;
   /** Resolves to the saved flights. */
   stop(): Promise<Flight[]>;
   resolveRecordingWithoutFlight(id: string, choice: RecordingChoice): Promise<void>;
@@ -46,14 +46,18 @@ export function createRecordingStore(recorder: Recorder, device: Device): StoreA
 
       recover: () =>
         mutex.runExclusive(async () => {
-          set({ recording: await recorder.resume(), isRecovered: true });
+          try {
+            set({ recording: await recorder.resume() });
+          } finally {
+            set({ isRecovered: true });
+          }
           return saveStopped();
         }),
 
-      start: (initialPoints) =>
+      start: (takeoffPoints) =>
         mutex.runExclusive(async () => {
           if (get().recording) return;
-          set({ recording: await recorder.start(device.createUuid(), initialPoints) });
+          set({ recording: await recorder.start(device.createUuid(), takeoffPoints) });
         }),
 
       stop: () =>

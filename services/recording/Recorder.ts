@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { correctWeekRollover, isAccurateFix, toTrackPoint } from '@/aviation/fixes';
+import { getDistanceNm } from '@/aviation/geodesy';
 import { MS_PER_MINUTE } from '@/constants/time';
 import type { Flight } from '@/types/flight';
 import type { Fix } from '@/types/position';
@@ -15,6 +16,10 @@ import type { Logbook, NewTrack } from '../logbook/Logbook';
 /** A recording that has had no fix for longer is saved at launch instead of resumed. */
 export const MAX_RESUME_GAP_MS = 30 * MS_PER_MINUTE;
 
+/** A recording that started by itself also ends by itself, after this long in one spot. */
+export const AUTOMATIC_STOP_DELAY_MS = 30 * MS_PER_MINUTE;
+const PARKING_RADIUS_NM = 0.1;
+
 export type SaveResult = {
   flights: Flight[];
   /** Stopped recordings without a flight. Each waits for `keep` or `discard`. */
@@ -22,7 +27,9 @@ export type SaveResult = {
 };
 
 export type Recorder = {
-  start(id: string, initialPoints?: TrackPoint[]): Promise<Recording>;
+  /** With `takeoffPoints`, the taxi and takeoff seen so far, the recording is an automatic one. */
+  start(id: string, takeoffPoints?: TrackPoint[]): Promise<Recording>;
+  isActive(): Promise<boolean>;
   /** Never rejects: after a failed write the points wait in memory for the next call. */
   appendFixes(fixes: Fix[]): Promise<void>;
   stop(id: string): Promise<void>;
@@ -34,6 +41,7 @@ export type Recorder = {
   discard(id: string): Promise<void>;
   /** Reports after each batch whether it reached the database. */
   onWrite(listener: (hasSucceeded: boolean) => void): Unsubscribe;
+  onAutomaticStop(listener: () => void): Unsubscribe;
 };
 
 type Dependencies = { database: SqlDatabase; logbook: Logbook; clock: Clock };
@@ -42,7 +50,10 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
   const repository = createRecordingRepository(database);
   const writes = createEmitter<boolean>();
   const writeMutex = new Mutex();
+  const automaticStops = createEmitter();
   let unwrittenPoints: TrackPoint[] = [];
+  /** The first point of the present stay within `PARKING_RADIUS_NM`. */
+  let arrivalPoint: TrackPoint | null = null;
 
   function writePoints(points: TrackPoint[]): Promise<void> {
     return writeMutex.runExclusive(async () => {
@@ -56,22 +67,49 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
     return { id, source: 'phone', points: await repository.getPoints(id) };
   }
 
+  async function stopIfParked(latestPoint: TrackPoint): Promise<void> {
+    if (!arrivalPoint || getDistanceNm(arrivalPoint, latestPoint) > PARKING_RADIUS_NM) {
+      arrivalPoint = latestPoint;
+    }
+    if (latestPoint.t - arrivalPoint.t < AUTOMATIC_STOP_DELAY_MS) return;
+    const recording = await repository.getActive();
+    if (!recording?.isAutomatic) return;
+    await repository.markStopped(recording.id);
+    automaticStops.emit();
+  }
+
+  async function saveRecording(id: string, result: SaveResult): Promise<void> {
+    const track = await readTrack(id);
+    const outcome = track.points.length > 0 ? await logbook.addTrack(track) : null;
+    if (outcome?.status === 'added') result.flights.push(...outcome.flights);
+    if (outcome?.status === 'noFlight') result.idsWithoutFlight.push(id);
+    else await repository.delete(id);
+  }
+
   return {
-    async start(id, initialPoints = []) {
-      const recording = { id, startedAt: initialPoints[0]?.t ?? clock.now() };
-      await repository.create(recording, initialPoints);
+    async start(id, takeoffPoints = []) {
+      const startedAt = takeoffPoints[0]?.t ?? clock.now();
+      const recording = { id, startedAt, isAutomatic: takeoffPoints.length > 0 };
+      await repository.create(recording, takeoffPoints);
+      arrivalPoint = null;
       return recording;
     },
+
+    isActive: async () => (await repository.getActive()) !== null,
 
     async appendFixes(fixes) {
       const points = fixes
         .filter(isAccurateFix)
         .map((fix) => toTrackPoint(correctWeekRollover(fix, clock.now())))
         .sort((first, second) => first.t - second.t);
-      await writePoints(points).then(
-        () => writes.emit(true),
-        () => writes.emit(false)
-      );
+      if (points.length === 0) return;
+      try {
+        await writePoints(points);
+        await stopIfParked(points[points.length - 1]);
+        writes.emit(true);
+      } catch {
+        writes.emit(false);
+      }
     },
 
     async stop(id) {
@@ -91,13 +129,12 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
 
     async saveStopped() {
       const result: SaveResult = { flights: [], idsWithoutFlight: [] };
+      const errors: unknown[] = [];
+      // A recording that cannot be saved must not hold up the later ones.
       for (const id of await repository.getStoppedIds()) {
-        const track = await readTrack(id);
-        const outcome = track.points.length > 0 ? await logbook.addTrack(track) : null;
-        if (outcome?.status === 'added') result.flights.push(...outcome.flights);
-        if (outcome?.status === 'noFlight') result.idsWithoutFlight.push(id);
-        else await repository.delete(id);
+        await saveRecording(id, result).catch((error: unknown) => errors.push(error));
       }
+      if (errors.length > 0) throw errors[0];
       return result;
     },
 
@@ -107,5 +144,6 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
     },
     discard: repository.delete,
     onWrite: writes.subscribe,
+    onAutomaticStop: automaticStops.subscribe,
   };
 }

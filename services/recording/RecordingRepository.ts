@@ -3,7 +3,12 @@ import type { TrackPoint } from '@/types/track';
 
 import { getFirstRow, type SqlDatabase, type SqlExecutor } from '../database/SqlDatabase';
 
-export type Recording = { id: string; startedAt: EpochMs };
+export type Recording = {
+  id: string;
+  startedAt: EpochMs;
+  /** It was started by a detected takeoff, not by the pilot. */
+  isAutomatic: boolean;
+};
 
 export type RecordingRepository = {
   create(recording: Recording, initialPoints: TrackPoint[]): Promise<void>;
@@ -31,17 +36,22 @@ async function appendToActive(executor: SqlExecutor, points: TrackPoint[]): Prom
 
 export function createRecordingRepository(database: SqlDatabase): RecordingRepository {
   return {
-    create: ({ id, startedAt }, initialPoints) =>
+    create: ({ id, startedAt, isAutomatic }, initialPoints) =>
       database.runTransaction(async (transaction) => {
         await transaction.run('UPDATE recordings SET isStopped = 1');
-        await transaction.run('INSERT INTO recordings (id, startedAt) VALUES (?, ?)', [
-          id,
-          startedAt,
-        ]);
+        await transaction.run(
+          'INSERT INTO recordings (id, startedAt, isAutomatic) VALUES (?, ?, ?)',
+          [id, startedAt, Number(isAutomatic)]
+        );
         await appendToActive(transaction, initialPoints);
       }),
-    getActive: () =>
-      getFirstRow<Recording>(database, 'SELECT id, startedAt FROM recordings WHERE NOT isStopped'),
+    async getActive() {
+      const row = await getFirstRow<{ id: string; startedAt: EpochMs; isAutomatic: number }>(
+        database,
+        'SELECT id, startedAt, isAutomatic FROM recordings WHERE NOT isStopped'
+      );
+      return row && { ...row, isAutomatic: row.isAutomatic === 1 };
+    },
     async getLastPointTime(id) {
       const [{ lastPointTime }] = await database.getAll<{ lastPointTime: EpochMs | null }>(
         'SELECT MAX(t) AS lastPointTime FROM recordedPoints WHERE recordingId = ?',

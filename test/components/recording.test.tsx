@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { generateCrossCountryFlight } from '@/dev/simulation/generateFlight';
+import { AUTOMATIC_STOP_DELAY_MS } from '@/services/recording/Recorder';
 
 import { TEST_TIME } from '../support/openTestStorage';
 import {
@@ -163,4 +164,15 @@ test('a recording that cannot be written is reported on the map', async () => {
   await sendFixes(services, fixes.slice(0, 1));
 
   expect(screen.getByText('The recording cannot be written')).toBeOnTheScreen();
+});
+
+test('an automatic recording is saved after the aircraft has been parked for 30 minutes', async () => {
+  const services = await renderApp();
+  const parkedFix = fixes.at(-1)!;
+  await flyTakeoff(services);
+  await sendFixes(services, fixes.slice(CLIMB_FIX_COUNT));
+
+  await sendFixes(services, [{ ...parkedFix, t: parkedFix.t + AUTOMATIC_STOP_DELAY_MS }]);
+
+  await expectLogbookEntry('EDFM → EDDS');
 });

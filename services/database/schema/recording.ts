@@ -2,6 +2,7 @@ export const RECORDING_SCHEMA = `
   CREATE TABLE recordings (
     id TEXT PRIMARY KEY,
     startedAt INTEGER NOT NULL,
+    isAutomatic INTEGER NOT NULL,
     isStopped INTEGER NOT NULL DEFAULT 0
   );
   -- The rowid keeps the order of arrival, which t does not when the clock jumps.

@@ -111,3 +111,12 @@ test('the vertical speed is unknown after a single fix', () => {
 
   expect(store.getState().verticalSpeedFpm).toBeNull();
 });
+
+test('a fix that arrives after a newer one is ignored', () => {
+  const store = createTestStore();
+  store.getState().receiveFix(createFix());
+
+  store.getState().receiveFix(createFix({ t: TEST_TIME - 1000, altMslFt: 100 }));
+
+  expect(store.getState().fix).toEqual(createFix());
+});

@@ -1,6 +1,7 @@
+import { toTrackPoint } from '@/aviation/fixes';
 import { createFakeClock } from '@/dev/fakes/createFakeClock';
 import { generateCrossCountryFlight } from '@/dev/simulation/generateFlight';
-import { MAX_RESUME_GAP_MS } from '@/services/recording/Recorder';
+import { AUTOMATIC_STOP_DELAY_MS, MAX_RESUME_GAP_MS } from '@/services/recording/Recorder';
 import { createRecordingRepository } from '@/services/recording/RecordingRepository';
 
 import { createFix } from '../../support/createFix';
@@ -150,3 +151,31 @@ test.each([3_600_000, -3_600_000])(
     expect(flights).toMatchObject([{ flightMin: expectedFlight.flightMin }]);
   }
 );
+
+test('a recording that cannot be saved does not hold up a later one', async () => {
+  const { recorder, logbook } = await recordAndStopFlight();
+  await recorder.start(
+    'later',
+    fixes.map((fix) => toTrackPoint({ ...fix, t: fix.t + 86_400_000 }))
+  );
+  await recorder.stop('later');
+  jest.spyOn(logbook, 'addTrack').mockRejectedValueOnce(new Error('analysis failed'));
+
+  await expect(recorder.saveStopped()).rejects.toThrow('analysis failed');
+
+  expect(await logbook.getFlight('later')).not.toBeNull();
+});
+
+test.each([
+  ['an automatic recording stops', fixes.slice(0, 300).map(toTrackPoint), false],
+  ['a manual recording continues', [], true],
+])('after 30 minutes parked, %s', async (_kind, takeoffPoints, isActive) => {
+  const { recorder } = await openTestStorage();
+  const parkedFix = fixes.at(-1)!;
+  await recorder.start('recording', takeoffPoints);
+  await recorder.appendFixes(fixes);
+
+  await recorder.appendFixes([{ ...parkedFix, t: parkedFix.t + AUTOMATIC_STOP_DELAY_MS }]);
+
+  expect(await recorder.isActive()).toBe(isActive);
+});
