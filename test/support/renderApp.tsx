@@ -29,9 +29,12 @@ export function createTestServices({
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
+/** The tab navigator updates its state 32 ms after a change of tab. */
+const PENDING_TIMER_MS = 40;
+
 /** Lets queued database calls and the renders that they cause finish. */
 export async function flushPendingWork() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  await act(() => new Promise((resolve) => setTimeout(resolve, PENDING_TIMER_MS)));
 }
 
 /** Renders the whole app, past onboarding unless `settings` says otherwise. */
