@@ -16,7 +16,7 @@ type PlanningView = (typeof VIEWS)[number];
 
 export function PlanningScreen({ navigation }: TabScreenProps<'Planning'>): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const idents = useStationList((state) => state.idents);
   const [view, setView] = useState<PlanningView>('weather');
   const [pressedIdent, setPressedIdent] = useState<string | null>(null);
@@ -30,6 +30,7 @@ export function PlanningScreen({ navigation }: TabScreenProps<'Planning'>): Reac
         options={VIEWS.map((value) => ({ value, label: t(`${value}.title`) }))}
         value={view}
         onChange={setView}
+        isProportional={isNarrow}
         testID="planning-view"
       />
     </>

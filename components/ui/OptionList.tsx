@@ -4,18 +4,10 @@ import { StyleSheet } from 'react-native';
 import { CONTROL_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import type { ChoiceProps } from './choice';
 import { DividedList } from './DividedList';
 import { Icon } from './Icon';
-import type { Option } from './SegmentedControl';
 import { Touchable } from './Touchable';
-
-type Props<Value> = {
-  options: readonly Option<Value>[];
-  value: Value | null;
-  onChange(value: Value): void;
-  /** Each row gets `<testID>-<value>`. */
-  testID?: string;
-};
 
 /** A single choice among more options than a `SegmentedControl` fits. */
 export function OptionList<Value extends string | number>({
@@ -23,7 +15,7 @@ export function OptionList<Value extends string | number>({
   value,
   onChange,
   testID,
-}: Props<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   return (
     <DividedList>
       {options.map((option) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_SIZE } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -17,13 +18,19 @@ type Props = {
 
 export function ScreenHeader({ title, subtitle, onBack, action }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow, isShort } = useWindowLayout();
+  const hasCompactTitle = !onBack && (isNarrow || isShort);
   return (
     <View style={styles.header}>
       {onBack && (
         <RoundButton icon="chevron-back" label={t('common.back')} onPress={onBack} testID="back" />
       )}
       <View style={styles.texts}>
-        <AppText variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+        <AppText
+          variant={onBack ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          style={hasCompactTitle && styles.compactTitle}>
           {title}
         </AppText>
         {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
@@ -36,4 +43,5 @@ export function ScreenHeader({ title, subtitle, onBack, action }: Props): ReactE
 const styles = StyleSheet.create({
   header: { minHeight: CONTROL_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1 },
+  compactTitle: { fontSize: 26, lineHeight: 32 },
 });

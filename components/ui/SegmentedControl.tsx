@@ -4,29 +4,24 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeContext';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import type { ChoiceProps } from './choice';
+import { OptionPills } from './OptionPills';
 
-export type Option<Value> = { value: Value; label: string };
+const TRACK_PADDING = 3;
 
-type Props<Value> = {
-  options: readonly Option<Value>[];
-  value: Value | null;
-  onChange(value: Value): void;
+type Props<Value> = ChoiceProps<Value> & {
   /** What a screen reader calls the group. */
   label?: string;
+  /** Sizes each segment by its label, for labels that differ much in length. */
+  isProportional?: boolean;
   style?: StyleProp<ViewStyle>;
-  /** Each segment gets `<testID>-<value>`. */
-  testID?: string;
 };
 
 export function SegmentedControl<Value extends string | number>({
-  options,
-  value,
-  onChange,
   label,
+  isProportional = false,
   style,
-  testID,
+  ...choiceProps
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
   return (
@@ -34,40 +29,19 @@ export function SegmentedControl<Value extends string | number>({
       role="radiogroup"
       accessibilityLabel={label}
       style={[styles.track, { backgroundColor: colors.divider }, style]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.accent }]}
-            testID={testID && `${testID}-${option.value}`}>
-            <AppText
-              variant="captionStrong"
-              color={isSelected ? 'onAccent' : 'secondaryText'}
-              style={styles.label}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <OptionPills
+        variant="segment"
+        hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+        pillStyle={[styles.segment, isProportional ? styles.proportional : styles.equal]}
+        {...choiceProps}
+      />
     </View>
   );
 }
 
-const TRACK_PADDING = 3;
-
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADIUS.pill },
-  segment: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.pill,
-  },
-  label: { textAlign: 'center' },
+  segment: { minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING, paddingHorizontal: 4 },
+  equal: { flex: 1 },
+  proportional: { flexGrow: 1, flexShrink: 1 },
 });

@@ -55,7 +55,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            unit !== undefined && styles.inputBeforeUnit,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+          ]}
           {...inputProps}
         />
         {unit !== undefined && (
@@ -76,12 +81,14 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: CONTROL_SIZE - 3,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 12,
     fontFamily: FONTS.medium,
     fontSize: 17,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  inputBeforeUnit: { paddingRight: 2 },
   multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
-  unit: { paddingRight: 12 },
+  unit: { paddingRight: 10 },
 });

@@ -1,54 +1,44 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import type { Option } from '@/components/ui/SegmentedControl';
-import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from '@/constants/theme';
-import { useTheme } from '@/providers/ThemeContext';
+import type { ChoiceProps } from '@/components/ui/choice';
+import { OptionPills } from '@/components/ui/OptionPills';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/constants/theme';
 
-type Props<Value> = {
-  options: Option<Value>[];
-  value: Value;
-  onChange(value: Value): void;
-  /** Each chip gets `<testID>-<value>`. */
-  testID: string;
-};
+type Props<Value> = ChoiceProps<Value> & { value: Value };
 
-/** A single choice that scrolls sideways, from edge to edge of the page. */
-export function ChipRow<Value extends string>({
-  options,
-  value,
-  onChange,
-  testID,
-}: Props<Value>): ReactElement {
-  const { colors } = useTheme();
+/** A single choice that scrolls sideways, from edge to edge, and centres the selected chip. */
+export function ChipRow<Value extends string>(choiceProps: Props<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Record<string, number | undefined>>({});
+  const selectedCenter = chipCenters[choiceProps.value] ?? 0;
+
+  useEffect(() => {
+    if (rowWidth === 0) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - rowWidth / 2) });
+  }, [selectedCenter, rowWidth]);
+
+  function saveChipCenter(value: Value, { x, width }: LayoutRectangle): void {
+    setChipCenters((centers) => ({ ...centers, [value]: x + width / 2 }));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
-      role="tablist"
+      role="radiogroup"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
       style={styles.scroll}
       contentContainerStyle={styles.chips}>
-      {options.map(({ value: optionValue, label }) => {
-        const isSelected = optionValue === value;
-        const borderColor = isSelected ? colors.accent : colors.surface;
-        const backgroundColor = isSelected ? colors.accentTint : colors.surface;
-        return (
-          <Touchable
-            key={optionValue}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(optionValue)}
-            style={[styles.chip, { backgroundColor, borderColor }]}
-            testID={`${testID}-${optionValue}`}>
-            <AppText variant="captionStrong" color={isSelected ? 'accent' : 'text'}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <OptionPills
+        variant="outlined"
+        pillStyle={styles.chip}
+        onPillLayout={saveChipCenter}
+        {...choiceProps}
+      />
     </ScrollView>
   );
 }
@@ -56,11 +46,5 @@ export function ChipRow<Value extends string>({
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
   chips: { gap: 6, paddingHorizontal: PAGE_MARGIN },
-  chip: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: 15,
-    borderWidth: 1.5,
-    borderRadius: RADIUS.pill,
-  },
+  chip: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 15, borderWidth: 1.5 },
 });

@@ -43,6 +43,6 @@ export function ResultCard({ results, diagram, problem }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   results: { flex: 1, rowGap: 6 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, rowGap: 12 },
-  cell: { flexGrow: 1, flexBasis: '40%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 12 },
+  cell: { minWidth: '47%' },
 });

@@ -2,16 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { type Option, SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ChoiceProps } from '@/components/ui/choice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
-type Props<Value> = {
-  title: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange(value: Value): void;
-  controlWidth: number;
-  testID: string;
-};
+type Props<Value> = ChoiceProps<Value> & { title: string; controlWidth: number };
 
 /** A title beside a segmented control, which moves below it where both do not fit. */
 export function ChoiceRow<Value extends string>({
@@ -33,6 +27,7 @@ export function ChoiceRow<Value extends string>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingVertical: 8 },
-  title: { flexGrow: 1 },
-  control: { maxWidth: '100%' },
+  // The title takes the spare width of a shared line. On a line of its own, the control fills it.
+  title: { flexGrow: 1000 },
+  control: { flexGrow: 1, maxWidth: '100%' },
 });

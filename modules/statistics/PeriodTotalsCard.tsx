@@ -50,6 +50,7 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
             label={label}
             quantity={formatNumber(totals[name])}
             fontSize={20}
+            style={isNarrow && styles.narrowCount}
             testID={`statistics-${name}`}
           />
         ))}
@@ -60,5 +61,6 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  narrowCount: { width: '47%' },
   counts: { paddingTop: 12, borderTopWidth: 1 },
 });

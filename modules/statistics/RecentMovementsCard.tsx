@@ -34,9 +34,7 @@ export function RecentMovementsCard({ totals }: Props): ReactElement {
         {COLUMNS.map(({ name, icon }) => (
           <View key={name} style={[styles.cell, styles.columnTitle]}>
             <Icon name={icon} size={13} color="secondaryText" />
-            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`statistics.${name}`)}
-            </AppText>
+            <AppText variant="label">{t(`statistics.${name}`)}</AppText>
           </View>
         ))}
       </View>

@@ -104,7 +104,7 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: 12 },
-  column: { flexGrow: 1, flexShrink: 1, gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
+  column: { flexGrow: 1, gap: 8 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -28,6 +28,7 @@ export function TripCalculator(): ReactElement {
   return (
     <>
       <SegmentedControl
+        isProportional
         label={t('flightComputer.solveFor')}
         options={TRIP_FIELDS.map((value) => ({ value, label: t(`flightComputer.field.${value}`) }))}
         value={unknown}

@@ -14,6 +14,7 @@ type Props = { flight: Flight; points: TrackPoint[] };
 
 /** GPS altitude is no more accurate than this. */
 const ALTITUDE_STEP = 10;
+const COLUMN_INDEXES = [0, 1, 2];
 
 /** The profile chart, with the counts and the extremes of altitude and speed. */
 export function FiguresCard({ flight, points }: Props): ReactElement {
@@ -50,15 +51,20 @@ export function FiguresCard({ flight, points }: Props): ReactElement {
     <Card>
       {points.length > 1 && <ProfileChart points={points} events={flight.events} />}
       <View style={styles.grid}>
-        {figures.map(([name, quantity]) => (
-          <Readout
-            key={name}
-            label={t(`logbook.field.${name}`)}
-            quantity={quantity}
-            fontSize={fontSize}
-            style={styles.cell}
-            testID={`flight-${name}`}
-          />
+        {COLUMN_INDEXES.map((columnIndex) => (
+          <View key={columnIndex} style={styles.column}>
+            {figures
+              .filter((_, index) => index % COLUMN_INDEXES.length === columnIndex)
+              .map(([name, quantity]) => (
+                <Readout
+                  key={name}
+                  label={t(`logbook.field.${name}`)}
+                  quantity={quantity}
+                  fontSize={fontSize}
+                  testID={`flight-${name}`}
+                />
+              ))}
+          </View>
         ))}
       </View>
     </Card>
@@ -66,6 +72,7 @@ export function FiguresCard({ flight, points }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, marginRight: -8 },
-  cell: { width: '33.3%', paddingRight: 4 },
+  grid: { flexDirection: 'row', gap: 6 },
+  // Sized by its content, so that a long label can use the room that a short one leaves.
+  column: { flexGrow: 1, flexShrink: 1, gap: 14 },
 });

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { LOGBOOK_QUERY_KEY } from '@/hooks/useFlight';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useStorage } from '@/providers/ServicesContext';
 import { getLatestFuelType } from '@/services/logbook/logbookQueries';
@@ -23,6 +24,7 @@ type Props = { flight: Flight; onEdit(): void };
 export function LogEntrySection({ flight, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatFuel } = useFormatter();
+  const { isNarrow } = useWindowLayout();
   const { userDatabase } = useStorage();
   const [isEditingFuel, setIsEditingFuel] = useState(false);
   const { fuel, registration, aircraftType, role, notes } = flight;
@@ -36,7 +38,7 @@ export function LogEntrySection({ flight, onEdit }: Props): ReactElement {
   const fuelSummary = fuel && (
     <View style={styles.fuelSummary}>
       <AppText variant="bodyStrong">{formatFuel(fuel.amount, fuel.unit).text}</AppText>
-      <Badge label={getFuelTypeLabel(fuel.type, t)} />
+      {!isNarrow && <Badge label={getFuelTypeLabel(fuel.type, t)} />}
       <Icon name="chevron-forward" size={18} color="secondaryText" />
     </View>
   );
@@ -47,6 +49,7 @@ export function LogEntrySection({ flight, onEdit }: Props): ReactElement {
         <ListRow
           icon="water"
           title={t('logbook.fuel.title')}
+          subtitle={fuel && isNarrow ? getFuelTypeLabel(fuel.type, t) : undefined}
           value={fuel ? undefined : addText}
           trailing={fuelSummary}
           onPress={() => setIsEditingFuel(true)}

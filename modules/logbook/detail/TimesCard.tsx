@@ -77,7 +77,10 @@ export function TimesCard({ flight }: Props): ReactElement {
           const { value, unit } = formatTime(flight[field]);
           const isLast = index === TIME_FIELDS.length - 1;
           return (
-            <View key={field} accessible style={[styles.time, isLast && styles.lastTime]}>
+            <View
+              key={field}
+              accessible
+              style={[index === 0 && styles.firstTime, isLast && styles.lastTime]}>
               <AppText variant="caption" style={styles.timeLabel}>
                 {t(`logbook.field.${field}`)}
               </AppText>
@@ -101,10 +104,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    gap: 8,
+    gap: 6,
     marginTop: -4,
   },
-  time: { flexShrink: 1 },
+  // The other cells would break inside a word or a time.
+  firstTime: { flexShrink: 1 },
   lastTime: { alignItems: 'flex-end' },
   timeLabel: { fontSize: 12, lineHeight: 16 },
 });

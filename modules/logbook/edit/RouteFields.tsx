@@ -30,7 +30,7 @@ function AirportField({ name }: { name: AirportFieldName }): ReactElement {
         maxLength={MAX_IDENT_LENGTH}
       />
       {ident !== null && (
-        <AppText variant="caption" numberOfLines={1} style={styles.airportName}>
+        <AppText variant="caption" numberOfLines={2} style={styles.airportName}>
           {!isPending && (airport?.name ?? t('logbook.landing.unknownAirport'))}
         </AppText>
       )}

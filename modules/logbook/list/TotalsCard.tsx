@@ -24,12 +24,14 @@ export function TotalsCard({ totals }: Props): ReactElement {
         {...appearance}
         label={t('logbook.field.flightTime')}
         quantity={formatHoursMinutes(totals.flightMin)}
+        style={styles.growing}
         testID="logbook-flight-time"
       />
       <Readout
         {...appearance}
         label={t('logbook.field.landings')}
         quantity={formatNumber(totals.landings)}
+        style={styles.growing}
         testID="logbook-landings"
       />
       <Readout
@@ -43,5 +45,6 @@ export function TotalsCard({ totals }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  growing: { flexGrow: 1 },
 });
