@@ -19,6 +19,8 @@ export const MAX_RESUME_GAP_MS = 30 * MS_PER_MINUTE;
 /** A recording that started by itself also ends by itself, after this long in one spot. */
 export const AUTOMATIC_STOP_DELAY_MS = 30 * MS_PER_MINUTE;
 const PARKING_RADIUS_NM = 0.1;
+/** Without this limit, a clock that jumps forward in flight would look like a long stay. */
+const MAX_PARKED_SPEED_KT = 20;
 
 export type SaveResult = {
   flights: Flight[];
@@ -68,7 +70,8 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
   }
 
   async function stopIfParked(latestPoint: TrackPoint): Promise<void> {
-    if (!arrivalPoint || getDistanceNm(arrivalPoint, latestPoint) > PARKING_RADIUS_NM) {
+    const isMoving = (latestPoint.speedKt ?? 0) > MAX_PARKED_SPEED_KT;
+    if (!arrivalPoint || isMoving || getDistanceNm(arrivalPoint, latestPoint) > PARKING_RADIUS_NM) {
       arrivalPoint = latestPoint;
     }
     if (latestPoint.t - arrivalPoint.t < AUTOMATIC_STOP_DELAY_MS) return;

@@ -29,7 +29,7 @@ async function stopRecording() {
   await pressByTestId('dialog-confirm');
 }
 
-async function expectLogbookEntry(title: string) {
+async function expectLogbookEntry(title: string | RegExp) {
   await pressByTestId('tab-logbook');
   expect(await screen.findByText(title)).toBeOnTheScreen();
 }
@@ -80,6 +80,16 @@ test('a recording continues when location access is withdrawn in flight and rest
   await stopRecording();
 
   await expectLogbookEntry('EDFM → EDDS');
+});
+
+test('what was recorded before location access was withdrawn can be saved', async () => {
+  const services = await renderRecordingApp();
+  await sendFixes(services, fixes.slice(0, 600));
+  await changeAccess(services, 'denied');
+
+  await stopRecording();
+
+  await expectLogbookEntry(/^EDFM →/);
 });
 
 test('stopping ends the background updates', async () => {
