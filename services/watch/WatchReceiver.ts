@@ -28,7 +28,7 @@ export function createWatchReceiver(dependencies: Dependencies): WatchReceiver {
   const requestedIds = new Set<string>();
 
   async function hasReceipt(recordingId: string): Promise<boolean> {
-    const sql = 'SELECT 1 FROM watch_receipts WHERE recordingId = ?';
+    const sql = 'SELECT 1 FROM watchReceipts WHERE recordingId = ?';
     return (await getFirstRow(database, sql, [recordingId])) !== null;
   }
 
@@ -45,7 +45,7 @@ export function createWatchReceiver(dependencies: Dependencies): WatchReceiver {
     async storeFlight({ id, points }) {
       if (await hasReceipt(id)) return { status: 'duplicate' };
       const result = await addToLogbook({ id, source: 'watch', points });
-      await database.run('INSERT INTO watch_receipts (recordingId, receivedAt) VALUES (?, ?)', [
+      await database.run('INSERT INTO watchReceipts (recordingId, receivedAt) VALUES (?, ?)', [
         id,
         clock.now(),
       ]);
@@ -72,7 +72,7 @@ export function createWatchReceiver(dependencies: Dependencies): WatchReceiver {
     getLastReceipt: () =>
       getFirstRow(
         database,
-        'SELECT recordingId, receivedAt FROM watch_receipts ORDER BY rowid DESC LIMIT 1'
+        'SELECT recordingId, receivedAt FROM watchReceipts ORDER BY rowid DESC LIMIT 1'
       ),
   };
 }

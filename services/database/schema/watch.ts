@@ -1,3 +1,3 @@
 export const WATCH_SCHEMA = `
-  CREATE TABLE watch_receipts (recordingId TEXT PRIMARY KEY, receivedAt INTEGER NOT NULL);
+  CREATE TABLE watchReceipts (recordingId TEXT PRIMARY KEY, receivedAt INTEGER NOT NULL);
 `;

@@ -159,6 +159,18 @@ describe('setting aside', () => {
     expect(await files.listFileNames()).toEqual(['user-damaged-1.db', 'user-damaged-1.db-wal']);
   });
 
+  test('after a crash between two renames, the next attempt keeps both files together', async () => {
+    const files = await createVersion1Files();
+    writeFileSync(files.getPath('user.db-wal'), 'log');
+    const rename = jest.fn().mockImplementationOnce(files.rename);
+    rename.mockRejectedValue(new Error('The process died'));
+    await expect(setAsideUserDatabase({ ...files, rename })).rejects.toThrow();
+
+    await setAsideUserDatabase(files);
+
+    expect(await files.listFileNames()).toEqual(['user-damaged-1.db', 'user-damaged-1.db-wal']);
+  });
+
   test('a second damaged database does not replace the first', async () => {
     const files = await createVersion1Files();
     await setAsideUserDatabase(files);
