@@ -1,5 +1,6 @@
 import type { ScreenPoint } from '@/types/mapScene';
 
+import { moveVector, toCameraAxis } from './cameraAxis';
 import { type HighwayPaths, traceHighway } from './highway';
 import type { Pose } from './pose';
 import {
@@ -7,6 +8,7 @@ import {
   createCamera,
   type Lens,
   projectPoint,
+  toCameraSpace,
   tracePolygon,
   traceSegment,
 } from './projection';
@@ -54,20 +56,14 @@ function traceGrid(camera: Camera, cellEastFt: number, cellNorthFt: number, z: n
   const centerY = Math.round(camera.position.y / cellNorthFt) * cellNorthFt;
   const halfWidth = cellEastFt * GRID_HALF_LINE_COUNT;
   const halfLength = cellNorthFt * GRID_HALF_LINE_COUNT;
+  const southWest = { x: centerX - halfWidth, y: centerY - halfLength, z };
+  const { origin, ahead: north, right: east } = toCameraAxis(camera, createAxis(southWest, 0));
   let path = '';
-  for (let index = -GRID_HALF_LINE_COUNT; index <= GRID_HALF_LINE_COUNT; index++) {
-    const x = centerX + index * cellEastFt;
-    const y = centerY + index * cellNorthFt;
-    path += traceSegment(
-      camera,
-      { x, y: centerY - halfLength, z },
-      { x, y: centerY + halfLength, z }
-    );
-    path += traceSegment(
-      camera,
-      { x: centerX - halfWidth, y, z },
-      { x: centerX + halfWidth, y, z }
-    );
+  for (let index = 0; index <= 2 * GRID_HALF_LINE_COUNT; index++) {
+    const southEnd = moveVector(origin, east, index * cellEastFt);
+    const westEnd = moveVector(origin, north, index * cellNorthFt);
+    path += traceSegment(camera, southEnd, moveVector(southEnd, north, 2 * halfLength));
+    path += traceSegment(camera, westEnd, moveVector(westEnd, east, 2 * halfWidth));
   }
   return path;
 }
@@ -86,12 +82,16 @@ function traceFlightPathMarker(camera: Camera, aircraft: Axis, flightPathDeg: nu
 
 function traceOwnship(camera: Camera, aircraft: Axis, sizeFt: number): string {
   'worklet';
-  return tracePolygon(camera, [
+  const corners = [
     getAxisPoint(aircraft, 1.2 * sizeFt, 0, 0),
     getAxisPoint(aircraft, -sizeFt, 0.9 * sizeFt, 0),
     getAxisPoint(aircraft, -0.5 * sizeFt, 0, 0),
     getAxisPoint(aircraft, -sizeFt, -0.9 * sizeFt, 0),
-  ]);
+  ];
+  return tracePolygon(
+    camera,
+    corners.map((corner) => toCameraSpace(camera, corner))
+  );
 }
 
 function projectLabels(

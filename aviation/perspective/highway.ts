@@ -1,3 +1,4 @@
+import { moveVector, toCameraAxis } from './cameraAxis';
 import {
   type Camera,
   toCameraSpace,
@@ -70,15 +71,16 @@ function traceGroundTrack(
   groundElevFt: number
 ): string {
   'worklet';
-  const aboveFt = groundElevFt - axis.origin.z;
+  const groundAxis = { ...axis, origin: { ...axis.origin, z: groundElevFt } };
+  const { origin, ahead } = toCameraAxis(camera, groundAxis);
   const abeamIndex = Math.floor(Math.max(remainingFt, 0) / DASH_PERIOD_FT);
   const firstIndex = Math.max(abeamIndex - DASHES_AHEAD_COUNT, 0);
   let path = '';
   for (let index = firstIndex; index <= abeamIndex + DASHES_BEHIND_COUNT; index++) {
     path += traceSegment(
       camera,
-      getAxisPoint(axis, -(index + 0.4) * DASH_PERIOD_FT, 0, aboveFt),
-      getAxisPoint(axis, -(index + 1) * DASH_PERIOD_FT, 0, aboveFt)
+      moveVector(origin, ahead, -(index + 0.4) * DASH_PERIOD_FT),
+      moveVector(origin, ahead, -(index + 1) * DASH_PERIOD_FT)
     );
   }
   return path;
@@ -106,9 +108,11 @@ export function traceHighway(
   const lastIndex = Math.min(abeamIndex + BOXES_BEHIND_COUNT, lengthFt / spacingFt);
 
   for (let index = firstIndex; index <= lastIndex; index++) {
-    const corners = getBoxCorners(highway, axis, index * spacingFt);
+    const corners = getBoxCorners(highway, axis, index * spacingFt).map((corner) =>
+      toCameraSpace(camera, corner)
+    );
     const box = tracePolygon(camera, corners);
-    const depthInSpacings = toCameraSpace(camera, corners[0]).depth / spacingFt;
+    const depthInSpacings = corners[0].depth / spacingFt;
     if (depthInSpacings < NEAR_BOX_MAX_DEPTH) paths.nearBoxes += box;
     else if (depthInSpacings < MIDDLE_BOX_MAX_DEPTH) paths.middleBoxes += box;
     else paths.farBoxes += box;

@@ -18,10 +18,13 @@ export type Lens = {
   focalLength: number;
 };
 
-type CameraVector = { right: number; up: number; depth: number };
+export type CameraVector = { right: number; up: number; depth: number };
 
 /** A point is visible when its dot product with the vector is at least `offset`. */
 type ClipPlane = CameraVector & { offset: number };
+
+/** The limits of a visible point's `right` and `up`, per unit of its depth. */
+type ViewEdges = { left: number; right: number; top: number; bottom: number };
 
 export type Camera = {
   position: WorldPoint;
@@ -30,6 +33,8 @@ export type Camera = {
   cosHeading: number;
   sinPitch: number;
   cosPitch: number;
+  edges: ViewEdges;
+  /** Near, left, right, top and bottom, in the order of an outcode's bits. */
   clipPlanes: ClipPlane[];
 };
 
@@ -42,6 +47,12 @@ export function createCamera(
 ): Camera {
   'worklet';
   const { width, height, centerX, centerY, focalLength } = lens;
+  const edges = {
+    left: -(centerX + CLIP_MARGIN_PT) / focalLength,
+    right: (width - centerX + CLIP_MARGIN_PT) / focalLength,
+    top: (centerY + CLIP_MARGIN_PT) / focalLength,
+    bottom: -(height - centerY + CLIP_MARGIN_PT) / focalLength,
+  };
   return {
     position,
     lens,
@@ -49,12 +60,13 @@ export function createCamera(
     cosHeading: Math.cos(headingRad),
     sinPitch: Math.sin(pitchRad),
     cosPitch: Math.cos(pitchRad),
+    edges,
     clipPlanes: [
       { right: 0, up: 0, depth: 1, offset: NEAR_PLANE_FT },
-      { right: focalLength, up: 0, depth: centerX + CLIP_MARGIN_PT, offset: 0 },
-      { right: -focalLength, up: 0, depth: width - centerX + CLIP_MARGIN_PT, offset: 0 },
-      { right: 0, up: -focalLength, depth: centerY + CLIP_MARGIN_PT, offset: 0 },
-      { right: 0, up: focalLength, depth: height - centerY + CLIP_MARGIN_PT, offset: 0 },
+      { right: 1, up: 0, depth: -edges.left, offset: 0 },
+      { right: -1, up: 0, depth: edges.right, offset: 0 },
+      { right: 0, up: -1, depth: edges.top, offset: 0 },
+      { right: 0, up: 1, depth: -edges.bottom, offset: 0 },
     ],
   };
 }
@@ -89,15 +101,14 @@ function getPlaneDistance(plane: ClipPlane, { right, up, depth }: CameraVector):
  * Returns a bit for each of `clipPlanes` that the point lies outside. Most shapes are wholly
  * inside or outside, and this spares them the clipping.
  */
-function getOutcode({ clipPlanes }: Camera, { right, up, depth }: CameraVector): number {
+function getOutcode({ edges }: Camera, { right, up, depth }: CameraVector): number {
   'worklet';
   let outcode = 0;
-  for (let index = 0; index < clipPlanes.length; index++) {
-    const plane = clipPlanes[index];
-    if (plane.right * right + plane.up * up + plane.depth * depth < plane.offset) {
-      outcode |= 1 << index;
-    }
-  }
+  if (depth < NEAR_PLANE_FT) outcode |= 1 << 0;
+  if (right < edges.left * depth) outcode |= 1 << 1;
+  if (right > edges.right * depth) outcode |= 1 << 2;
+  if (up > edges.top * depth) outcode |= 1 << 3;
+  if (up < edges.bottom * depth) outcode |= 1 << 4;
   return outcode;
 }
 
@@ -128,11 +139,16 @@ export function projectPoint(camera: Camera, point: WorldPoint): ScreenPoint | n
 }
 
 /** Returns the visible part as SVG path data, or an empty string. */
-export function traceSegment(camera: Camera, from: WorldPoint, to: WorldPoint): string {
+export function traceSegment(camera: Camera, from: CameraVector, to: CameraVector): string {
   'worklet';
-  let start = toCameraSpace(camera, from);
-  let end = toCameraSpace(camera, to);
-  for (let index = 0; index < camera.clipPlanes.length; index++) {
+  let start = from;
+  let end = to;
+  const startOutcode = getOutcode(camera, start);
+  const endOutcode = getOutcode(camera, end);
+  if ((startOutcode & endOutcode) !== 0) return '';
+  const outsideAny = startOutcode | endOutcode;
+  for (let index = 0; outsideAny !== 0 && index < camera.clipPlanes.length; index++) {
+    if ((outsideAny & (1 << index)) === 0) continue;
     const startDistance = getPlaneDistance(camera.clipPlanes[index], start);
     const endDistance = getPlaneDistance(camera.clipPlanes[index], end);
     if (startDistance >= 0 && endDistance >= 0) continue;
@@ -167,20 +183,19 @@ function clipPolygon(vertices: CameraVector[], plane: ClipPlane): CameraVector[]
 }
 
 /** Returns the visible part as closed SVG path data, or an empty string. */
-export function tracePolygon(camera: Camera, points: WorldPoint[]): string {
+export function tracePolygon(camera: Camera, corners: CameraVector[]): string {
   'worklet';
-  let vertices: CameraVector[] = [];
   let outsideAll = ~0;
   let outsideAny = 0;
-  for (let index = 0; index < points.length; index++) {
-    const vertex = toCameraSpace(camera, points[index]);
-    const outcode = getOutcode(camera, vertex);
+  for (let index = 0; index < corners.length; index++) {
+    const outcode = getOutcode(camera, corners[index]);
     outsideAll &= outcode;
     outsideAny |= outcode;
-    vertices.push(vertex);
   }
   if (outsideAll !== 0) return '';
+  let vertices = corners;
   for (let index = 0; outsideAny !== 0 && index < camera.clipPlanes.length; index++) {
+    if ((outsideAny & (1 << index)) === 0) continue;
     vertices = clipPolygon(vertices, camera.clipPlanes[index]);
     if (vertices.length === 0) return '';
   }

@@ -1,3 +1,4 @@
+import { type CameraAxis, moveVector, toCameraAxis } from './cameraAxis';
 import { type Camera, tracePolygon, type WorldPoint } from './projection';
 import { type Axis, getAxisPoint, getDistanceAheadFt } from './tangentPlane';
 
@@ -29,23 +30,23 @@ export type RunwayPaths = { pavedRunways: string; unpavedRunways: string; markin
 
 function traceRectangle(
   camera: Camera,
-  axis: Axis,
+  { origin, ahead, right }: CameraAxis,
   startFt: number,
   endFt: number,
   centerRightFt: number,
   halfWidthFt: number
 ): string {
   'worklet';
-  return tracePolygon(camera, [
-    getAxisPoint(axis, startFt, centerRightFt - halfWidthFt, 0),
-    getAxisPoint(axis, endFt, centerRightFt - halfWidthFt, 0),
-    getAxisPoint(axis, endFt, centerRightFt + halfWidthFt, 0),
-    getAxisPoint(axis, startFt, centerRightFt + halfWidthFt, 0),
-  ]);
+  const leftEdge = moveVector(origin, right, centerRightFt - halfWidthFt);
+  const startLeft = moveVector(leftEdge, ahead, startFt);
+  const endLeft = moveVector(leftEdge, ahead, endFt);
+  const endRight = moveVector(endLeft, right, 2 * halfWidthFt);
+  const startRight = moveVector(startLeft, right, 2 * halfWidthFt);
+  return tracePolygon(camera, [startLeft, endLeft, endRight, startRight]);
 }
 
 /** Traces the threshold stripes and the aiming point of the end at the axis's origin. */
-function traceEndMarkings(camera: Camera, axis: Axis, runway: RunwayShape): string {
+function traceEndMarkings(camera: Camera, axis: CameraAxis, runway: RunwayShape): string {
   'worklet';
   const { lengthFt, widthFt } = runway;
   const stripePeriodFt = widthFt / (2 * THRESHOLD_STRIPES_PER_SIDE + 2);
@@ -92,7 +93,7 @@ function traceMarkings(camera: Camera, runway: RunwayShape): string {
   let path = '';
   for (const endAxis of [axis, oppositeAxis]) {
     if (getDistanceFt(camera, endAxis.origin) < END_MARKING_RANGE_FT) {
-      path += traceEndMarkings(camera, endAxis, runway);
+      path += traceEndMarkings(camera, toCameraAxis(camera, endAxis), runway);
     }
   }
 
@@ -102,10 +103,11 @@ function traceMarkings(camera: Camera, runway: RunwayShape): string {
     CENTRELINE_MAX_DASH_COUNT
   );
   const periodFt = centrelineFt / dashCount;
+  const cameraAxis = toCameraAxis(camera, axis);
   for (let index = 0; index < dashCount; index++) {
     const startFt = CENTRELINE_START_FT + (index + 0.2) * periodFt;
     const endFt = startFt + 0.6 * periodFt;
-    path += traceRectangle(camera, axis, startFt, endFt, 0, CENTRELINE_HALF_WIDTH_FT);
+    path += traceRectangle(camera, cameraAxis, startFt, endFt, 0, CENTRELINE_HALF_WIDTH_FT);
   }
   return path;
 }
@@ -122,7 +124,8 @@ export function traceRunways(camera: Camera, runways: RunwayShape[]): RunwayPath
   const paths = { pavedRunways: '', unpavedRunways: '', markings: '' };
   let markedCount = 0;
   for (const runway of runways) {
-    const surface = traceRectangle(camera, runway.axis, 0, runway.lengthFt, 0, runway.widthFt / 2);
+    const axis = toCameraAxis(camera, runway.axis);
+    const surface = traceRectangle(camera, axis, 0, runway.lengthFt, 0, runway.widthFt / 2);
     if (surface === '') continue;
     if (!runway.isPaved) {
       paths.unpavedRunways += surface;

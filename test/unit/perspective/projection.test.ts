@@ -5,6 +5,7 @@ import {
   createCamera,
   getHorizonY,
   projectPoint,
+  toCameraSpace,
   tracePolygon,
   traceSegment,
 } from '@/aviation/perspective/projection';
@@ -20,6 +21,10 @@ function createTestCamera(headingDeg: number, pitchDeg: number) {
 }
 
 const levelCamera = createTestCamera(0, 90);
+
+function toLevelCameraSpace(x: number, y: number, z: number) {
+  return toCameraSpace(levelCamera, { x, y, z });
+}
 
 test('a point to the east and above appears right of and above the centre', () => {
   expect(projectPoint(levelCamera, { x: 100, y: 1000, z: 300 })).toEqual({ x: 250, y: 200 });
@@ -51,21 +56,27 @@ test('a point behind the camera is not projected', () => {
 });
 
 test('a segment behind the camera is not drawn', () => {
-  expect(traceSegment(levelCamera, { x: -9, y: -10, z: 100 }, { x: 9, y: -90, z: 100 })).toBe('');
+  expect(
+    traceSegment(levelCamera, toLevelCameraSpace(-9, -10, 100), toLevelCameraSpace(9, -90, 100))
+  ).toBe('');
 });
 
 test('a line on the ground that passes under the camera leaves through the bottom edge', () => {
-  const path = traceSegment(levelCamera, { x: 0, y: 1000, z: 0 }, { x: 0, y: -1000, z: 0 });
+  const path = traceSegment(
+    levelCamera,
+    toLevelCameraSpace(0, 1000, 0),
+    toLevelCameraSpace(0, -1000, 0)
+  );
 
   expect(path).toBe('M200 350L200 608');
 });
 
 test('a runway under the camera does not flip above the horizon', () => {
   const corners = [
-    { x: -75, y: -2000, z: 0 },
-    { x: -75, y: 5000, z: 0 },
-    { x: 75, y: 5000, z: 0 },
-    { x: 75, y: -2000, z: 0 },
+    toLevelCameraSpace(-75, -2000, 0),
+    toLevelCameraSpace(-75, 5000, 0),
+    toLevelCameraSpace(75, 5000, 0),
+    toLevelCameraSpace(75, -2000, 0),
   ];
 
   const heights = parsePathPoints(tracePolygon(levelCamera, corners)).map(({ y }) => y);
@@ -81,8 +92,9 @@ test('no shape streaks beyond the view, wherever it lies', () => {
       arbitraryNumber(0, 360),
       arbitraryNumber(0, 85),
       fc.tuple(point, point, point),
-      (headingDeg, pitchDeg, [a, b, c]) => {
+      (headingDeg, pitchDeg, corners) => {
         const camera = createTestCamera(headingDeg, pitchDeg);
+        const [a, b, c] = corners.map((corner) => toCameraSpace(camera, corner));
 
         const points = parsePathPoints(
           traceSegment(camera, a, b) + tracePolygon(camera, [a, b, c])
