@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { CLEAR_OF_AIRSPACE, holdFix } from '../mapSteps';
 import type { Scene } from '../Scene';
 
 const SQUARE = 'DP 48:00:00 N 009:00:00 E\nDP 48:10:00 N 009:00:00 E\nDP 48:10:00 N 009:10:00 E';
@@ -32,6 +33,9 @@ export const scenes: Scene[] = [
       await page.getByTestId('airspace-stack-row').first().waitFor();
       await capture('stack');
       await page.getByTestId('close-panel').click();
+      // An airspace with a warning stays on the map, although its kind is hidden.
+      await holdFix(page, CLEAR_OF_AIRSPACE);
+      await page.getByTestId('airspace-warning').waitFor({ state: 'detached' });
       await page.getByTestId('open-layers').click();
       await page.getByTestId('airspace-hide-far-above').scrollIntoViewIfNeeded();
       await capture('layer-options');

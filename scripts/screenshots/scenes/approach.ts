@@ -1,6 +1,7 @@
 import type { FinalPosition } from '@/dev/simulation/approachFixes';
 
 import { flyFinal, loseGps, openRunwayPicker, startStuttgartApproach } from '../approachSteps';
+import { acknowledgeWarnings } from '../mapSteps';
 import type { Scene } from '../Scene';
 
 const POSITIONS: Record<string, FinalPosition> = {
@@ -75,6 +76,7 @@ export const scenes: Scene[] = [
       await startStuttgartApproach(page);
       await page.getByTestId('back').click();
       await flyFinal(page, { distanceNm: 6, abovePathFt: 120, rightNm: 0.2 });
+      await acknowledgeWarnings(page);
       await capture('on-final');
       await flyFinal(page, POSITIONS.low);
       await capture('low');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { flyFinal, loseGps, startStuttgartApproach } from '../approachSteps';
+import { acknowledgeWarnings } from '../mapSteps';
 import type { Scene } from '../Scene';
 
 async function capturePitches(page: Page, capture: (name: string) => Promise<void>): Promise<void> {
@@ -21,6 +22,8 @@ export const scenes: Scene[] = [
       await page.getByTestId('direct-to-EDDS').click();
       await flyFinal(page, { distanceNm: 4, rightNm: 0.3, altMslFt: 3000 });
       await page.getByTestId('open-cockpit').click();
+      await capture('warning');
+      await acknowledgeWarnings(page);
       await capturePitches(page, capture);
       await loseGps(page);
       await capture('no-gps');
@@ -33,6 +36,7 @@ export const scenes: Scene[] = [
       await page.getByTestId('back').click();
       await page.getByTestId('open-cockpit').click();
       await flyFinal(page, { distanceNm: 0.7 });
+      await acknowledgeWarnings(page);
       await capturePitches(page, capture);
     },
   },

@@ -1,24 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Fix } from '@/types/position';
-
+import { acknowledgeWarnings, CLEAR_OF_AIRSPACE, holdFix } from '../mapSteps';
 import type { Scene } from '../Scene';
-
-/** 11 NM south of Stuttgart, heading for the airport. */
-const CRUISE_FIX: Omit<Fix, 't'> = {
-  lat: 48.505,
-  lon: 9.147,
-  altMslFt: 3250,
-  speedKt: 104,
-  trackTrueDeg: 15,
-  horizontalAccuracyM: 5,
-  verticalAccuracyFt: 15,
-};
-
-async function holdFix(page: Page, changes: Partial<Fix> = {}): Promise<void> {
-  await page.evaluate((fix) => window.preview.player.hold(fix), { ...CRUISE_FIX, ...changes });
-  await page.getByTestId('compass-rose').waitFor({ state: 'attached' });
-}
 
 async function startDirectTo(page: Page, ident: string): Promise<void> {
   await page.getByTestId('open-direct-to').click();
@@ -44,6 +27,7 @@ export const scenes: Scene[] = [
       await holdFix(page);
       await startDirectTo(page, 'EDDS');
       await page.getByTestId('marker-airport-EDDS').waitFor();
+      await page.getByTestId('airspace-loading').waitFor({ state: 'detached' });
       await capture('warning');
       await page.getByTestId('airspace-warning').click();
       await capture('direct-to');
@@ -80,7 +64,7 @@ export const scenes: Scene[] = [
     name: 'map-panels',
     parameters: 'onboarded&scenario=none',
     async run(page, capture) {
-      await holdFix(page, { lat: 48.4, lon: 9.1 });
+      await holdFix(page, CLEAR_OF_AIRSPACE);
       await page.getByTestId('open-nearest').click();
       await waitForRows(page);
       await capture('nearest');
@@ -103,6 +87,7 @@ export const scenes: Scene[] = [
     parameters: 'onboarded&scenario=none',
     async run(page, capture) {
       await holdFix(page);
+      await acknowledgeWarnings(page);
       await page.getByTestId('open-direct-to').click();
       await waitForRows(page);
       await capture('nearest');
