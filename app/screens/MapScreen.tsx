@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useHasAirspaceAt } from '@/modules/map/airspace/useHasAirspaceAt';
+import { StatusBarScrim } from '@/modules/map/StatusBarScrim';
 import { usePosition } from '@/modules/position/positionStore';
 import { useTheme } from '@/providers/ThemeContext';
 import type { Waypoint } from '@/types/airport';
@@ -33,7 +33,6 @@ export function MapScreen(props: Props): ReactElement {
 
 function MapScreenContent({ navigation, route }: Props): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const hasAirspaceAt = useHasAirspaceAt();
   const [mode, changeMode] = useMapMode();
   const [{ width, height }, setScreenArea] = useState(UNMEASURED_AREA);
@@ -65,9 +64,7 @@ function MapScreenContent({ navigation, route }: Props): ReactElement {
         onPress={(position, waypoint) => void handleMapPress(position, waypoint)}
         onLongPress={(position) => changeMode({ kind: 'point', position })}
       />
-      <View
-        style={[styles.statusBarScrim, { height: insets.top, backgroundColor: colors.mapGround }]}
-      />
+      <StatusBarScrim />
       <MapOverlays mode={mode} onChangeMode={changeMode} onClearAreaChange={setClearArea} />
     </View>
   );
@@ -75,5 +72,4 @@ function MapScreenContent({ navigation, route }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.8 },
 });

@@ -24,6 +24,8 @@ type Props = {
   selectedPosition?: LatLon | null;
   /** A waypoint there is shown at every zoom. */
   targetPosition?: LatLon | null;
+  /** These airports are shown at every zoom. */
+  pinnedAirportIdents?: string[];
   /** The edges that overlays cover. The scale and the credits stay inside them. */
   insets?: Partial<EdgeInsets>;
   /** `waypoint` is the symbol under the press, if there is one. */
@@ -42,6 +44,7 @@ export function AviationMap({
   isLive = false,
   selectedPosition = null,
   targetPosition = null,
+  pinnedAirportIdents = [],
   insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   onPress,
   onLongPress,
@@ -63,6 +66,7 @@ export function AviationMap({
     isLive,
     selectedPosition,
     targetPosition,
+    pinnedAirportIdents,
   });
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

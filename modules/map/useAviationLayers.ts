@@ -17,6 +17,7 @@ type Options = {
   isLive: boolean;
   selectedPosition: LatLon | null;
   targetPosition: LatLon | null;
+  pinnedAirportIdents: string[];
 };
 
 function useShapesOnly({ id, polygons, polylines }: MapLayer): MapLayer {
@@ -37,10 +38,11 @@ function useSelectionLayer(position: LatLon | null): MapLayer {
 
 /** Returns airspace, runways, labels and symbols from bottom to top, decluttered together. */
 export function useAviationLayers(options: Options): { layers: MapLayer[]; layout: SymbolLayout } {
-  const { viewport, insets, isLive, selectedPosition, targetPosition } = options;
+  const { viewport, insets, isLive, selectedPosition, targetPosition, pinnedAirportIdents } =
+    options;
   const { top, right, bottom, left } = insets;
   const { colors } = useTheme();
-  const layout = useSymbolLayout(viewport, selectedPosition, targetPosition);
+  const layout = useSymbolLayout(viewport, selectedPosition, targetPosition, pinnedAirportIdents);
   const airspace = useAirspaceLayer(viewport, isLive);
   const runways = useRunwayLayer(viewport);
 

@@ -121,6 +121,17 @@ test('the map shows the extended centreline with distance marks', async () => {
   expect(screen.getByTestId('marker-approach-mark-5')).toHaveTextContent('5 NM');
 });
 
+test('the map omits a distance mark that the ownship would cover', async () => {
+  const services = await renderApproach();
+  await pressByTestId('back');
+
+  await sendFinalFix(services, { distanceNm: 5 });
+
+  const markIds = getMapLayer('approach')!.markers!.map(({ id }) => id);
+  expect(markIds).not.toContain('approach-mark-5');
+  expect(markIds).toContain('approach-mark-15');
+});
+
 test('ending the approach returns to the map and stops the callouts', async () => {
   const services = await renderApproach();
   await pressByTestId('end-approach');

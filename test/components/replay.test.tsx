@@ -30,6 +30,13 @@ test('the track is fitted above the panel', async () => {
   expect(getScreenY(southernmostPoint)).toBeLessThan(Dimensions.get('window').height - panelHeight);
 });
 
+test('a small departure airfield keeps its symbol at an overview zoom', async () => {
+  await renderReplay();
+  await moveMapCamera({ zoom: 6 });
+  await screen.findByTestId('marker-airport-EDDF');
+  expect(getMapLayer('symbols')!.markers!.map(({ id }) => id)).toContain('airport-EDST');
+});
+
 test('the profile marks the takeoff', async () => {
   await renderReplay();
   expect(getPanel().getByTestId('profile-takeoff')).toBeOnTheScreen();

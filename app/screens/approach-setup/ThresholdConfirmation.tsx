@@ -18,6 +18,7 @@ import { useThresholdMutations } from '@/modules/guidance/approach/setup/useFiel
 import { useThresholdForm } from '@/modules/guidance/approach/setup/useThresholdForm';
 import { useThresholdLayer } from '@/modules/guidance/approach/setup/useThresholdLayer';
 import { AviationMap } from '@/modules/map/AviationMap';
+import { StatusBarScrim } from '@/modules/map/StatusBarScrim';
 import { useFormatter } from '@/providers/FormatterContext';
 import { UNIT_SYMBOLS } from '@/services/formatting/quantity';
 import type { Airport } from '@/types/airport';
@@ -81,6 +82,7 @@ export function ThresholdConfirmation({ airport, end, onConfirmed, onClose }: Pr
           onPress={(position) => setThreshold(position)}
           onCameraChange={setCamera}
         />
+        <StatusBarScrim />
         <BottomPanel
           title={
             endIdent

@@ -8,6 +8,7 @@ import { getCoveredInsets, type MapFrame } from '@/modules/map/ownship/cameraAnc
 import { useCamera } from '@/modules/map/ownship/cameraStore';
 import { CompassRose } from '@/modules/map/ownship/CompassRose';
 import { useDisplayedCamera } from '@/modules/map/ownship/useDisplayedCamera';
+import { useLayerClearOfOwnship } from '@/modules/map/ownship/useLayerClearOfOwnship';
 import { useOwnshipLayer } from '@/modules/map/ownship/useOwnshipLayer';
 import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
@@ -27,7 +28,7 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
   const beginGesture = useCamera((state) => state.beginGesture);
   const endGesture = useCamera((state) => state.endGesture);
 
-  const approachLayer = useApproachLayer();
+  const approachLayer = useLayerClearOfOwnship(useApproachLayer(), frame, camera.zoom);
   const directToLayer = useDirectToLayer();
   const ownshipLayer = useOwnshipLayer();
   const targetPosition = useActiveNav(selectDirectToTarget);

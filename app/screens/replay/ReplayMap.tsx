@@ -49,13 +49,21 @@ function useBalloonLayer(viewport: MapViewport, insets: EdgeInsets): MapLayer {
 
 type Props = {
   track: ReplayTrack;
+  /** The departure and arrival airports. */
+  airportIdents: string[];
   camera: ReplayCamera;
   insets: EdgeInsets;
   onSizeChange(size: ViewSize): void;
 };
 
 /** Each frame changes the aircraft and balloon layers. The renderer redraws no other layer. */
-export function ReplayMap({ track, camera, insets, onSizeChange }: Props): ReactElement {
+export function ReplayMap({
+  track,
+  airportIdents,
+  camera,
+  insets,
+  onSizeChange,
+}: Props): ReactElement {
   const { viewport, startGesture, endGesture } = camera;
   const trackLayer = useTrackLayer(track, viewport.camera.zoom);
   const aircraftLayer = useAircraftLayer();
@@ -64,6 +72,7 @@ export function ReplayMap({ track, camera, insets, onSizeChange }: Props): React
     <AviationMap
       camera={viewport.camera}
       layers={[trackLayer, aircraftLayer, balloonLayer]}
+      pinnedAirportIdents={airportIdents}
       insets={insets}
       onGestureStart={startGesture}
       onCameraChange={endGesture}

@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { SIDE_PANEL_WIDTH } from '@/constants/theme';
 import { getFlightTitle } from '@/modules/logbook/flightLabels';
 import { FOOTER_HEIGHT } from '@/modules/map/MapFooter';
+import { StatusBarScrim } from '@/modules/map/StatusBarScrim';
 import { ReplayPanel } from '@/modules/replay/ReplayPanel';
 import type { ReplayTrack } from '@/modules/replay/replayTrack';
 import { TrackLegend } from '@/modules/replay/TrackLegend';
@@ -43,6 +44,7 @@ export function ReplayView({ flight, track, onBack }: Props): ReactElement {
     [isLandscape, safeArea, headerHeight, panelSize]
   );
   const camera = useReplayCamera(track, size, insets);
+  const airportIdents = [flight.fromIdent, flight.toIdent].filter((ident) => ident !== null);
   const headerFrame = {
     top: safeArea.top + MARGIN,
     left: safeArea.left + MARGIN,
@@ -55,7 +57,14 @@ export function ReplayView({ flight, track, onBack }: Props): ReactElement {
 
   return (
     <View style={styles.screen} testID="replay-screen">
-      <ReplayMap track={track} camera={camera} insets={insets} onSizeChange={setSize} />
+      <ReplayMap
+        track={track}
+        airportIdents={airportIdents}
+        camera={camera}
+        insets={insets}
+        onSizeChange={setSize}
+      />
+      <StatusBarScrim />
       <View
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         style={[styles.header, headerFrame]}>

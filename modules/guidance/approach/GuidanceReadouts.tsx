@@ -11,6 +11,8 @@ import { useGuidance } from './guidanceStore';
 import { useGuidanceQuantities } from './useGuidanceQuantities';
 
 const VERTICAL_SPEED_STEP_FPM = 10;
+/** With text at 130%, the first column holds the longest label and the last the longest value. */
+const COLUMN_WIDTHS = ['35%', '30.5%', '34%'] as const;
 
 function selectActualVsFpm({ guidanceFix, verticalSpeedFpm }: PositionState): number | null {
   if (guidanceFix === null || verticalSpeedFpm === null) return null;
@@ -25,44 +27,43 @@ export function GuidanceReadouts(): ReactElement {
   const { distance, height, path, requiredVs, speed } = useGuidanceQuantities();
   const isLowPathAlert = useGuidance((guidance) => guidance.isLowPathAlert);
   const actualVs = formatVerticalSpeed(usePosition(selectActualVsFpm));
-  const cellStyle = window.width > window.height ? styles.halfCell : styles.thirdCell;
-  const cell = { fontSize: isNarrow ? 22 : 28, style: cellStyle };
+  const isLandscape = window.width > window.height;
+  const readouts = [
+    {
+      testID: 'threshold-distance',
+      label: t(isNarrow ? 'approach.distanceShort' : 'approach.distance'),
+      quantity: distance,
+    },
+    { testID: 'threshold-height', label: t('approach.height'), quantity: height },
+    {
+      testID: 'path-error',
+      label: t('approach.path'),
+      quantity: path,
+      color: isLowPathAlert ? 'caution' : 'text',
+    },
+    { testID: 'approach-speed', label: t('approach.groundSpeed'), quantity: speed },
+    {
+      testID: 'required-vs',
+      label: t('approach.requiredVs'),
+      quantity: requiredVs,
+      color: 'courseOnInstrument',
+    },
+    { testID: 'actual-vs', label: t('approach.actualVs'), quantity: actualVs },
+  ] as const;
   return (
     <View style={styles.grid}>
-      <Readout
-        {...cell}
-        label={t(isNarrow ? 'approach.distanceShort' : 'approach.distance')}
-        quantity={distance}
-        testID="threshold-distance"
-      />
-      <Readout {...cell} label={t('approach.height')} quantity={height} testID="threshold-height" />
-      <Readout
-        {...cell}
-        label={t('approach.path')}
-        quantity={path}
-        color={isLowPathAlert ? 'caution' : 'text'}
-        testID="path-error"
-      />
-      <Readout
-        {...cell}
-        label={t('approach.groundSpeed')}
-        quantity={speed}
-        testID="approach-speed"
-      />
-      <Readout
-        {...cell}
-        label={t('approach.requiredVs')}
-        quantity={requiredVs}
-        color="courseOnInstrument"
-        testID="required-vs"
-      />
-      <Readout {...cell} label={t('approach.actualVs')} quantity={actualVs} testID="actual-vs" />
+      {readouts.map((readoutProps, index) => (
+        <Readout
+          key={readoutProps.testID}
+          fontSize={isNarrow ? 22 : 26}
+          style={{ width: isLandscape ? '50%' : COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }}
+          {...readoutProps}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  halfCell: { width: '50%', paddingRight: 4 },
-  thirdCell: { width: '33.3%', paddingRight: 4 },
 });

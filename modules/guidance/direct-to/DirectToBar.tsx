@@ -15,7 +15,7 @@ import type { NavTarget } from '@/types/navigation';
 import { computeDirectToGuidance } from './computeDirectToGuidance';
 import { selectDirectToTarget, useActiveNav } from '../activeNavStore';
 
-/** A longer ident is set smaller, because the figures beside it never shrink. */
+/** A longer ident is set smaller, so that the figures stay on its line. */
 const MAX_FULL_SIZE_LENGTH = 5;
 
 type Props = { onShowTarget(target: NavTarget): void };
@@ -48,18 +48,17 @@ function GuidanceReadouts({ target }: { target: NavTarget }): ReactElement {
   const fix = usePosition((state) => state.fix);
   const declinationDeg = usePosition((state) => state.declinationDeg);
   const guidance = fix && computeDirectToGuidance(fix, target, declinationDeg);
-  const fontSize = isNarrow ? 16 : 20;
+  const fontSize = isNarrow ? 16 : 19;
   const targetLabel = target.ident ?? t('navigation.directTo.point');
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.readouts]}>
         <Readout
           label={t('navigation.directTo.target')}
           quantity={targetLabel}
           color="course"
           testID="direct-to-target"
           fontSize={targetLabel.length > MAX_FULL_SIZE_LENGTH ? fontSize - 3 : fontSize}
-          style={styles.target}
         />
         <Readout
           label={t('navigation.directTo.course')}
@@ -93,10 +92,10 @@ function GuidanceReadouts({ target }: { target: NavTarget }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 7, paddingLeft: 14 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 7, paddingLeft: 12 },
   guidance: { flex: 1 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
-  target: { flexShrink: 1 },
+  readouts: { flexWrap: 'wrap' },
   footnote: { fontSize: 12, lineHeight: 15 },
   name: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, RADIUS } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 
@@ -16,6 +17,7 @@ import { formatCategory, formatLimit } from './formatAirspace';
 export function AirspaceWarningBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const formatter = useFormatter();
   const warning = useAirspaceStatus((state) => state.warning);
   const acknowledgeWarning = useAirspaceStatus((state) => state.acknowledgeWarning);
@@ -24,6 +26,7 @@ export function AirspaceWarningBanner(): ReactElement | null {
   const { airspace, minutesToEntry, isUncertain } = warning;
   const hasEntered = minutesToEntry === 0;
   const foreground = hasEntered ? 'onWarning' : 'onCaution';
+  const titleVariant = isNarrow ? 'captionStrong' : 'bodyStrong';
   const limits = `${formatLimit(airspace.floor, formatter)} – ${formatLimit(airspace.ceiling, formatter)}`;
   const time = hasEntered
     ? t(isUncertain ? 'airspace.warning.possiblyInside' : 'airspace.warning.inside')
@@ -33,19 +36,23 @@ export function AirspaceWarningBanner(): ReactElement | null {
       aria-live="assertive"
       accessibilityHint={t('airspace.warning.hint')}
       onPress={acknowledgeWarning}
-      style={[styles.banner, { backgroundColor: hasEntered ? colors.warning : colors.caution }]}
+      style={[
+        styles.banner,
+        isNarrow && styles.narrowBanner,
+        { backgroundColor: hasEntered ? colors.warning : colors.caution },
+      ]}
       testID="airspace-warning">
-      <Icon name="warning" size={24} color={foreground} />
+      <Icon name="warning" size={isNarrow ? 20 : 24} color={foreground} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" color={foreground} numberOfLines={1} style={styles.name}>
+          <AppText variant={titleVariant} color={foreground} numberOfLines={2} style={styles.name}>
             {airspace.name || t(`airspace.kinds.${airspace.kind}`)}
           </AppText>
-          <AppText variant="bodyStrong" color={foreground} style={styles.time}>
+          <AppText variant={titleVariant} color={foreground}>
             {time}
           </AppText>
         </View>
-        <AppText variant="caption" color={foreground}>
+        <AppText variant="caption" color={foreground} style={isNarrow && styles.narrowDetails}>
           {[formatCategory(airspace, t), limits].join(' · ')}
         </AppText>
       </View>
@@ -67,8 +74,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: FLOATING_SHADOW,
   },
+  narrowBanner: { gap: 8, paddingHorizontal: 10 },
   texts: { flex: 1 },
-  titleRow: { flexDirection: 'row', gap: 5 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   name: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  narrowDetails: { fontSize: 13, lineHeight: 17 },
 });

@@ -15,7 +15,8 @@ import { useTheme } from '@/providers/ThemeContext';
 
 const ALTITUDE_STEP = 10;
 const MIN_FONT_SIZE = 14;
-const MAX_FONT_SIZE = 24;
+/** Leaves room for text at 130% on a phone. */
+const MAX_FONT_SIZE = 22;
 /** The width of the strip, in multiples of the font size, that holds a five-digit altitude. */
 const STRIP_WIDTH_EM = 15.2;
 
@@ -43,25 +44,25 @@ export function InstrumentStrip(): ReactElement {
       testID: 'ground-speed',
       label: t('navigation.instruments.groundSpeed'),
       quantity: formatter.formatSpeed(fix?.speedKt ?? null),
-      flex: 1,
+      flex: 0.9,
     },
     {
       testID: 'altitude',
       label: t('navigation.instruments.altitude'),
       quantity: formatter.formatAltitude(fix?.altMslFt ?? null, ALTITUDE_STEP),
-      flex: 1.2,
+      flex: 1.17,
     },
     {
       testID: 'track',
       label: t('navigation.instruments.track'),
       quantity: formatter.formatBearing(fix?.trackTrueDeg ?? null, 'true'),
-      flex: 0.95,
+      flex: 0.9,
     },
     {
       testID: 'heading',
       label: t(HEADING_LABEL_KEYS[headingSource ?? 'none']),
       quantity: formatter.formatBearing(headingMagneticDeg, 'magnetic'),
-      flex: 1.05,
+      flex: 1.03,
     },
   ];
 

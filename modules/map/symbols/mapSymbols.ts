@@ -23,8 +23,8 @@ const AIRSTRIP_MIN_ZOOM = 9.5;
 const MAX_NAME_LENGTH = 13;
 
 function getAirstripLabel({ municipality, name }: AirportSummary): string {
-  // A municipality often ends with its county, after a comma.
-  const [text] = (municipality ?? name).split(',');
+  // A municipality often ends with its county or district, after a comma or in parentheses.
+  const [text] = (municipality ?? name).split(/,| \(/);
   return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH - 1).trim()}…` : text;
 }
 

@@ -8,7 +8,7 @@ import type { MapViewport } from '@/types/mapScene';
 
 import { layoutSymbols, SYMBOL_MARGIN_PT, type SymbolLayout } from './layoutSymbols';
 import { loadSymbolAt, loadSymbols } from './loadSymbols';
-import { type MapSymbol, MIN_SYMBOL_ZOOM } from './mapSymbols';
+import { createAirportSymbol, type MapSymbol, MIN_SYMBOL_ZOOM } from './mapSymbols';
 import { useMapLayers } from '../mapLayersStore';
 
 function useSymbolAt(position: LatLon | null): MapSymbol | null {
@@ -21,17 +21,29 @@ function useSymbolAt(position: LatLon | null): MapSymbol | null {
   return data ?? null;
 }
 
+function useAirportSymbols(idents: string[]): MapSymbol[] | undefined {
+  const { aviation } = useStorage();
+  const { data } = useQuery({
+    queryKey: ['mapAirportSymbols', idents],
+    queryFn: async () => (await aviation.getAirports(idents)).map(createAirportSymbol),
+    enabled: idents.length > 0,
+  });
+  return data;
+}
+
 /** Loads and declutters the airports and navaids around `viewport`. */
 export function useSymbolLayout(
   viewport: MapViewport,
   selectedPosition: LatLon | null,
-  targetPosition: LatLon | null
+  targetPosition: LatLon | null,
+  pinnedAirportIdents: string[]
 ): SymbolLayout {
   const { aviation } = useStorage();
   const showsAirports = useMapLayers((state) => state.showsAirports);
   const showsNavaids = useMapLayers((state) => state.showsNavaids);
   const selected = useSymbolAt(selectedPosition);
   const target = useSymbolAt(targetPosition);
+  const pinnedAirports = useAirportSymbols(pinnedAirportIdents);
   const bounds = useMemo(() => getViewportBounds(viewport, SYMBOL_MARGIN_PT), [viewport]);
   const { data: symbols } = useQuery({
     queryKey: ['mapSymbols', bounds],
@@ -41,10 +53,12 @@ export function useSymbolLayout(
   });
 
   return useMemo(() => {
-    const pinned = [selected, target].filter((symbol) => symbol !== null);
+    const pinned = [selected, target, ...(pinnedAirports ?? [])].filter(
+      (symbol) => symbol !== null
+    );
     const others = (symbols ?? []).filter(({ waypoint }) =>
       waypoint.kind === 'airport' ? showsAirports : showsNavaids
     );
     return layoutSymbols({ pinned, others, selectedId: selected?.id ?? null }, viewport);
-  }, [symbols, selected, target, showsAirports, showsNavaids, viewport]);
+  }, [symbols, selected, target, pinnedAirports, showsAirports, showsNavaids, viewport]);
 }

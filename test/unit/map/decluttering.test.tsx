@@ -105,6 +105,11 @@ describe('layoutSymbols', () => {
   it("leaves the county out of an airstrip's label", () => {
     expect(createSymbol('GB-0381', 0, 0, { municipality: 'Hook, Hampshire' }).label).toBe('Hook');
   });
+
+  it("leaves a district in parentheses out of an airstrip's label", () => {
+    const symbol = createSymbol('DE-0686', 0, 0, { municipality: 'Hohenstein (Alb)' });
+    expect(symbol.label).toBe('Hohenstein');
+  });
 });
 
 describe('findWaypointAt', () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RunwayEnd } from '@/aviation/approach/runwayEnds';
 import { Readout } from '@/components/Readout';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 
 import { formatCourse } from '../useApproachTitles';
@@ -13,10 +14,11 @@ type Props = { end: RunwayEnd | null; declinationDeg: number | null };
 export function RunwayValues({ end, declinationDeg }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isNarrow } = useWindowLayout();
   const cell = {
     fontSize: 20,
     color: end?.source === 'estimated' ? 'secondaryText' : 'text',
-    style: styles.cell,
+    style: isNarrow ? styles.halfRowCell : styles.cell,
   } as const;
   return (
     <View style={styles.row}>
@@ -51,4 +53,5 @@ export function RunwayValues({ end, declinationDeg }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   cell: { flexGrow: 1, minWidth: 66 },
+  halfRowCell: { flexGrow: 1, flexBasis: '40%' },
 });
