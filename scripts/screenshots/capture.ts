@@ -16,6 +16,7 @@ import { VARIANTS } from './variants';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const ANIMATION_DURATION_MS = 600;
+const LAUNCH_TIMEOUT_MS = 120_000;
 
 function loadScenes(namePattern: RegExp): Scene[] {
   return (
@@ -56,7 +57,10 @@ async function captureScene(
 
   try {
     await page.goto(`${url}/?hidePanel&${scene.parameters ?? 'onboarded'}`, { timeout: 0 });
-    await page.locator('#root [data-testid]:not([data-testid=loading])').first().waitFor();
+    await page
+      .locator('#root [data-testid]:not([data-testid=loading])')
+      .first()
+      .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     await scene.run(page, capture);
   } catch (error) {
     console.error(`Scene ${scene.name} failed in variant ${variantName}:`, error);
