@@ -41,24 +41,26 @@ export function Notice({
       ]}
       testID={testID}>
       <Icon name={icon} color={foreground} />
-      <View style={styles.texts}>
-        <AppText variant="captionStrong">{title}</AppText>
-        {message !== undefined && (
-          <AppText variant="caption" color="text" style={styles.message}>
-            {message}
-          </AppText>
+      <View style={[styles.body, !isFloating && styles.wrapping]}>
+        <View style={[styles.texts, !isFloating && styles.wrappingTexts]}>
+          <AppText variant="captionStrong">{title}</AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color="text" style={styles.message}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, isFloating && styles.floatingAction]}
+            testID={testID && `${testID}-action`}>
+            <AppText variant="captionStrong" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          style={styles.action}
-          testID={testID && `${testID}-action`}>
-          <AppText variant="captionStrong" color={foreground} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -73,13 +75,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   floating: { boxShadow: FLOATING_SHADOW },
-  texts: { flex: 1, paddingVertical: 10 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: 10 },
+  // On a page a long action moves below the text. Over the map the notice keeps its height.
+  wrapping: { flexWrap: 'wrap' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: 10 },
+  wrappingTexts: { flexBasis: 160 },
   message: { fontSize: 13, lineHeight: 17 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '36%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
+  floatingAction: { maxWidth: '42%' },
   actionLabel: { textAlign: 'right' },
 });

@@ -52,5 +52,5 @@ export function FillButtons({ names }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   container: { gap: 6 },
   buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, paddingHorizontal: 8 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
 });

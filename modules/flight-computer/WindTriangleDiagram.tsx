@@ -51,7 +51,8 @@ function Arrow({ from, to, color }: { from: Point; to: Point; color: string }): 
 export function WindTriangleDiagram({ triangle }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const size = useWindowLayout().isNarrow ? 120 : 160;
+  const { isNarrow, isShort } = useWindowLayout();
+  const size = isNarrow || isShort ? 120 : 160;
   const [origin, airEnd, groundEnd] = triangle ? layOutCorners(triangle) : [];
   return (
     <View style={{ width: size }} aria-hidden>

@@ -31,7 +31,7 @@ export function MeasureTile({ summary, isSelected, onPress }: Props): ReactEleme
       onPress={() => onPress()}
       style={[
         styles.tile,
-        { width: isNarrow ? '50%' : '25%' },
+        isNarrow ? styles.narrowTile : styles.regularTile,
         isSelected && { backgroundColor: colors.accentTint },
       ]}
       testID={`health-${measure}`}>
@@ -50,5 +50,8 @@ export function MeasureTile({ summary, isSelected, onPress }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   tile: { paddingLeft: 8, paddingRight: 2, paddingVertical: 8, borderRadius: RADIUS.field },
+  narrowTile: { width: '50%' },
+  // Four share a row, and one with a long value takes room from the others.
+  regularTile: { flexGrow: 1, minWidth: '20.5%', maxWidth: '33%' },
   range: { fontSize: 12, lineHeight: 16 },
 });

@@ -9,7 +9,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { useSettings } from './settingsStore';
 
 const ALL_DIMENSIONS = Object.keys(UNIT_CHOICES) as UnitDimension[];
-const CONTROL_WIDTH = 156;
+const CONTROL_WIDTH = 168;
 
 type Props = { dimensions?: UnitDimension[] };
 

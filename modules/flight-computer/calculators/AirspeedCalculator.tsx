@@ -8,6 +8,7 @@ import {
 } from '@/aviation/flight-computer/atmosphere';
 import { useFormatter } from '@/providers/FormatterContext';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { computeIfKnown } from '../computeIfKnown';
 import { InputCard } from '../InputCard';
 import { ResultCard } from '../ResultCard';
@@ -28,7 +29,7 @@ export function AirspeedCalculator(): ReactElement {
   const tasKt = computeIfKnown(getTrueAirspeedKt, casKt, pressureAltitudeFt, temperatureC);
   const isSupersonic = tasKt === null && casKt !== null && densityAltitudeFt !== null;
   return (
-    <>
+    <CalculatorLayout>
       <ResultCard
         results={[
           { label: t('flightComputer.field.tas'), quantity: formatter.formatSpeed(tasKt) },
@@ -44,6 +45,6 @@ export function AirspeedCalculator(): ReactElement {
         problem={isSupersonic ? t('flightComputer.problem.supersonic') : null}
       />
       <InputCard names={['cas', 'qnh', 'altitude', 'temperature']} />
-    </>
+    </CalculatorLayout>
   );
 }

@@ -14,6 +14,7 @@ import { useFormatter } from '@/providers/FormatterContext';
 import { createQuantity, UNKNOWN_QUANTITY } from '@/services/formatting/quantity';
 import { parseTypedNumber } from '@/services/formatting/typedNumbers';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { ChipRow } from '../ChipRow';
 import { isInvalidNumber } from '../fieldCodec';
 import { useFlightComputer } from '../flightComputerStore';
@@ -59,27 +60,29 @@ export function ConversionCalculator(): ReactElement {
         }
         testID="dimension"
       />
-      <ResultCard results={units.filter((unit) => unit !== from).map(getResult)} />
-      <Card>
-        <NumberField
-          label={t('flightComputer.field.amount')}
-          unit={CONVERSION_UNIT_SYMBOLS[from]}
-          value={text}
-          error={isInvalidNumber(text, formatter.locale) ? t('common.notANumber') : undefined}
-          allowsNegative={dimension === 'temperature'}
-          selectTextOnFocus
-          onChangeText={(conversionText) => setInputs({ conversionText })}
-          testID="field-amount"
-        />
-        <SegmentedControl
-          label={t('flightComputer.unit')}
-          options={units.map((unit) => ({ value: unit, label: CONVERSION_UNIT_SYMBOLS[unit] }))}
-          value={from}
-          onChange={(conversionUnit) => setInputs({ conversionUnit })}
-          testID="conversion-unit"
-        />
-        {dimension === 'fuel' && <FuelTypeControl />}
-      </Card>
+      <CalculatorLayout>
+        <ResultCard results={units.filter((unit) => unit !== from).map(getResult)} />
+        <Card>
+          <NumberField
+            label={t('flightComputer.field.amount')}
+            unit={CONVERSION_UNIT_SYMBOLS[from]}
+            value={text}
+            error={isInvalidNumber(text, formatter.locale) ? t('common.notANumber') : undefined}
+            allowsNegative={dimension === 'temperature'}
+            selectTextOnFocus
+            onChangeText={(conversionText) => setInputs({ conversionText })}
+            testID="field-amount"
+          />
+          <SegmentedControl
+            label={t('flightComputer.unit')}
+            options={units.map((unit) => ({ value: unit, label: CONVERSION_UNIT_SYMBOLS[unit] }))}
+            value={from}
+            onChange={(conversionUnit) => setInputs({ conversionUnit })}
+            testID="conversion-unit"
+          />
+          {dimension === 'fuel' && <FuelTypeControl />}
+        </Card>
+      </CalculatorLayout>
     </>
   );
 }

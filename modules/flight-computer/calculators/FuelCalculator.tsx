@@ -5,6 +5,7 @@ import { getEnduranceMin, getFuelBurn, getTripTimeMin } from '@/aviation/flight-
 import { useFormatter } from '@/providers/FormatterContext';
 import type { Quantity } from '@/services/formatting/quantity';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { computeIfKnown } from '../computeIfKnown';
 import { FuelTypeControl } from '../FuelTypeControl';
 import { InputCard } from '../InputCard';
@@ -37,7 +38,7 @@ export function FuelCalculator(): ReactElement {
   }
 
   return (
-    <>
+    <CalculatorLayout>
       <ResultCard
         results={[
           { label: t('flightComputer.result.fuelRequired'), quantity: formatFuel(requiredL) },
@@ -60,6 +61,6 @@ export function FuelCalculator(): ReactElement {
       <InputCard names={['distance', 'groundSpeed', 'fuelFlow', 'reserve', 'fuelOnBoard']}>
         {formatter.units.fuel === 'kg' && <FuelTypeControl />}
       </InputCard>
-    </>
+    </CalculatorLayout>
   );
 }

@@ -6,6 +6,7 @@ import { solveHeading } from '@/aviation/flight-computer/wind';
 import { useFormatter } from '@/providers/FormatterContext';
 import { createQuantity, UNKNOWN_QUANTITY } from '@/services/formatting/quantity';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { computeIfKnown } from '../computeIfKnown';
 import { InputCard } from '../InputCard';
 import { ResultCard } from '../ResultCard';
@@ -36,7 +37,7 @@ export function HeadingCalculator(): ReactElement {
       )
     : UNKNOWN_QUANTITY;
   return (
-    <>
+    <CalculatorLayout>
       <ResultCard
         diagram={<WindTriangleDiagram triangle={solved} />}
         results={[
@@ -61,6 +62,6 @@ export function HeadingCalculator(): ReactElement {
         }
       />
       <InputCard names={['course', 'tas', 'windFrom', 'windSpeed', 'variation']} />
-    </>
+    </CalculatorLayout>
   );
 }

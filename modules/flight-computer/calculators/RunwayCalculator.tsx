@@ -6,6 +6,7 @@ import { WindDial } from '@/components/WindDial';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { computeIfKnown } from '../computeIfKnown';
 import { InputCard } from '../InputCard';
 import { ResultCard } from '../ResultCard';
@@ -15,7 +16,7 @@ export function RunwayCalculator(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getValue } = useFields();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const runwayDeg = getValue('runwayHeading');
   const windFromDeg = getValue('surfaceWindFrom');
   const components = computeIfKnown(
@@ -28,11 +29,11 @@ export function RunwayCalculator(): ReactElement {
   const alongKey = components && Math.round(components.headwindKt) < 0 ? 'tailwind' : 'headwind';
   const acrossKey = components && components.crosswindKt < 0 ? 'crosswindLeft' : 'crosswindRight';
   return (
-    <>
+    <CalculatorLayout>
       <ResultCard
         diagram={
           <WindDial
-            size={isNarrow ? 96 : 140}
+            size={isNarrow || isShort ? 96 : 140}
             runwayHeadingsDeg={runwayDeg === null ? [] : [runwayDeg]}
             windFromDeg={windFromDeg}
           />
@@ -49,6 +50,6 @@ export function RunwayCalculator(): ReactElement {
         ]}
       />
       <InputCard names={['surfaceWindFrom', 'surfaceWindSpeed', 'runwayHeading']} />
-    </>
+    </CalculatorLayout>
   );
 }

@@ -5,6 +5,7 @@ import { getTripDistanceNm, getTripSpeedKt, getTripTimeMin } from '@/aviation/fl
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatter } from '@/providers/FormatterContext';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { computeIfKnown } from '../computeIfKnown';
 import { useFlightComputer } from '../flightComputerStore';
 import { InputCard } from '../InputCard';
@@ -35,10 +36,12 @@ export function TripCalculator(): ReactElement {
         onChange={(tripUnknown) => setInputs({ tripUnknown })}
         testID="trip-unknown"
       />
-      <ResultCard
-        results={[{ label: t(`flightComputer.field.${unknown}`), quantity: quantities[unknown] }]}
-      />
-      <InputCard names={TRIP_FIELDS.filter((name) => name !== unknown)} />
+      <CalculatorLayout>
+        <ResultCard
+          results={[{ label: t(`flightComputer.field.${unknown}`), quantity: quantities[unknown] }]}
+        />
+        <InputCard names={TRIP_FIELDS.filter((name) => name !== unknown)} />
+      </CalculatorLayout>
     </>
   );
 }

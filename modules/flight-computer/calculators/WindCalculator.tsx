@@ -5,6 +5,7 @@ import { solveWind } from '@/aviation/flight-computer/wind';
 import { useFormatter } from '@/providers/FormatterContext';
 import { createQuantity } from '@/services/formatting/quantity';
 
+import { CalculatorLayout } from '../CalculatorLayout';
 import { computeIfKnown } from '../computeIfKnown';
 import { InputCard } from '../InputCard';
 import { ResultCard } from '../ResultCard';
@@ -33,7 +34,7 @@ export function WindCalculator(): ReactElement {
     ? createQuantity(t('flightComputer.result.calm'))
     : formatter.formatSpeed(wind?.speedKt ?? null);
   return (
-    <>
+    <CalculatorLayout>
       <ResultCard
         diagram={<WindTriangleDiagram triangle={triangle} />}
         results={[
@@ -45,6 +46,6 @@ export function WindCalculator(): ReactElement {
         ]}
       />
       <InputCard names={['heading', 'tas', 'track', 'groundSpeed']} />
-    </>
+    </CalculatorLayout>
   );
 }

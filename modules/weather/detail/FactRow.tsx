@@ -20,6 +20,6 @@ export function FactRow({ label, value }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingVertical: 9 },
-  label: { maxWidth: '55%' },
+  label: { maxWidth: '62%' },
   value: { flex: 1, textAlign: 'right' },
 });
