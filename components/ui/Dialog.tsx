@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ type Props = PropsWithChildren<{
 /** A modal card. It is shown for as long as it is mounted. */
 export function Dialog({ title, message, onDismiss, children, testID }: Props): ReactElement {
   const { colors } = useTheme();
+  const { isWide } = useWindowLayout();
   return (
     <Modal
       transparent
@@ -38,7 +40,9 @@ export function Dialog({ title, message, onDismiss, children, testID }: Props): 
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
         <Pressable accessible={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <View style={[styles.card, { backgroundColor: colors.surface }]} testID={testID}>
+        <View
+          style={[styles.card, isWide && styles.wideCard, { backgroundColor: colors.surface }]}
+          testID={testID}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText variant="heading" role="heading">
               {title}
@@ -55,5 +59,6 @@ export function Dialog({ title, message, onDismiss, children, testID }: Props): 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 20 },
   card: { width: '100%', maxWidth: 420, maxHeight: '86%', borderRadius: RADIUS.panel },
+  wideCard: { maxWidth: 500 },
   content: { gap: 12, padding: 20 },
 });

@@ -15,6 +15,8 @@ import type { LogbookEntry } from '@/services/logbook/logbookQueries';
 import { getFlightTitle, joinDetails, SOURCE_ICONS } from '../flightLabels';
 import { TrackThumbnail } from './TrackThumbnail';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Props = { entry: LogbookEntry; onPress(): void; onDelete(): void };
 
 export function FlightCard({ entry, onPress, onDelete }: Props): ReactElement {
@@ -25,7 +27,7 @@ export function FlightCard({ entry, onPress, onDelete }: Props): ReactElement {
   const hasDistance = entry.distanceNm !== null && !isNarrow;
   const details = joinDetails(
     formatDate(entry.departedAt, 'day'),
-    hasDistance && formatDistance(entry.distanceNm, 0).text
+    hasDistance && formatDistance(entry.distanceNm, 0).text.replace(' ', NO_BREAK_SPACE)
   );
   return (
     <Touchable

@@ -10,16 +10,24 @@ import { createQuantity } from '@/services/formatting/quantity';
 import { RECENT_DAY_COUNT } from '@/services/logbook/countedFlights';
 import type { LogbookTotals } from '@/services/logbook/logbookQueries';
 
+const DAY_COLORS = {
+  background: 'accent',
+  color: 'onAccent',
+  secondaryColor: 'accentTint',
+} as const;
+/** The night accent is light, and would glare as a whole card. */
+const NIGHT_COLORS = { background: 'accentTint', color: 'text', secondaryColor: 'accent' } as const;
+
 type Props = { totals: LogbookTotals };
 
 export function TotalsCard({ totals }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   const { formatHoursMinutes, formatNumber } = useFormatter();
-  const appearance = { color: 'onAccent', secondaryColor: 'accentTint' } as const;
+  const { background, ...appearance } = isNight ? NIGHT_COLORS : DAY_COLORS;
   const recentUnit = t('logbook.list.landingUnit', { count: totals.recentLandings });
   return (
-    <Card style={[styles.card, { backgroundColor: colors.accent }]}>
+    <Card style={[styles.card, { backgroundColor: colors[background] }]}>
       <Readout
         {...appearance}
         label={t('logbook.field.flightTime')}
