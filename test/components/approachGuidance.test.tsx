@@ -34,6 +34,12 @@ test('the actual vertical speed follows the descent', async () => {
   expect(screen.getByLabelText('Actual VS: −480 fpm')).toBeOnTheScreen();
 });
 
+test('past the threshold, no vertical speed is required', async () => {
+  await sendFinalFix(await renderApproach(), { distanceNm: -0.2 });
+
+  expect(screen.getByLabelText('Required VS: —')).toBeOnTheScreen();
+});
+
 test('left of the centreline, the needle is drawn to the right', async () => {
   await sendFinalFix(await renderApproach(), { distanceNm: 5, rightNm: -0.2 });
 

@@ -16,6 +16,7 @@ export function useGuidanceQuantities(): GuidanceQuantities {
   const formatter = useFormatter();
   const guidance = useGuidance((state) => state);
   const heightStep = HEIGHT_STEPS[formatter.units.altitude];
+  const isPastThreshold = guidance.status === 'pastThreshold';
 
   function formatPathError(pathErrorFt: number | null): Quantity {
     if (pathErrorFt === null) return formatter.formatAltitude(null);
@@ -29,7 +30,9 @@ export function useGuidanceQuantities(): GuidanceQuantities {
     distance: formatter.formatDistance(guidance.distanceToThresholdNm),
     height: formatter.formatAltitude(guidance.heightFt, heightStep),
     path: formatPathError(guidance.pathErrorFt),
-    requiredVs: formatter.formatVerticalSpeed(guidance.requiredVerticalSpeedFpm),
+    requiredVs: formatter.formatVerticalSpeed(
+      isPastThreshold ? null : guidance.requiredVerticalSpeedFpm
+    ),
     speed: formatter.formatSpeed(guidance.groundSpeedKt),
   };
 }
