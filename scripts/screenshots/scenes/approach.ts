@@ -27,6 +27,10 @@ export const scenes: Scene[] = [
         .waitFor();
       await capture('airports');
       await page.getByTestId('approach-search').fill('qqqq');
+      await page
+        .getByTestId(/^approach-airport-[A-Z]/)
+        .first()
+        .waitFor({ state: 'detached' });
       await capture('no-results');
 
       await openRunwayPicker(page, 'EDDS');
@@ -77,6 +81,9 @@ export const scenes: Scene[] = [
       await page.getByTestId('back').click();
       await flyFinal(page, { distanceNm: 6, abovePathFt: 120, rightNm: 0.2 });
       await acknowledgeWarnings(page);
+      await page.getByTestId('marker-airport-EDDS').waitFor();
+      await page.getByTestId('airspace-coverage').waitFor({ state: 'detached' });
+      await page.getByTestId('airspace-loading').waitFor({ state: 'detached' });
       await capture('on-final');
       await flyFinal(page, POSITIONS.low);
       await capture('low');

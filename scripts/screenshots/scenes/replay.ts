@@ -29,6 +29,7 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await clickVisible(page, 'tab-logbook', 'flight-sample-1', 'replay-flight');
       await pressScrubBar(page, 0.5);
+      await page.getByTestId('marker-airport-EDFM').filter({ visible: true }).first().waitFor();
       await capture('cross-country');
       await clickVisible(page, 'replay-play');
       await page.mouse.move((page.viewportSize()?.width ?? 0) * 0.7, 200);
@@ -60,6 +61,7 @@ export const scenes: Scene[] = [
       await pressScrubBar(page, 0.42);
       await capture('gap');
       await clickVisible(page, 'back', 'landing-0');
+      await page.getByTestId('debrief-no-heights').waitFor();
       await capture('debrief-no-altitude');
       await clickVisible(page, 'back', 'back');
 
@@ -69,6 +71,7 @@ export const scenes: Scene[] = [
         createCrossCountry(1).filter((_, index) => index % 20 === 0)
       );
       await clickVisible(page, 'landing-0');
+      await page.getByTestId('debrief-tooSparse').waitFor();
       await capture('debrief-sparse');
       await clickVisible(page, 'back', 'back');
 
@@ -79,6 +82,7 @@ export const scenes: Scene[] = [
         generateCircuitFlight(circuitOptions).map(toTrackPoint)
       );
       await clickVisible(page, 'landing-0');
+      await page.getByTestId('debrief-notSurveyed').waitFor();
       await capture('debrief-not-surveyed');
     },
   },
