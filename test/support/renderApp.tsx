@@ -29,12 +29,14 @@ export function createTestServices({
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
-/** The tab navigator updates its state 32 ms after a change of tab. */
-const PENDING_TIMER_MS = 40;
-
 /** Lets queued database calls and the renders that they cause finish. */
 export async function flushPendingWork() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, PENDING_TIMER_MS)));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+}
+
+/** The tab navigator updates its state 32 ms after it has shown a tab. */
+async function waitForTabNavigator() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 40)));
 }
 
 /** Renders the whole app, past onboarding unless `settings` says otherwise. */
@@ -45,6 +47,7 @@ export async function renderApp(services = createTestServices(), settings: Parti
     expect(screen.queryAllByTestId(/^(tab-map|onboarding)$/)).not.toHaveLength(0);
   });
   await flushPendingWork();
+  await waitForTabNavigator();
   return services;
 }
 
@@ -69,6 +72,7 @@ export async function sendFix(services: TestServices, overrides: Partial<Fix> = 
 export async function pressByTestId(testId: string) {
   fireEvent.press(await screen.findByTestId(testId));
   await flushPendingWork();
+  if (testId.startsWith('tab-')) await waitForTabNavigator();
 }
 
 export async function pressByText(text: string | RegExp) {
