@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type ColorToken, FONTS } from '@/constants/theme';
+import type { ColorToken } from '@/constants/theme';
 import { createQuantity, type Quantity } from '@/services/formatting/quantity';
 
 import { AppText } from './ui/AppText';
@@ -40,14 +40,15 @@ export function Readout({
         {label}
       </AppText>
       <AppText
+        variant="readout"
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[styles.value, { fontSize }]}
+        style={{ fontSize }}
         testID={testID}>
         {value}
         {unit !== '' && (
-          <AppText color={secondaryColor} style={styles.unit}>
+          <AppText variant="readoutUnit" color={secondaryColor}>
             {HAIR_SPACE + unit}
           </AppText>
         )}
@@ -60,6 +61,4 @@ const HAIR_SPACE = '\u200A';
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
-  value: { fontFamily: FONTS.bold, fontVariant: ['tabular-nums'], letterSpacing: -0.4 },
-  unit: { fontSize: 12, lineHeight: undefined, letterSpacing: 0 },
 });

@@ -36,5 +36,7 @@ const styles = StyleSheet.create({
     letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
+  readout: { fontFamily: FONTS.bold, fontVariant: ['tabular-nums'], letterSpacing: -0.4 },
+  readoutUnit: { fontFamily: FONTS.regular, fontSize: 12, letterSpacing: 0 },
   mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 20 },
 });
