@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_THEME } from '@/constants/theme';
-import { getMapLayer, getMapScene, longPressMap, moveMapCamera, pressMap } from '@/test/fakes/FakeMapRenderer';
+import {
+  getMapLayer,
+  getMapScene,
+  longPressMap,
+  moveMapCamera,
+  pressMap,
+} from '@/test/fakes/FakeMapRenderer';
 import {
   createTestServices,
   flushPendingWork,

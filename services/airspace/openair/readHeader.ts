@@ -45,7 +45,9 @@ export function readHeader(headerLines: string[]): Pick<AirspaceFile, 'credit' |
     )
     .filter((comment) => /[a-z]{3}/i.test(comment));
   const creditLines = comments.filter((comment) => CREDIT_PATTERN.test(comment));
-  const effectiveLines = comments.filter((comment) => /effective|valid from|^source:/i.test(comment));
+  const effectiveLines = comments.filter((comment) =>
+    /effective|valid from|^source:/i.test(comment)
+  );
   return {
     credit: (creditLines.length > 0 ? creditLines : comments).slice(0, 2).join('\n') || null,
     publishedAt: findDate(effectiveLines) ?? findDate(comments),
