@@ -21,5 +21,5 @@ test('a real flight replayed through the location source is logged as LSZQ to LS
   await pressByTestId('tab-logbook');
 
   expect(await screen.findByText('LSZQ → LSZS')).toBeOnTheScreen();
-  expect(screen.getByText('1 landing')).toBeOnTheScreen();
+  expect(screen.getByTestId('logbook-landings')).toHaveTextContent('1');
 });
