@@ -1,5 +1,6 @@
 import { AppRoot } from '@/app/AppRoot';
 import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Preview } from './createPreview';
 import { DevPanel } from './panel/DevPanel';
@@ -18,9 +19,13 @@ export function PreviewRoot({ preview }: Props): ReactElement {
   }, [preview]);
 
   return (
-    <>
+    <View style={styles.column}>
       {preview.hasPanel && <DevPanel preview={preview} />}
       {isPrepared && <AppRoot services={preview.services} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});

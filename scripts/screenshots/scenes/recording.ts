@@ -18,6 +18,7 @@ export const scenes: Scene[] = [
       await page.evaluate(() => window.preview.player.advance(200));
       await page.getByTestId('stop-recording').waitFor();
       await capture('automatic');
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
       await page.evaluate(() => window.preview.player.advance(1800));
       await page.getByTestId('stop-recording').click();
       await page.getByTestId('dialog-confirm').click();
