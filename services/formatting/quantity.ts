@@ -2,11 +2,13 @@ import type { Unit } from '@/types/units';
 
 export const UNKNOWN_TEXT = '—';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** A formatted value and its unit. An unknown value has `UNKNOWN_TEXT` and no unit. */
 export type Quantity = {
   value: string;
   unit: string;
-  /** Both together, for running text. */
+  /** Both together, for running text. A line never breaks between them. */
   text: string;
 };
 
@@ -32,7 +34,7 @@ export const UNIT_SYMBOLS: Record<Unit, string> = {
 };
 
 export function createQuantity(value: string, unit = ''): Quantity {
-  return { value, unit, text: unit ? `${value} ${unit}` : value };
+  return { value, unit, text: unit ? value + NO_BREAK_SPACE + unit : value };
 }
 
 export function isKnown(value: number | null): value is number {

@@ -63,7 +63,9 @@ test('a screen reader steps through the flight and hears the values', async () =
   await renderReplay();
   const scrubBar = screen.getByRole('adjustable');
   fireEvent(scrubBar, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-  expect(scrubBar).toHaveAccessibilityValue({ text: '13:52:25 UTC, 1,025 ft · 95 kt' });
+  expect(scrubBar).toHaveAccessibilityValue({
+    text: '13:52:25\u00A0UTC, 1,025\u00A0ft · 95\u00A0kt',
+  });
 });
 
 test('scrubbing changes only the aircraft and balloon layers of the map', async () => {

@@ -36,15 +36,15 @@ test.each([
 });
 
 test.each([
-  ['formatSpeed', { speed: 'kmh' }, 100, '185 km/h'],
-  ['formatSpeed', { speed: 'mph' }, 100, '115 mph'],
-  ['formatAltitude', { altitude: 'm' }, 10_000, '3,048 m'],
-  ['formatVerticalSpeed', { altitude: 'm' }, -500, '−2.5 m/s'],
-  ['formatDistance', { distance: 'km' }, 10, '18.5 km'],
-  ['formatDistance', { distance: 'SM' }, 100, '115 SM'],
-  ['formatRunwayLength', { runwayLength: 'ft' }, 1000, '3,281 ft'],
-  ['formatPressure', { pressure: 'inHg' }, 1013.25, '29.92 inHg'],
-  ['formatTemperature', { temperature: 'F' }, -40, '−40 °F'],
+  ['formatSpeed', { speed: 'kmh' }, 100, '185\u00A0km/h'],
+  ['formatSpeed', { speed: 'mph' }, 100, '115\u00A0mph'],
+  ['formatAltitude', { altitude: 'm' }, 10_000, '3,048\u00A0m'],
+  ['formatVerticalSpeed', { altitude: 'm' }, -500, '−2.5\u00A0m/s'],
+  ['formatDistance', { distance: 'km' }, 10, '18.5\u00A0km'],
+  ['formatDistance', { distance: 'SM' }, 100, '115\u00A0SM'],
+  ['formatRunwayLength', { runwayLength: 'ft' }, 1000, '3,281\u00A0ft'],
+  ['formatPressure', { pressure: 'inHg' }, 1013.25, '29.92\u00A0inHg'],
+  ['formatTemperature', { temperature: 'F' }, -40, '−40\u00A0°F'],
 ] as const)('%s converts to %j', (method, units, baseValue, expectedText) => {
   expect(createTestFormatter(units)[method](baseValue).text).toBe(expectedText);
 });
@@ -54,15 +54,15 @@ test('numbers use the separators of the locale', () => {
 });
 
 test('a negative value that rounds to zero has no sign', () => {
-  expect(formatter.formatTemperature(-0.2).text).toBe('0 °C');
+  expect(formatter.formatTemperature(-0.2).text).toBe('0\u00A0°C');
 });
 
 test('an altimeter setting has no group separator', () => {
-  expect(formatter.formatPressure(1018).text).toBe('1018 hPa');
+  expect(formatter.formatPressure(1018).text).toBe('1018\u00A0hPa');
 });
 
 test('altitude rounds to the given step', () => {
-  expect(formatter.formatAltitude(3246, 10).text).toBe('3,250 ft');
+  expect(formatter.formatAltitude(3246, 10).text).toBe('3,250\u00A0ft');
 });
 
 test.each([
@@ -75,9 +75,9 @@ test.each([
 });
 
 test.each([
-  [7.2, '7 min'],
-  [59.6, '1:00 h'],
-  [130, '2:10 h'],
+  [7.2, '7\u00A0min'],
+  [59.6, '1:00\u00A0h'],
+  [130, '2:10\u00A0h'],
 ])('a duration of %d minutes reads %s', (durationMin, expectedText) => {
   expect(formatter.formatDuration(durationMin).text).toBe(expectedText);
 });
