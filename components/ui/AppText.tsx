@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorToken, FONTS, MAX_FONT_SCALE } from '@/constants/theme';
@@ -8,7 +9,19 @@ export type TextVariant = keyof typeof styles;
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorToken };
 
-export function AppText({ variant = 'body', color, style, ...textProps }: Props): ReactElement {
+/** iOS capitalises by English rules, which drop the dot of the Turkish İ. */
+function LabelContent({ text }: { text: string }): string {
+  const { i18n } = useTranslation();
+  return i18n.language === 'tr' ? text.replaceAll('i', 'İ') : text;
+}
+
+export function AppText({
+  variant = 'body',
+  color,
+  style,
+  children,
+  ...textProps
+}: Props): ReactElement {
   const { colors } = useTheme();
   const defaultColor = variant === 'label' || variant === 'caption' ? 'secondaryText' : 'text';
   // iOS scales the font but not the line height, finds that no size fits, and falls to 4 pt.
@@ -17,8 +30,13 @@ export function AppText({ variant = 'body', color, style, ...textProps }: Props)
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles[variant], { color: colors[color ?? defaultColor] }, style, fittingStyle]}
-      {...textProps}
-    />
+      {...textProps}>
+      {variant === 'label' && typeof children === 'string' ? (
+        <LabelContent text={children} />
+      ) : (
+        children
+      )}
+    </Text>
   );
 }
 
