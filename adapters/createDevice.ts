@@ -4,7 +4,7 @@ import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'exp
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
 
 import type { Device } from '@/services/device/Device';
 
@@ -32,6 +32,13 @@ export function createDevice(): Device {
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+    onBackButton(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
       });
       return () => subscription.remove();
     },

@@ -1,15 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+
+import { useServices } from '@/providers/ServicesContext';
 
 /** While `isActive`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useBackButton(isActive: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
+  const { device } = useServices();
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isActive) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
-    return () => subscription.remove();
-  }, [isActive]);
+    if (isActive) return device.onBackButton(() => handleBack());
+  }, [device, isActive]);
 }

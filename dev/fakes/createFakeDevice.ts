@@ -6,11 +6,16 @@ export type FakeDevice = Device & {
   /** URLs that the app opened; `app-settings:` stands for the system settings. */
   openedUrls: string[];
   enterForeground(): void;
+  pressBackButton(): void;
+  /** Changes the language as the system settings do: the app then returns to the foreground. */
+  changeLanguage(languageTag: string): void;
 };
 
-export function createFakeDevice(languageTag: string): FakeDevice {
+export function createFakeDevice(initialLanguageTag: string): FakeDevice {
   const foregroundEvents = createEmitter();
   const openedUrls: string[] = [];
+  let languageTag = initialLanguageTag;
+  let backListeners: (() => void)[] = [];
   let wakeLockCount = 0;
   return {
     appVersion: '1.0.0',
@@ -28,8 +33,19 @@ export function createFakeDevice(languageTag: string): FakeDevice {
     openUrl: (url) => void openedUrls.push(url),
     hideSplashScreen: () => undefined,
     onForeground: foregroundEvents.subscribe,
+    onBackButton(listener) {
+      backListeners.push(listener);
+      return () => {
+        backListeners = backListeners.filter((other) => other !== listener);
+      };
+    },
     isScreenAwake: () => wakeLockCount > 0,
     openedUrls,
     enterForeground: foregroundEvents.emit,
+    pressBackButton: () => backListeners.at(-1)?.(),
+    changeLanguage(newLanguageTag) {
+      languageTag = newLanguageTag;
+      foregroundEvents.emit();
+    },
   };
 }

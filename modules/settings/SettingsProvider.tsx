@@ -10,6 +10,7 @@ import { createFormatter } from '@/services/formatting/Formatter';
 import { findFormatLocale } from '@/services/localization/resolveLanguage';
 
 import { createSettingsStore, SettingsStoreProvider, useSettings } from './settingsStore';
+import { useDeviceLanguageTags } from './useDeviceLanguageTags';
 import { useLanguage } from './useLanguage';
 
 /** Provides the settings, and the theme, language and formatter that follow from them. */
@@ -25,9 +26,9 @@ export function SettingsProvider({ children }: PropsWithChildren): ReactElement 
 }
 
 function AppliedSettings({ children }: PropsWithChildren): ReactElement {
-  const { device } = useServices();
   const { t, i18n } = useTranslation();
   const language = useLanguage();
+  const locale = findFormatLocale(language, useDeviceLanguageTags());
   const units = useSettings((state) => state.units);
   const themeChoice = useSettings((state) => state.theme);
   const systemScheme = useColorScheme();
@@ -40,14 +41,14 @@ function AppliedSettings({ children }: PropsWithChildren): ReactElement {
   const formatter = useMemo(
     () =>
       createFormatter({
-        locale: findFormatLocale(language, device.getLanguageTags()),
+        locale,
         units,
         durationSymbols: {
           hour: t('common.duration.hourUnit'),
           minute: t('common.duration.minuteUnit'),
         },
       }),
-    [device, language, units, t]
+    [locale, units, t]
   );
 
   return (

@@ -14,4 +14,6 @@ export type Device = {
   hideSplashScreen(): void;
   /** Calls `listener` each time that the app returns to the foreground. */
   onForeground(listener: () => void): Unsubscribe;
+  /** Until unsubscribed, Android's back button calls the newest listener instead of navigating. */
+  onBackButton(listener: () => void): Unsubscribe;
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createTestServices,
@@ -60,6 +60,20 @@ test('the app starts in the language of the phone', async () => {
   await renderSettings(createTestServices({ languageTag: 'de-DE' }));
 
   expect(screen.getByText('Sprache')).toBeOnTheScreen();
+});
+
+test('the running app follows a change of the phone language', async () => {
+  const { device } = await renderSettings();
+
+  await act(async () => device.changeLanguage('de-DE'));
+
+  expect(screen.getByText('Sprache')).toBeOnTheScreen();
+});
+
+test('a Turkish label keeps the dot of a capital i', async () => {
+  await renderSettings(createTestServices({ languageTag: 'tr-TR' }));
+
+  expect(screen.getByText('Bİrİmler')).toHaveStyle({ textTransform: 'uppercase' });
 });
 
 test('a change of language applies at once', async () => {

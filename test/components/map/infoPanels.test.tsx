@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { toScreenPoint } from '@/aviation/mercator';
 
@@ -92,12 +91,10 @@ test('a press where there is no symbol and no airspace leaves the controls in pl
 });
 
 test('the back button closes the panel', async () => {
-  await renderApp();
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { device } = await renderApp();
   await longPressMap(STUTTGART);
-  const [, handleBackPress] = addEventListener.mock.lastCall!;
 
-  await act(async () => (handleBackPress as () => boolean)());
+  await act(async () => device.pressBackButton());
 
   expect(screen.queryByTestId('point-panel')).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { createDevice } from '@/adapters/createDevice';
 import { createNetworkStatus } from '@/adapters/createNetworkStatus';
@@ -34,6 +34,17 @@ test('only the active state counts as the foreground', () => {
   reportState('active');
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a back button listener consumes the press', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  createDevice().onBackButton(listener);
+  const reportPress = addEventListener.mock.lastCall![1] as () => boolean;
+
+  const isConsumed = reportPress();
+
+  expect([isConsumed, listener.mock.calls.length]).toEqual([true, 1]);
 });
 
 test.each([
