@@ -15,6 +15,7 @@ import { createSpeechOutput } from '@/adapters/speech/createSpeechOutput';
 import { createTileSource } from '@/adapters/tiles/createTileSource';
 import { createWatchInbox } from '@/adapters/watch/createWatchInbox';
 import { createWeatherSource } from '@/adapters/weather/createWeatherSource';
+import { withReloadOnNewActivity } from '@/adapters/withReloadOnNewActivity';
 import { AppRoot } from '@/app/AppRoot';
 import { runRecordingTask } from '@/services/recording/runRecordingTask';
 import type { Services } from '@/services/Services';
@@ -43,4 +44,4 @@ const services: Services = {
 defineLocationTask((fixes) => runRecordingTask(services, fixes));
 
 void preventAutoHideAsync();
-registerRootComponent(() => createElement(AppRoot, { services }));
+registerRootComponent(withReloadOnNewActivity(() => createElement(AppRoot, { services })));
