@@ -1,65 +1,74 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_MARGIN, SIDE_PANEL_WIDTH } from '@/constants/theme';
-import { ShowToastProvider, type Toast } from '@/providers/ToastContext';
+import { CONTROL_SIZE, PAGE_MARGIN } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { ShowToastProvider, type Toast, ToastOutletContext } from '@/providers/ToastContext';
 
-import { Notice } from './Notice';
+import { ToastNotice } from './ToastNotice';
 
 const TOAST_DURATION_MS = 6_000;
-/** A plain confirmation covers the map's toolbar, so it leaves sooner. */
 const CONFIRMATION_DURATION_MS = 3_000;
-const TAB_BAR_CLEARANCE = 68;
+const HEADER_HEIGHT = CONTROL_SIZE + 20;
 
+/** Holds the current toast, and shows it on a screen that has no `ToastOutlet`. */
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [outletCount, setOutletCount] = useState(0);
+  const dismissToast = useCallback(() => setToast(null), []);
+  const registerOutlet = useCallback(() => {
+    setOutletCount((count) => count + 1);
+    return () => setOutletCount((count) => count - 1);
+  }, []);
+  const outletState = useMemo(
+    () => ({ toast, dismissToast, registerOutlet }),
+    [toast, dismissToast, registerOutlet]
+  );
 
   useEffect(() => {
     if (!toast) return;
     const isConfirmation = toast.tone === 'success' && !toast.action;
     const timer = setTimeout(
-      () => setToast(null),
+      dismissToast,
       isConfirmation ? CONFIRMATION_DURATION_MS : TOAST_DURATION_MS
     );
     return () => clearTimeout(timer);
-  }, [toast]);
-
-  function runAction(): void {
-    toast?.action?.onPress();
-    setToast(null);
-  }
+  }, [toast, dismissToast]);
 
   return (
     <ShowToastProvider value={setToast}>
-      {children}
-      {toast && (
-        <View style={[styles.row, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-          <View style={[styles.toast, !toast.action && styles.passThrough]}>
-            <Notice
-              isFloating
-              tone={toast.tone === 'error' ? 'warning' : 'normal'}
-              icon={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
-              title={toast.message}
-              action={toast.action && { label: toast.action.label, onPress: runAction }}
-              testID="toast"
-            />
-          </View>
-        </View>
+      <ToastOutletContext value={outletState}>{children}</ToastOutletContext>
+      {toast && outletCount === 0 && (
+        <DefaultToastPosition>
+          <ToastNotice toast={toast} onDismiss={dismissToast} />
+        </DefaultToastPosition>
       )}
     </ShowToastProvider>
   );
 }
 
+/** Below a screen's header, and clear of a `BottomPanel` at the bottom or at the side. */
+function DefaultToastPosition({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isWide } = useWindowLayout();
+  const frame = { top: insets.top + HEADER_HEIGHT, right: insets.right + PAGE_MARGIN };
+  return (
+    <View style={[styles.position, frame, isWide ? styles.besidePanel : styles.fullWidth]}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: { width: '100%', maxWidth: SIDE_PANEL_WIDTH },
-  passThrough: { pointerEvents: 'none' },
+  position: { position: 'absolute', pointerEvents: 'box-none' },
+  fullWidth: { left: PAGE_MARGIN, alignItems: 'center' },
+  besidePanel: { left: '58%', alignItems: 'flex-end' },
 });
