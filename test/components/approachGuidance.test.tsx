@@ -47,6 +47,16 @@ test('left of the centreline, the needle is drawn to the right', async () => {
   expect(transform[0].translateX).toBeGreaterThan(20);
 });
 
+test.each([
+  [-0.218, 'Centreline: fly right, 1 dot'],
+  [-0.306, 'Centreline: fly right, 1.4 dots'],
+  [0.437, 'Centreline: fly left, 2 dots'],
+])('an offset of %f NM at 5 NM is read out as "%s"', async (rightNm, expectedName) => {
+  await sendFinalFix(await renderApproach(), { distanceNm: 5, rightNm });
+
+  expect(screen.getByTestId('lateral-bar')).toHaveAccessibleName(expectedName);
+});
+
 test('below the path, the needle is drawn towards the top', async () => {
   await sendFinalFix(await renderApproach(), { distanceNm: 5, abovePathFt: -300 });
 

@@ -73,7 +73,8 @@ export function DeviationBar({ axis, length, thickness, testID }: Props): ReactE
     if (dots === null) return t('approach.needle.unavailable');
     if (Math.abs(dots) < CENTRED_MAX_DOTS) return t('approach.needle.centred');
     const key = DIRECTION_KEYS[axis][dots > 0 ? 'positive' : 'negative'];
-    return t(key, { dots: formatNumber(Math.abs(dots), 1) });
+    const count = Math.round(Math.abs(dots) * 10) / 10;
+    return t(key, { count, dots: formatNumber(count, Number.isInteger(count) ? 0 : 1) });
   }
 
   return (
