@@ -2,13 +2,17 @@ import type { GeoBounds } from './geo';
 import type { EpochMs } from './time';
 import type { Units } from './units';
 
-/** `TMA` stands for all controlled airspace outside control zones, CTAs and airways included. */
+/**
+ * `TMA` stands for all controlled airspace outside control zones, CTAs and airways included.
+ * `reserved` is a temporary reserved, temporary segregated or cross-border area (TRA, TSA, CBA).
+ */
 export const AIRSPACE_KINDS = [
   'CTR',
   'TMA',
   'prohibited',
   'restricted',
   'danger',
+  'reserved',
   'RMZ',
   'TMZ',
   'other',

@@ -1,6 +1,7 @@
 import type { Airspace, AirspaceKind, IcaoClass } from '@/types/airspace';
 
-const WARNED_KINDS: AirspaceKind[] = ['CTR', 'prohibited', 'restricted', 'danger'];
+/** Activation times are unknown, so an area that can be activated counts as active. */
+const WARNED_KINDS: AirspaceKind[] = ['CTR', 'prohibited', 'restricted', 'danger', 'reserved'];
 
 /** A VFR flight may enter class E, F and G without a clearance. */
 export function isClearanceClass(icaoClass: IcaoClass | null): boolean {

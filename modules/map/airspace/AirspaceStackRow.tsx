@@ -38,7 +38,7 @@ export function AirspaceStackRow({ airspace }: Props): ReactElement {
   const details = [
     formatCategory(airspace, t),
     airspace.frequencyMhz?.toFixed(3),
-    airspace.isByNotam && t('airspace.stack.seeNotam'),
+    (airspace.isByNotam || airspace.kind === 'reserved') && t('airspace.stack.seeNotam'),
   ];
   return (
     <View style={styles.row} testID="airspace-stack-row">

@@ -29,6 +29,7 @@ export const AIRSPACE_STYLES: Record<AirspaceKind, AirspaceStyle> = {
   prohibited: { ...RESTRICTED, edgeWidth: 2, fillOpacity: 0.13 },
   restricted: RESTRICTED,
   danger: { ...RESTRICTED, ...DASHED },
+  reserved: { ...RESTRICTED, isDashed: true },
   RMZ: { ...CONTROLLED, ...DASHED, fillOpacity: 0.08 },
   TMZ: { ...CONTROLLED, ...DASHED, ...GREY, edgeWidth: 1.5 },
   other: { ...CONTROLLED, ...GREY, edgeWidth: 1, hasBand: false },

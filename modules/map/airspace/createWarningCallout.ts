@@ -7,6 +7,7 @@ const SPOKEN_KINDS: Partial<Record<AirspaceKind, string>> = {
   prohibited: 'Prohibited area',
   restricted: 'Restricted area',
   danger: 'Danger area',
+  reserved: 'Reserved airspace',
 };
 
 /** Callouts are English in every language. The name is left out: it is often a string of codes. */

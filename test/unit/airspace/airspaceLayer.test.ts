@@ -57,6 +57,15 @@ describe('label candidates', () => {
     expect(createLabelCandidates(shapes, VIEW, colors)[0].id).toBe('airspace-lower');
   });
 
+  test.each([
+    ['EPTSA07', 'TSA'],
+    ['Gaisberg', 'TRA'],
+  ])('the reserved airspace %s is labelled %s', (name, code) => {
+    const shapes = buildShapes([createAirspace({ kind: 'reserved', name })]);
+    const [{ content }] = createLabelCandidates(shapes, VIEW, colors);
+    expect(content.props).toMatchObject({ texts: { code } });
+  });
+
   test('an airspace smaller than its label has none', () => {
     expect(createLabelCandidates(buildShapes([createAirspace()], 7), VIEW, colors)).toEqual([]);
   });

@@ -63,6 +63,10 @@ describe('an entry is predicted', () => {
     expect(getMinutesToEntry({ kind: 'other' })).toBeCloseTo(3, 1);
   });
 
+  test('for a TRA or TSA', () => {
+    expect(getMinutesToEntry({ kind: 'reserved', icaoClass: null })).toBeCloseTo(3, 1);
+  });
+
   test('without an altitude', () => {
     expect(getMinutesToEntry(TMA, { altMslFt: null })).toBeCloseTo(3, 1);
   });

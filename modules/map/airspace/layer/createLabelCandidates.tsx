@@ -15,6 +15,7 @@ const MIN_LABELLED_SIZE_PT = 44;
 const MAX_LABELLED_AIRSPACE_COUNT = 30;
 /** A designator such as ED-R132 or CYR139, or the abbreviation of a parachuting area. */
 const DESIGNATOR_PATTERN = /^(([A-Z]{2}-?)?[PRD]-?\d\w{0,4}|PARA)\b/;
+const RESERVED_CODE_PATTERN = /(TSA|CBA)(?![A-Z])/;
 
 /** D alone would read as class D. */
 const SPECIAL_USE_CODES: Partial<Record<AirspaceKind, string>> = {
@@ -26,6 +27,7 @@ const SPECIAL_USE_CODES: Partial<Record<AirspaceKind, string>> = {
 function getLabelCode({ kind, icaoClass, name }: Airspace): string {
   const specialUseCode = SPECIAL_USE_CODES[kind];
   if (specialUseCode) return DESIGNATOR_PATTERN.exec(name)?.[0] ?? specialUseCode;
+  if (kind === 'reserved') return RESERVED_CODE_PATTERN.exec(name)?.[0] ?? 'TRA';
   if (kind === 'RMZ' || kind === 'TMZ') return kind;
   return icaoClass ?? (kind === 'other' ? '' : kind);
 }
