@@ -2,7 +2,12 @@
   android:layout_width="match_parent"
   android:layout_height="match_parent"
   android:background="@android:color/black"
-  android:fillViewport="true">
+  android:fillViewport="true"
+  android:focusable="true"
+  android:focusableInTouchMode="true">
+
+  <!-- The crown scrolls only a view that has the focus. -->
+  <requestFocus />
 
   <LinearLayout
     android:layout_width="match_parent"
