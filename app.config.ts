@@ -1,10 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { ExpoConfig } from 'expo/config';
 
 import { common } from './locales/en.json';
 import { version } from './package.json';
+import { readLocales } from './plugins/readLocales';
 
 const APPLICATION_ID = 'app.flarepath';
 const BRAND_COLOR = '#852C3A';
@@ -14,17 +12,14 @@ const BRAND_COLOR = '#852C3A';
 const UNUSED_MOTION_PURPOSE = 'Flarepath does not read motion or fitness activity.';
 const UNUSED_HEALTH_UPDATE_PURPOSE = 'Flarepath does not write to Health.';
 
-/** Returns the iOS permission prompts of every file in locales/. Android words its own. */
+/** Returns the iOS permission prompts in every language. Android words its own. */
 function readPermissionPrompts(): ExpoConfig['locales'] {
-  const directory = path.join(__dirname, 'locales');
-  const entries = readdirSync(directory).map((fileName) => {
-    const language = path.basename(fileName, '.json');
-    const { permissions } = JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).common;
+  const entries = readLocales(__dirname).map(({ appleLanguage, texts }) => {
     const ios = {
-      NSLocationWhenInUseUsageDescription: permissions.location,
-      NSHealthShareUsageDescription: permissions.health,
+      NSLocationWhenInUseUsageDescription: texts.common.permissions.location,
+      NSHealthShareUsageDescription: texts.common.permissions.health,
     };
-    return [language === 'zh' ? 'zh-Hans' : language, { ios }];
+    return [appleLanguage, { ios }];
   });
   return Object.fromEntries(entries);
 }
@@ -43,6 +38,22 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // `pod install` appends the libraries' reasons, and adds this file to the watch target too.
+    // A second manifest in native/apple-watch/ would fail the build as a duplicate output.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+        },
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+          NSPrivacyAccessedAPITypeReasons: ['C617.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -100,12 +111,13 @@ const config: ExpoConfig = {
         background: false,
       },
     ],
-    'react-native-health-connect',
+    './plugins/withPrivacyPolicyActivity',
     '@react-native-community/datetimepicker',
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     './plugins/withRequiredMapsKey',
     './plugins/withRequiredAirspace',
     ['@bacons/apple-targets', { root: './native' }],
+    './plugins/withKnownRegions',
     './plugins/withWearApp',
     './plugins/withTileUserAgent',
     './plugins/withBackupRules',

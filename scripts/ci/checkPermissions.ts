@@ -5,9 +5,12 @@ import { readFileSync } from 'node:fs';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { readLocales } from '@/plugins/readLocales';
 import { USER_DATABASE_NAME } from '@/services/database/openUserDatabase';
 
 import { runCommand } from '../runCommand';
+
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -39,9 +42,7 @@ function readPlist(filePath: string): Record<string, unknown> {
 }
 
 async function checkAndroid(): Promise<void> {
-  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
-    'android/app/src/main/AndroidManifest.xml'
-  );
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(ANDROID_MANIFEST_PATH);
   const permissions = (manifest['uses-permission'] ?? [])
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
@@ -49,12 +50,39 @@ async function checkAndroid(): Promise<void> {
 }
 
 function checkAndroidBackupRules(): void {
-  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+  const manifest = readFileSync(ANDROID_MANIFEST_PATH, 'utf8');
   for (const attribute of ['fullBackupContent', 'dataExtractionRules']) {
     const resource = new RegExp(`android:${attribute}="@(xml/\\w+)"`).exec(manifest)?.[1];
     assert.ok(resource, `The manifest has no android:${attribute}`);
     const rules = readFileSync(`android/app/src/main/res/${resource}.xml`, 'utf8');
     assert.ok(rules.includes(`/${USER_DATABASE_NAME}"`), `${resource} omits ${USER_DATABASE_NAME}`);
+  }
+}
+
+/** Both of Health Connect's privacy policy intents must lead to the policy, and nowhere else. */
+async function checkHealthConnectPolicyLink(): Promise<void> {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+    await AndroidConfig.Manifest.readAndroidManifestAsync(ANDROID_MANIFEST_PATH)
+  );
+  const rationaleActivityNames = (application.activity ?? [])
+    .filter((activity) => JSON.stringify(activity).includes('ACTION_SHOW_PERMISSIONS_RATIONALE'))
+    .map(({ $ }) => $['android:name']);
+  const aliasTargetNames = (application['activity-alias'] ?? []).map(
+    ({ $ }) => $?.['android:targetActivity']
+  );
+  assert.deepEqual(rationaleActivityNames, ['.PrivacyPolicyActivity']);
+  assert.deepEqual(aliasTargetNames, ['.PrivacyPolicyActivity']);
+}
+
+function checkIosPromptTranslations(): void {
+  for (const { appleLanguage, texts } of readLocales('.')) {
+    const filePath = `ios/Flarepath/Supporting/${appleLanguage}.lproj/InfoPlist.strings`;
+    // Expo does not escape the texts, so the pattern also rejects a quotation mark in one.
+    const entries = readFileSync(filePath, 'utf8').matchAll(/^(\w+) = "([^"]+)";$/gm);
+    assert.deepEqual(Object.fromEntries([...entries].map(([, key, text]) => [key, text])), {
+      NSLocationWhenInUseUsageDescription: texts.common.permissions.location,
+      NSHealthShareUsageDescription: texts.common.permissions.health,
+    });
   }
 }
 
@@ -67,11 +95,17 @@ function checkIos(): void {
 
   const entitlements = readPlist('ios/Flarepath/Flarepath.entitlements');
   assert.deepEqual(Object.keys(entitlements), ['com.apple.developer.healthkit']);
+
+  assert.equal(readPlist('ios/Flarepath/PrivacyInfo.xcprivacy').NSPrivacyTracking, false);
 }
 
 runCommand(async () => {
   await checkAndroid();
   checkAndroidBackupRules();
+  await checkHealthConnectPolicyLink();
   checkIos();
-  console.log('Permissions, backup rules, entitlements and background modes are as expected');
+  checkIosPromptTranslations();
+  console.log(
+    'Permissions, prompts, backup rules, entitlements and background modes are as expected'
+  );
 });

@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { readLocales } from '@/plugins/readLocales';
+
 import { runCommand } from '../runCommand';
 
 type Check = { description: string; text: string; expectedStrings: string[] };
@@ -23,6 +25,12 @@ function readXcodeProject(): string {
   const projectName = readdirSync('ios').find((name) => name.endsWith('.xcodeproj'));
   if (!projectName) throw new Error('ios/ has no .xcodeproj directory');
   return readFileSync(path.join('ios', projectName, 'project.pbxproj'), 'utf8');
+}
+
+/** Returns the entries of the project's list `name`, separated by spaces and without quotes. */
+function readXcodeList(name: string): string {
+  const entries = new RegExp(`${name} = \\(([^)]*)\\)`).exec(readXcodeProject())?.[1] ?? '';
+  return entries.replace(/[\s",]+/g, ' ');
 }
 
 function getChecks(): Check[] {
@@ -47,6 +55,17 @@ function getChecks(): Check[] {
         'INFOPLIST_KEY_WKCompanionAppBundleIdentifier = app.flarepath;',
         'PRODUCT_BUNDLE_IDENTIFIER = app.flarepath.watchkitapp;',
       ],
+    },
+    {
+      // A synchronized group puts every file of its directory, such as a string catalog, in the target.
+      description: 'The file groups of the watchOS target',
+      text: readXcodeList('fileSystemSynchronizedGroups'),
+      expectedStrings: ['apple-watch'],
+    },
+    {
+      description: 'The languages of the Xcode project',
+      text: readXcodeList('knownRegions'),
+      expectedStrings: readLocales('.').map(({ appleLanguage }) => ` ${appleLanguage} `),
     },
     {
       description: 'The icon catalogue of the watchOS app',
