@@ -30,12 +30,17 @@ const OVERLAP_CONDITION = `
     (west <= ?4 - 360 AND east >= ?2 - 360)
   )`;
 
+/** ?8 lists the kinds. It also passes every `other` row that `toAirspace` may read as `reserved`. */
+const KIND_CONDITION = `(
+  instr(?8, kind) > 0 OR (kind = 'other' AND (name GLOB '*T[RS]A*' OR name GLOB '*CBA*'))
+)`;
+
 /** ?5 and ?6 are the centre, and ?7 scales longitudes to the length of latitudes. */
 const NEAREST_AIRSPACES_QUERY = `
   SELECT * FROM airspaces JOIN (
     SELECT id, max(0, south - ?5, ?5 - north, ?7 * max(west - ?6, ?6 - east)) AS distanceDeg
     FROM airspaces
-    WHERE ${OVERLAP_CONDITION} AND instr(?8, kind) > 0
+    WHERE ${OVERLAP_CONDITION} AND ${KIND_CONDITION}
     ORDER BY distanceDeg LIMIT ?9
   ) USING (id)`;
 
@@ -108,7 +113,8 @@ export function createAirspaceRepository(databases: Databases): AirspaceReposito
     return rows
       .sort((first, second) => first.distanceDeg - second.distanceDeg)
       .slice(0, limit)
-      .map((row) => toAirspace(row, row.origin));
+      .map((row) => toAirspace(row, row.origin))
+      .filter(({ kind }) => kinds.includes(kind));
   }
 
   async function findAtPosition(position: LatLon): Promise<Airspace[]> {

@@ -8,6 +8,8 @@ import type {
 } from '@/types/airspace';
 import type { GeoBounds } from '@/types/geo';
 
+import { refineOtherKind } from './classifyAirspace';
+
 /** Vertices are stored as integers of this many units per degree, which resolves about 1 m. */
 const UNITS_PER_DEGREE = 100_000;
 
@@ -80,7 +82,8 @@ export function toAirspace(row: AirspaceRow, origin: AirspaceSource['origin']): 
   return {
     id: `${origin}-${row.id}`,
     name,
-    kind,
+    // Release 1.0.0 stored reserved airspace as `other`.
+    kind: refineOtherKind(kind, name),
     icaoClass,
     frequencyMhz,
     isByNotam: row.isByNotam === 1,

@@ -22,6 +22,9 @@ const UNCONTROLLED_KINDS_BY_NAME: [RegExp, AirspaceKind][] = [
 /** Canada has no TMZ by that name, and adds this remark to any kind of airspace. */
 const TRANSPONDER_REMARK_PATTERN = /\b(XPNDR|TRANSPONDER) MAND/i;
 
+/** As a word, or within a European designator such as EPTSA07. */
+const RESERVED_NAME_PATTERN = /\b(TRA|TSA|CBA)(\b|\d|_)|\b[EL][A-Z](TRA|TSA|CBA) ?\d/;
+
 type Evidence = Pick<AirspaceDefinition, 'name' | 'icaoClass' | 'floor'> & {
   /** The kind that the record's type field states, if it has one that is known. */
   statedKind: AirspaceKind | null;
@@ -34,7 +37,7 @@ function findKindByName(patterns: [RegExp, AirspaceKind][], name: string): Airsp
 }
 
 /** Class A to D counts as a CTR or TMA whatever its type, since the map hides `other` by default. */
-export function classifyAirspace({ statedKind, name, icaoClass, floor }: Evidence): AirspaceKind {
+function findKind({ statedKind, name, icaoClass, floor }: Evidence): AirspaceKind {
   const needsClearance = isClearanceClass(icaoClass);
   if (statedKind !== null && !(statedKind === 'other' && needsClearance)) return statedKind;
 
@@ -42,4 +45,13 @@ export function classifyAirspace({ statedKind, name, icaoClass, floor }: Evidenc
   if (needsClearance) return namedKind ?? (isSurface(floor) ? 'CTR' : 'TMA');
   const defaultKind = TRANSPONDER_REMARK_PATTERN.test(name) ? 'TMZ' : 'other';
   return findKindByName(UNCONTROLLED_KINDS_BY_NAME, name) ?? namedKind ?? defaultKind;
+}
+
+/** Returns `reserved` in place of `other` if `name` is that of a TRA, TSA or CBA. */
+export function refineOtherKind(kind: AirspaceKind, name: string): AirspaceKind {
+  return kind === 'other' && RESERVED_NAME_PATTERN.test(name) ? 'reserved' : kind;
+}
+
+export function classifyAirspace(evidence: Evidence): AirspaceKind {
+  return refineOtherKind(findKind(evidence), evidence.name);
 }

@@ -24,6 +24,8 @@ const KINDS_BY_TYPE = new Map<number, AirspaceKind>([
   [5, 'TMZ'],
   [6, 'RMZ'],
   [7, 'TMA'],
+  [8, 'reserved'],
+  [9, 'reserved'],
   [26, 'TMA'],
   [36, 'CTR'],
 ]);

@@ -72,6 +72,11 @@ describe('warning', () => {
     expect(services.speech.spokenTexts).toEqual(['Control zone entered']);
   });
 
+  test('it is given for a TRA', async () => {
+    const services = await renderFlight(createOpenAirRecord({ classCode: 'G', name: 'TRA Test' }));
+    expect(services.speech.spokenTexts).toEqual(['Reserved airspace in 4 minutes']);
+  });
+
   test('it is silent with callouts off', async () => {
     const services = await renderFlight(CTR, { calloutsOn: false });
     expect(services.speech.spokenTexts).toEqual([]);

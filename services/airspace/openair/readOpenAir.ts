@@ -24,6 +24,7 @@ const CODES_BY_KIND: [AirspaceKind, string[]][] = [
   ['prohibited', ['P', 'PROHIBITED']],
   ['restricted', ['R', 'RESTRICTED', 'TFR']],
   ['danger', ['Q', 'DANGER']],
+  ['reserved', ['TRA', 'TSA', 'CBA']],
   ['RMZ', ['RMZ']],
   ['TMZ', ['TMZ']],
   ['other', ['W', 'WAVE', 'GS', 'GSEC', 'GLIDING', 'ASRA', 'FIR', 'UIR', 'FIS']],

@@ -55,6 +55,26 @@ test('a limit keeps the airspace nearest to the centre', async () => {
   expect(getNames(await repository.findInBounds(REGION, { limit: 1 }))).toEqual(['near']);
 });
 
+describe('a TRA that release 1.0.0 stored as "other"', () => {
+  const STORED_AIRSPACES: Partial<Airspace>[] = [
+    { name: 'TRA TESTVILLE', kind: 'other' },
+    { name: 'FIS STRASBOURG', kind: 'other' },
+  ];
+
+  test('is found as reserved airspace', async () => {
+    const repository = await createRepository(STORED_AIRSPACES);
+    expect(await repository.findInBounds(REGION, { kinds: ['reserved'] })).toMatchObject([
+      { name: 'TRA TESTVILLE', kind: 'reserved' },
+    ]);
+  });
+
+  test('is not found as other airspace', async () => {
+    const repository = await createRepository(STORED_AIRSPACES);
+    const airspaces = await repository.findInBounds(REGION, { kinds: ['other'] });
+    expect(getNames(airspaces)).toEqual(['FIS STRASBOURG']);
+  });
+});
+
 test('a search returns only the requested kinds', async () => {
   const repository = await createRepository([{}, { name: 'range', kind: 'danger' }]);
   expect(getNames(await repository.findInBounds(REGION, { kinds: ['danger'] }))).toEqual(['range']);

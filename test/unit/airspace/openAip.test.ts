@@ -22,6 +22,8 @@ test.each([
   [7, 2, 'TMA', 'C'],
   [26, 0, 'TMA', 'A'],
   [0, 2, 'TMA', 'C'],
+  [8, 8, 'reserved', null],
+  [9, 8, 'reserved', null],
   [10, 2, 'other', null],
   [13, 3, 'TMA', 'D'],
   [13, 6, 'other', 'G'],

@@ -37,6 +37,13 @@ test.each([
   ['G', '', 'D213 Range', 'GND', 'danger', 'G'],
   ['G', '', 'RMZ Testville', 'GND', 'RMZ', 'G'],
   ['TMZ', '', 'Testville CTA', '1500 ft', 'TMZ', null],
+  ['UNC', 'TSA', 'Testville', 'GND', 'reserved', null],
+  ['TRA', '', 'Testville', 'GND', 'reserved', null],
+  ['G', '', 'TRA12 Testville', 'GND', 'reserved', 'G'],
+  ['G', '', 'EPTSA07', 'GND', 'reserved', 'G'],
+  ['W', '', 'CBA 1 Testville', 'GND', 'reserved', null],
+  ['R', '', 'ED-R201 TRA', 'GND', 'restricted', null],
+  ['G', '', 'TRAUNSTEIN ULTRA', 'GND', 'other', 'G'],
   ['W', '', 'Wave', '1500 ft', 'other', null],
   ['XYZ', '', 'Unknown', 'GND', 'other', null],
 ])('AC %s, AY "%s", "%s" from %s is %s', async (classCode, type, name, floor, kind, icaoClass) => {
