@@ -16,6 +16,7 @@ import { FlightDetailScreen } from '../screens/FlightDetailScreen';
 import { FlightEditScreen } from '../screens/FlightEditScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { MapSettingsScreen } from '../screens/MapSettingsScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReplayScreen } from '../screens/ReplayScreen';
 import { WatchSettingsScreen } from '../screens/WatchSettingsScreen';
 import { WeatherDetailScreen } from '../screens/WeatherDetailScreen';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="WatchSettings" component={WatchSettingsScreen} />
         <Stack.Screen name="MapSettings" component={MapSettingsScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

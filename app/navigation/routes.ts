@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EpochMs } from '@/types/time';
 
 export type TabRoutes = {
-  Map: { opensSearch?: boolean } | undefined;
+  Map: { opensSearch?: boolean; opensNearest?: boolean } | undefined;
   Logbook: undefined;
   Planning: undefined;
   Settings: undefined;
@@ -16,7 +16,8 @@ export type StackRoutes = {
   FlightDetail: { flightId: string };
   /** Without `flightId`, it adds a flight by hand. */
   FlightEdit: { flightId?: string };
-  Replay: { flightId: string };
+  /** `startAt` is the time at which the replay opens. */
+  Replay: { flightId: string; startAt?: EpochMs };
   /** `landingAt` is the time of the flight event to show. */
   Debrief: { flightId: string; landingAt: EpochMs };
   ApproachSetup: { airportIdent?: string };
@@ -28,6 +29,7 @@ export type StackRoutes = {
   WatchSettings: undefined;
   MapSettings: undefined;
   Legal: undefined;
+  Privacy: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

@@ -11,6 +11,7 @@ import { HealthPermissionCard } from '@/modules/health/HealthPermissionCard';
 import { LocationPermissionCard } from '@/modules/position/LocationPermissionCard';
 import { Disclaimers } from '@/modules/settings/Disclaimers';
 import { LanguageRow } from '@/modules/settings/LanguageRow';
+import { PrivacyPolicyButton } from '@/modules/settings/privacy/PrivacyPolicyButton';
 import { useSettings } from '@/modules/settings/settingsStore';
 import { UnitSection } from '@/modules/settings/UnitSection';
 
@@ -64,6 +65,7 @@ export function OnboardingScreen(): ReactElement {
           <>
             <LocationPermissionCard />
             <HealthPermissionCard />
+            <PrivacyPolicyButton />
           </>
         )}
         {step === 'disclaimers' && <Disclaimers />}

@@ -45,6 +45,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             onPress={() => navigation.navigate('Legal')}
             testID="settings-legal"
           />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+            testID="settings-privacy"
+          />
           <DatabaseVersionRow />
           <AppVersionRow />
         </ListSection>
