@@ -5,6 +5,7 @@ import { convertFromBaseUnit, type ConvertibleDimension, METERS_PER_FOOT } from 
 import type { EpochMs } from '@/types/time';
 import type { FuelUnit, Units } from '@/types/units';
 
+import { cacheByKey } from './cacheByKey';
 import {
   createQuantity,
   isKnown,
@@ -60,15 +61,6 @@ type FormatterOptions = {
   durationSymbols: { hour: string; minute: string };
 };
 
-/** Constructing an Intl formatter is slow on Hermes, so each one is built once. */
-function cacheByKey<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, create(key));
-    return cache.get(key) as Value;
-  };
-}
-
 function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');
 }
@@ -111,8 +103,9 @@ export function createFormatter({ locale, units, durationSymbols }: FormatterOpt
 
   function formatNumber(value: OptionalNumber, fractionDigits = 0): string {
     if (!isKnown(value)) return UNKNOWN_TEXT;
-    const isNegative = Number(value.toFixed(fractionDigits)) < 0;
-    return (isNegative ? '−' : '') + getNumberFormat(fractionDigits).format(Math.abs(value));
+    // Intl rounds ties to even on iOS and away from zero on Android, so it gets a rounded value.
+    const rounded = Number(value.toFixed(fractionDigits));
+    return (rounded < 0 ? '−' : '') + getNumberFormat(fractionDigits).format(Math.abs(rounded));
   }
 
   function formatConverted(

@@ -1,10 +1,12 @@
+import { cacheByKey } from './cacheByKey';
+
 const PLAIN_NUMBER = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** Captures the group separator. A decimal part uses the other separator. */
 const GROUPED_NUMBER = /^[-+]?[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*)?$/;
 
-function getDecimalSeparator(locale: string): string {
-  return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
-}
+const getDecimalSeparator = cacheByKey((locale: string): string =>
+  new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.'
+);
 
 /**
  * Reads a number as a pilot types it, with a decimal point or comma. `1,500` is valid both ways,
