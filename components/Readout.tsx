@@ -49,7 +49,7 @@ export function Readout({
         {value}
         {unit !== '' && (
           <AppText variant="readoutUnit" color={secondaryColor}>
-            {HAIR_SPACE + unit}
+            {THIN_SPACE + unit}
           </AppText>
         )}
       </AppText>
@@ -57,7 +57,7 @@ export function Readout({
   );
 }
 
-const HAIR_SPACE = '\u200A';
+const THIN_SPACE = '\u2009';
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },

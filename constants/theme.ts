@@ -80,4 +80,5 @@ export const SIDE_PANEL_WIDTH = 380;
 export const MAX_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
-export const FLOATING_SHADOW = '0 2px 6px rgba(0, 0, 0, 0.22)';
+/** The light outline gives an edge at night, when the dark shadow is invisible. */
+export const FLOATING_SHADOW = '0 2px 6px rgba(0, 0, 0, 0.22), 0 0 0 1px rgba(255, 255, 255, 0.14)';

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 type Props = { message?: string };
 
 export function FieldError({ message }: Props): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" style={styles.row}>

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeContext';
 
+import { PageToastOutlet } from './ToastOutlet';
+
 type Props = PropsWithChildren<{ header?: ReactNode; footer?: ReactNode; testID?: string }>;
 
 /** A page that stays clear of the system bars and the keyboard. Its children supply scrolling. */
@@ -27,7 +29,10 @@ export function Screen({ header, footer, children, testID }: Props): ReactElemen
       <View style={[styles.fill, safeAreaStyle]}>
         <View style={styles.column}>
           {header !== undefined && <View style={styles.bar}>{header}</View>}
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            {children}
+            <PageToastOutlet />
+          </View>
           {footer !== undefined && <View style={styles.bar}>{footer}</View>}
         </View>
       </View>

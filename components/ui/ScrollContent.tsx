@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 
+type Props = ScrollViewProps & { ref?: Ref<ScrollView> };
+
 /** The scrolling body of a `Screen`, with the page margin and the gap between cards. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function ScrollContent({ contentContainerStyle, ...props }: Props): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -51,6 +51,7 @@ export function SearchField({ trailing, isFloating, style, ...inputProps }: Prop
         accessibilityLabel={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        disableFullscreenUI
         keyboardAppearance={isNight ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}

@@ -35,7 +35,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, isNight } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusColor = isFocused ? colors.accent : colors.divider;
+  // The accent is too close to the colour of an error.
+  const focusColor = isFocused ? colors.text : colors.divider;
   const borderColor = error ? colors.warningText : focusColor;
   return (
     <View style={[styles.field, style]}>
@@ -44,6 +45,7 @@ export function TextField({
         {leading}
         <TextInput
           accessibilityLabel={label}
+          disableFullscreenUI
           keyboardAppearance={isNight ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
