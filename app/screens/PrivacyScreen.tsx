@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { PrivacyPolicyPage } from '@/modules/settings/privacy/PrivacyPolicyPage';
 
-type Props = { navigation: { goBack(): void } };
+import type { StackScreenProps } from '../navigation/routes';
 
-export function PrivacyScreen({ navigation }: Props): ReactElement {
+export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactElement {
   return <PrivacyPolicyPage onBack={navigation.goBack} />;
 }
