@@ -23,6 +23,7 @@ export function WeatherDetailScreen({
   const { ident } = route.params;
   const { airport, weather } = useAirportWeather(ident);
   const { metar, taf, now } = weather;
+  const currentWind = metar?.isStale ? null : metar?.decoded?.conditions.wind;
   return (
     <Screen
       header={<ScreenHeader title={ident} subtitle={airport?.name} onBack={navigation.goBack} />}
@@ -45,9 +46,7 @@ export function WeatherDetailScreen({
             />
           )}
         </Card>
-        {airport && metar?.decoded?.conditions.wind && !metar.isStale && (
-          <RunwayWindCard airport={airport} />
-        )}
+        {airport && currentWind && <RunwayWindCard runways={airport.runways} wind={currentWind} />}
         {(metar || taf) && <TafCard weather={weather} />}
         {airport && <DaylightCard position={airport} now={now} />}
       </RefreshableContent>

@@ -6,7 +6,6 @@ import moment from 'moment';
 const METAR_AGE_MS = 12 * MS_PER_MINUTE;
 const TAF_INTERVAL_MS = 3 * MS_PER_HOUR;
 
-/** In a forecast, `{n}` stands for the day and hour n hours after the start of its validity. */
 const FAIR = {
   METAR: '27009KT 9999 FEW038 14/06 Q1018 NOSIG',
   TAF: '27010KT 9999 SCT040 TEMPO {4}/{7} 28015G25KT 4000 SHRA BKN020CB BECMG {8}/{10} 7000 BKN018 FM{13}00 VRB02KT 3000 BR OVC007 BECMG {16}/{18} 24008KT CAVOK',
@@ -35,6 +34,19 @@ function formatTime(time: EpochMs, pattern: string): string {
   return moment.utc(time).format(pattern);
 }
 
+/** In `body`, `{n}` stands for the day and hour n hours after `issuedAt`. */
+export function createReport(
+  ident: string,
+  kind: ReportKind,
+  body: string,
+  issuedAt: EpochMs
+): IssuedReport {
+  const datedBody = body.replace(/\{(\d+)\}/g, (_, hours: string) =>
+    formatTime(issuedAt + Number(hours) * MS_PER_HOUR, 'DDHH')
+  );
+  return { raw: `${kind} ${ident} ${formatTime(issuedAt, 'DDHHmm')}Z ${datedBody}`, issuedAt };
+}
+
 /** EDST has no station. Any station that is not listed has fair weather. */
 export function createCannedReport(
   ident: string,
@@ -44,9 +56,6 @@ export function createCannedReport(
   const weather = ident in WEATHER_BY_STATION ? WEATHER_BY_STATION[ident] : FAIR;
   if (!weather) return null;
   const issuedAt = kind === 'METAR' ? now - METAR_AGE_MS : now - (now % TAF_INTERVAL_MS);
-  const template = kind === 'METAR' ? weather.METAR : `{0}/{24} ${weather.TAF}`;
-  const body = template.replace(/\{(\d+)\}/g, (_, hours: string) =>
-    formatTime(issuedAt + Number(hours) * MS_PER_HOUR, 'DDHH')
-  );
-  return { raw: `${kind} ${ident} ${formatTime(issuedAt, 'DDHHmm')}Z ${body}`, issuedAt };
+  const body = kind === 'METAR' ? weather.METAR : `{0}/{24} ${weather.TAF}`;
+  return createReport(ident, kind, body, issuedAt);
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getStationCode } from '@/services/weather/stationCode';
 import type { Airport } from '@/types/airport';
 
 import { CategoryBadge } from './CategoryBadge';
@@ -10,7 +11,7 @@ type Props = { airport: Airport };
 
 /** Shows the age in place of a stale category, which would pass as current here. */
 export function AirportCategoryBadge({ airport }: Props): ReactElement {
-  const { metar } = useStationWeather(airport.icaoCode);
+  const { metar } = useStationWeather(getStationCode(airport));
   if (metar?.isStale) return <ReportAge report={metar} status="updated" />;
   return <CategoryBadge category={metar?.decoded?.category} />;
 }

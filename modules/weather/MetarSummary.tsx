@@ -2,58 +2,41 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
-import { Badge } from '@/components/ui/Badge';
 import { WindDial } from '@/components/WindDial';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { Formatter } from '@/services/formatting/Formatter';
 import { createQuantity, type Quantity, UNKNOWN_QUANTITY } from '@/services/formatting/quantity';
-import type { CloudLayer, Conditions } from '@/services/weather/Conditions';
+import type { Conditions } from '@/services/weather/Conditions';
 import type { Runway } from '@/types/airport';
 
+import { isHazardous, listHazards } from './hazards';
 import { listRunwayHeadings, toSteadyWind } from './runwayWinds';
 import { useTextContext } from './useTextContext';
-import {
-  describeWeather,
-  findMainLayer,
-  formatVisibility,
-  formatWind,
-  type TextContext,
-} from './weatherText';
+import { WeatherBadges } from './WeatherBadges';
+import { describeWeather, findMainLayer, formatVisibility, formatWind } from './weatherText';
 
-/** Anything heavy or freezing, thunderstorms, hail, squalls, funnel clouds and volcanic ash. */
-const HAZARDOUS_WEATHER = /\+|FZ|TS|GR|SQ|FC|VA/;
-
-type WeatherBadge = { label: string; isHazard: boolean };
 type Props = { conditions: Conditions; runways: Runway[]; isStale: boolean };
 
-function formatCloud({ t, formatter }: TextContext, clouds: CloudLayer[] | null): Quantity {
-  if (!clouds) return UNKNOWN_QUANTITY;
-  const layer = findMainLayer(clouds);
-  if (!layer) return createQuantity(t('weather.label.none'));
+function formatCloud(formatter: Formatter, { clouds, noCloudCode }: Conditions): Quantity {
+  const layer = clouds && findMainLayer(clouds);
+  if (!layer) return noCloudCode ? createQuantity(noCloudCode) : UNKNOWN_QUANTITY;
   const base = formatter.formatAltitude(layer.baseFt, 10);
-  return createQuantity(`${layer.cover} ${base.value}`, base.unit);
-}
-
-function listBadges(context: TextContext, { wind, weather }: Conditions): WeatherBadge[] {
-  const badges = (weather ?? []).map((group) => ({
-    label: describeWeather(context, [group])[0],
-    isHazard: HAZARDOUS_WEATHER.test(group.code),
-  }));
-  if (!wind?.gustKt) return badges;
-  const speed = context.formatter.formatSpeed(wind.gustKt).text;
-  return [{ label: context.t('weather.wind.gusts', { speed }), isHazard: true }, ...badges];
+  return layer.cover ? createQuantity(`${layer.cover} ${base.value}`, base.unit) : base;
 }
 
 export function MetarSummary({ conditions, runways, isStale }: Props): ReactElement {
   const context = useTextContext();
   const { t, formatter } = context;
   const { isNarrow } = useWindowLayout();
-  const { wind, visibility, clouds, qnhHpa } = conditions;
+  const { wind, visibility, weather, qnhHpa } = conditions;
   const currentWind = isStale ? null : toSteadyWind(wind);
   const readoutProps = {
     fontSize: isNarrow ? 16 : 19,
     color: isStale ? 'secondaryText' : 'text',
   } as const;
-  const badges = listBadges(context, conditions);
+  const otherWeather = (weather ?? [])
+    .filter((group) => !isHazardous(group))
+    .flatMap((group) => describeWeather(context, [group]));
   return (
     <>
       <View style={styles.row}>
@@ -70,7 +53,7 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
           />
           <Readout
             label={t('weather.label.cloud')}
-            quantity={formatCloud(context, clouds)}
+            quantity={formatCloud(formatter, conditions)}
             {...readoutProps}
           />
         </View>
@@ -87,18 +70,11 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
           />
         </View>
       </View>
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map(({ label, isHazard }, index) => (
-            <Badge
-              key={index}
-              label={label}
-              tone={isHazard ? 'caution' : 'neutral'}
-              icon={isHazard ? 'warning' : undefined}
-            />
-          ))}
-        </View>
-      )}
+      <WeatherBadges
+        hazards={listHazards(context, [conditions])}
+        otherWeather={otherWeather}
+        testID="observed-weather"
+      />
     </>
   );
 }
@@ -106,5 +82,4 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
   column: { flexGrow: 1, gap: 8 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -5,20 +5,22 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/providers/ThemeContext';
+import type { ReportKind } from '@/services/weather/WeatherSource';
 
 import type { RefreshStatus } from './reportStore';
 
 const MESSAGE_KEYS = {
   loading: 'common.loading',
-  updated: 'weather.status.noMetar',
   offline: 'weather.status.offline',
   failed: 'weather.status.failed',
 } as const;
 
-type Props = { status: RefreshStatus };
+const NOT_ISSUED_KEYS = { METAR: 'weather.status.noMetar', TAF: 'weather.status.noTaf' } as const;
 
-/** Says why there is no METAR. */
-export function NoReport({ status }: Props): ReactElement {
+type Props = { kind: ReportKind; status: RefreshStatus };
+
+/** Says why there is no report. */
+export function NoReport({ kind, status }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const icon = status === 'updated' ? 'information-circle-outline' : 'cloud-offline-outline';
@@ -30,7 +32,7 @@ export function NoReport({ status }: Props): ReactElement {
         <Icon name={icon} size={20} color="secondaryText" />
       )}
       <AppText variant="caption" style={styles.message}>
-        {t(MESSAGE_KEYS[status])}
+        {t(status === 'updated' ? NOT_ISSUED_KEYS[kind] : MESSAGE_KEYS[status])}
       </AppText>
     </View>
   );

@@ -6,11 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeContext';
+import { isCancelledTaf } from '@/services/weather/decodeTaf';
 
 import type { ShownReport } from './useStationWeather';
 
 const KIND_PREFIX = /^(METAR|TAF) /;
-const TAF_CHANGE_GROUP = / (PROB\d{2}(?: TEMPO)?|TEMPO|BECMG|FM\d{6})/g;
+const TAF_CHANGE_GROUP = / (PROB\d{2}(?: TEMPO| INTER)?|TEMPO|INTER|BECMG|FM\d{6})/g;
 
 type Props = { report: ShownReport<{ undecodedGroups: string[] }> };
 
@@ -19,9 +20,10 @@ export function RawReport({ report: { raw, kind, decoded } }: Props): ReactEleme
   const { t } = useTranslation();
   const { colors } = useTheme();
   const text = raw.replace(KIND_PREFIX, '');
+  const problem = kind === 'TAF' && isCancelledTaf(raw) ? 'cancelled' : 'undecoded';
   return (
     <View style={styles.container}>
-      {!decoded && <Notice tone="caution" icon="warning" title={t('weather.status.undecoded')} />}
+      {!decoded && <Notice tone="caution" icon="warning" title={t(`weather.status.${problem}`)} />}
       <View style={[styles.box, { backgroundColor: colors.background }]}>
         <AppText variant="mono" selectable style={styles.text} testID={`raw-${kind.toLowerCase()}`}>
           {kind === 'TAF' ? text.replace(TAF_CHANGE_GROUP, '\n$1') : text}

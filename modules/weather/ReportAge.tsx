@@ -12,9 +12,12 @@ type Props = { report: ShownReport<unknown>; status: RefreshStatus };
 
 export function ReportAge({ report, status }: Props): ReactElement {
   const { t } = useTranslation();
-  const age = formatAge(t, report.ageMs);
   const isCached = status === 'offline' || status === 'failed';
   const testID = `${report.kind.toLowerCase()}-age${report.isStale ? '-stale' : ''}`;
+  if (report.ageMs === null) {
+    return <Badge label={t('weather.age.unknown')} tone="caution" icon="time" testID={testID} />;
+  }
+  const age = formatAge(t, report.ageMs);
   if (!isCached && !report.isStale) {
     return (
       <AppText variant="caption" testID={testID}>

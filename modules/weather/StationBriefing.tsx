@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { listRemainingConditions } from '@/services/weather/forecastTimeline';
 import type { Airport } from '@/types/airport';
 
 import { ForecastAge } from './ForecastAge';
 import { ForecastBar } from './ForecastBar';
+import { listHazards } from './hazards';
 import { HeaderRow } from './HeaderRow';
 import { MetarSummary } from './MetarSummary';
 import { NearestStation } from './NearestStation';
 import { NoReport } from './NoReport';
 import { RawReport } from './RawReport';
 import type { StationWeather } from './useStationWeather';
+import { useTextContext } from './useTextContext';
+import { WeatherBadges } from './WeatherBadges';
 
 type Props = {
   airport: Airport | null;
@@ -26,7 +29,7 @@ export function MetarBriefing({ airport, weather, onSelectNearest }: Props): Rea
   if (!metar) {
     return (
       <>
-        <NoReport status={status} />
+        <NoReport kind="METAR" status={status} />
         {airport && status === 'updated' && (
           <NearestStation airport={airport} onSelect={onSelectNearest} />
         )}
@@ -49,15 +52,21 @@ export function MetarBriefing({ airport, weather, onSelectNearest }: Props): Rea
 
 /** The TAF at a glance. */
 export function ForecastBriefing({ weather }: Pick<Props, 'weather'>): ReactElement | null {
-  const { t } = useTranslation();
+  const context = useTextContext();
   const { taf, now } = weather;
   if (!taf) return null;
   return (
     <View style={styles.forecast}>
       <HeaderRow trailing={taf.isStale && <ForecastAge weather={weather} />}>
-        <AppText variant="label">{t('weather.label.forecast')}</AppText>
+        <AppText variant="label">{context.t('weather.label.forecast')}</AppText>
       </HeaderRow>
       {taf.decoded ? <ForecastBar taf={taf.decoded} now={now} /> : <RawReport report={taf} />}
+      {taf.decoded && (
+        <WeatherBadges
+          hazards={listHazards(context, listRemainingConditions(taf.decoded, now))}
+          testID="forecast-hazards"
+        />
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { normalizeBearing } from '@/aviation/angles';
 import { getWindComponents, type Wind } from '@/aviation/flight-computer/wind';
 import type { ReportedWind } from '@/services/weather/Conditions';
 import type { Runway } from '@/types/airport';
@@ -14,6 +15,32 @@ export function toSteadyWind(wind: ReportedWind | null | undefined): Wind | null
 
 function getHeadwindKt({ trueHdg }: Runway, wind: Wind): number {
   return trueHdg === null ? -Infinity : getWindComponents(wind, trueHdg).headwindKt;
+}
+
+/** The highest crosswind, with gusts and anywhere in the sector through which the wind varies. */
+export function getMaxCrosswindKt(wind: ReportedWind, headingTrueDeg: number): number {
+  const { fromTrueDeg, variation } = wind;
+  const speedKt = wind.gustKt ?? wind.speedKt;
+  if (fromTrueDeg === null) return speedKt;
+  const directionsDeg = [fromTrueDeg];
+  if (variation) {
+    const { fromDeg, toDeg } = variation;
+    const abeamDirectionsDeg = [headingTrueDeg + 90, headingTrueDeg + 270].filter(
+      (abeamDeg) => normalizeBearing(abeamDeg - fromDeg) <= normalizeBearing(toDeg - fromDeg)
+    );
+    directionsDeg.push(fromDeg, toDeg, ...abeamDirectionsDeg);
+  }
+  return Math.max(
+    ...directionsDeg.map((fromDeg) =>
+      Math.abs(getWindComponents({ fromDeg, speedKt }, headingTrueDeg).crosswindKt)
+    )
+  );
+}
+
+export function sortByHeadwind(runways: Runway[], wind: Wind): Runway[] {
+  return [...runways].sort(
+    (first, second) => getHeadwindKt(second, wind) - getHeadwindKt(first, wind)
+  );
 }
 
 export function isIntoWind(runway: Runway, runways: Runway[], wind: Wind): boolean {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useStorage } from '@/providers/ServicesContext';
+import { getStationCode } from '@/services/weather/stationCode';
 
 import { useReports } from './reportStore';
 
@@ -13,7 +14,7 @@ export function useRefresh(idents: string[]): Refresh {
 
   async function refreshAirport(ident: string): Promise<void> {
     const airport = await aviation.getAirport(ident);
-    const stationCode = airport ? airport.icaoCode : ident;
+    const stationCode = airport ? getStationCode(airport) : ident;
     if (stationCode !== null) await refreshStation(stationCode);
   }
 

@@ -6,7 +6,8 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { type DecodedMetar, decodeMetar } from '@/services/weather/decodeMetar';
 import { type DecodedTaf, decodeTaf } from '@/services/weather/decodeTaf';
-import { isMetarStale, isTafStale } from '@/services/weather/staleness';
+import { getAgeMs, isMetarStale, isTafStale } from '@/services/weather/staleness';
+import { getStationCode } from '@/services/weather/stationCode';
 import type { WeatherReport } from '@/services/weather/WeatherSource';
 import type { Airport } from '@/types/airport';
 import type { EpochMs } from '@/types/time';
@@ -17,7 +18,8 @@ const AGE_TICK_MS = 10 * MS_PER_SECOND;
 
 export type ShownReport<Decoded> = WeatherReport & {
   decoded: Decoded | null;
-  ageMs: number;
+  /** `null` when the device clock is behind the report. */
+  ageMs: number | null;
   isStale: boolean;
 };
 
@@ -50,13 +52,13 @@ export function useStationWeather(stationCode: string | null): StationWeather {
     metar: metar && {
       ...metar,
       decoded: decodedMetar,
-      ageMs: now - metar.issuedAt,
+      ageMs: getAgeMs(metar.issuedAt, now),
       isStale: isMetarStale(metar, now),
     },
     taf: taf && {
       ...taf,
       decoded: decodedTaf,
-      ageMs: now - taf.issuedAt,
+      ageMs: getAgeMs(taf.issuedAt, now),
       isStale: isTafStale(taf, decodedTaf?.endAt ?? null, now),
     },
     status: isOnline || status === 'loading' ? status : 'offline',
@@ -70,7 +72,7 @@ export function useAirportWeather(ident: string | null): {
   weather: StationWeather;
 } {
   const { data: airport = null, isPending } = useAirport(ident);
-  const stationCode = airport ? airport.icaoCode : ident;
+  const stationCode = airport ? getStationCode(airport) : ident;
   const weather = useStationWeather(isPending ? null : stationCode);
   return { airport, weather: isPending ? { ...weather, status: 'loading' } : weather };
 }

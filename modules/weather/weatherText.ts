@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
-import { METERS_PER_STATUTE_MILE } from '@/aviation/units';
+import { METERS_PER_FOOT, METERS_PER_STATUTE_MILE } from '@/aviation/units';
 import type { Formatter } from '@/services/formatting/Formatter';
 import {
   createQuantity,
@@ -14,18 +14,43 @@ import type {
   CloudLayer,
   Conditions,
   ReportedWind,
+  RunwayVisualRange,
   Visibility,
   WeatherGroup,
+  WindShear,
 } from '@/services/weather/Conditions';
 import { isCeiling } from '@/services/weather/flightCategory';
+import type { EpochMs } from '@/types/time';
 
-const INTENSITY_KEYS = { '-': 'light', '+': 'heavy', VC: 'vicinity' } as const;
+import { getWeatherPhrase } from './weatherPhrases';
+
+const NO_CLOUD_KEYS = {
+  CAVOK: 'none',
+  NSC: 'none',
+  SKC: 'clear',
+  CLR: 'notDetected',
+  NCD: 'notDetected',
+} as const;
 const MAX_VISIBILITY_IN_METERS = 5000;
 
 export type TextContext = { t: TFunction; formatter: Formatter };
 
+/** The end repeats the day only if it is another. */
+export function formatPeriod(
+  formatter: Formatter,
+  startAt: EpochMs,
+  endAt: EpochMs | null
+): string {
+  const day = formatter.formatDate(startAt, 'day');
+  const start = formatter.formatTime(startAt);
+  if (endAt === null || endAt === startAt) return `${day} · ${start.text}`;
+  const endDay = formatter.formatDate(endAt, 'day');
+  const end = formatter.formatTime(endAt).text;
+  return `${day} · ${start.value} – ${endDay === day ? end : `${endDay} · ${end}`}`;
+}
+
 export function formatAge(t: TFunction, ageMs: number): string {
-  const age = moment.duration(Math.max(0, ageMs));
+  const age = moment.duration(ageMs);
   if (age.asDays() >= 1) return t('weather.age.days', { count: Math.floor(age.asDays()) });
   if (age.hours() === 0) return t('weather.age.minutes', { minutes: age.minutes() });
   return t('weather.age.hours', { hours: age.hours(), minutes: age.minutes() });
@@ -38,7 +63,7 @@ export function formatWind({ t, formatter }: TextContext, wind: ReportedWind | n
   const direction =
     wind.fromTrueDeg === null
       ? t('weather.wind.variable')
-      : formatter.formatBearing(wind.fromTrueDeg, 'true').value;
+      : formatter.formatBearing(wind.fromTrueDeg, 'true').text;
   return createQuantity(`${direction} ${speed.value}`, speed.unit);
 }
 
@@ -49,23 +74,66 @@ export function describeWind(context: TextContext, wind: ReportedWind | null): s
   return context.t('weather.wind.gusting', { wind: text, gust });
 }
 
+export function describeWindShear(context: TextContext, shear: WindShear): string {
+  const { t, formatter } = context;
+  if ('wind' in shear) {
+    const height = formatter.formatAltitude(shear.heightFt, 10).text;
+    return t('weather.wind.shearAloft', { height, wind: describeWind(context, shear.wind) });
+  }
+  const { runway } = shear;
+  return runway === null ? t('weather.wind.shear') : t('weather.wind.runwayShear', { runway });
+}
+
 /** Visibility is never given in NM: pilots who set inHg or SM read miles, and the rest metres. */
+function usesMiles({ units }: Formatter): boolean {
+  return units.distance === 'SM' || units.pressure === 'inHg';
+}
+
+function addBound(number: string, bound: Visibility['bound']): string {
+  return `${bound === 'below' ? '<' : ''}${number}${bound === 'above' ? '+' : ''}`;
+}
+
+/** Quarter miles are reported below 3 SM, and 4,800 m is just under that limit of IFR. */
+function formatMiles(formatter: Formatter, distanceM: number): string {
+  const miles = Number((distanceM / METERS_PER_STATUTE_MILE).toFixed(2));
+  if (miles >= 6) return formatter.formatNumber(Math.floor(miles));
+  const [, fraction = ''] = String(miles).split('.');
+  return formatter.formatNumber(miles, fraction.length);
+}
+
 export function formatVisibility(formatter: Formatter, visibility: Visibility | null): Quantity {
   if (!visibility) return UNKNOWN_QUANTITY;
   const { distanceM, bound } = visibility;
-  const formatIn = (unit: 'm' | 'km' | 'SM', value: number, fractionDigits = 0): Quantity => {
-    const number = formatter.formatNumber(value, fractionDigits);
-    const boundedNumber = `${bound === 'below' ? '<' : ''}${number}${bound === 'above' ? '+' : ''}`;
-    return createQuantity(boundedNumber, UNIT_SYMBOLS[unit]);
-  };
-
-  if (formatter.units.distance === 'SM' || formatter.units.pressure === 'inHg') {
-    const miles = Number((distanceM / METERS_PER_STATUTE_MILE).toFixed(2));
-    return formatIn('SM', miles, miles > 6 || Number.isInteger(miles) ? 0 : miles < 1 ? 2 : 1);
+  if (usesMiles(formatter)) {
+    return createQuantity(addBound(formatMiles(formatter, distanceM), bound), UNIT_SYMBOLS.SM);
   }
-  return distanceM < MAX_VISIBILITY_IN_METERS
-    ? formatIn('m', Math.floor(distanceM / 50) * 50)
-    : formatIn('km', Math.floor(distanceM / 1000));
+  const [value, unit] =
+    distanceM < MAX_VISIBILITY_IN_METERS
+      ? [Math.floor(distanceM / 50) * 50, UNIT_SYMBOLS.m]
+      : [Math.floor(distanceM / 1000), UNIT_SYMBOLS.km];
+  return createQuantity(addBound(formatter.formatNumber(value), bound), unit);
+}
+
+/** With the direction, if it was observed in only one. */
+export function describeVisibility(formatter: Formatter, visibility: Visibility): string {
+  const { text } = formatVisibility(formatter, visibility);
+  if (visibility.directionTrueDeg === undefined) return text;
+  return `${text} · ${formatter.formatBearing(visibility.directionTrueDeg, 'true').text}`;
+}
+
+export function describeVisualRange(
+  formatter: Formatter,
+  { runway, lowest, highest }: RunwayVisualRange
+): string {
+  const [metersPerUnit, unit] = usesMiles(formatter)
+    ? [METERS_PER_FOOT, UNIT_SYMBOLS.ft]
+    : [1, UNIT_SYMBOLS.m];
+  const range = (highest ? [lowest, highest] : [lowest])
+    .map(({ distanceM, bound }) =>
+      addBound(formatter.formatNumber(distanceM / metersPerUnit), bound)
+    )
+    .join('–');
+  return `${runway}: ${createQuantity(range, unit).text}`;
 }
 
 /** The ceiling, or without one the lowest layer. */
@@ -73,23 +141,29 @@ export function findMainLayer(clouds: CloudLayer[]): CloudLayer | null {
   return clouds.find(isCeiling) ?? clouds.at(0) ?? null;
 }
 
-export function describeLayer({ t, formatter }: TextContext, cloud: CloudLayer): string {
-  const cover = t(`weather.cloud.${cloud.cover}`);
-  const height = formatter.formatAltitude(cloud.baseFt, 10).text;
-  const layer = cloud.baseFt === null ? cover : t('weather.cloud.layer', { cover, height });
-  return cloud.convectiveType ? t(`weather.cloud.${cloud.convectiveType}`, { layer }) : layer;
+function describeCover({ t, formatter }: TextContext, { cover, baseFt }: CloudLayer): string {
+  const coverText = t(`weather.cloud.${cover ?? 'unknownCover'}`);
+  if (baseFt === null) return coverText;
+  const height = formatter.formatAltitude(baseFt, 10).text;
+  if (cover === 'VV') return t('weather.cloud.verticalVisibility', { height });
+  return t('weather.cloud.layer', { cover: coverText, height });
 }
 
-export function describeClouds(context: TextContext, clouds: CloudLayer[] | null): string[] {
+export function describeLayer(context: TextContext, cloud: CloudLayer): string {
+  const { cover, baseFt, convectiveType } = cloud;
+  if (convectiveType === null) return describeCover(context, cloud);
+  if (cover === null && baseFt === null)
+    return context.t(`weather.convectiveCloud.${convectiveType}`);
+  return context.t(`weather.cloud.${convectiveType}`, { layer: describeCover(context, cloud) });
+}
+
+export function describeClouds(
+  context: TextContext,
+  { clouds, noCloudCode }: Conditions
+): string[] {
   if (!clouds) return [UNKNOWN_TEXT];
-  if (clouds.length === 0) return [context.t('weather.cloud.none')];
-  return clouds.map((layer) => describeLayer(context, layer));
-}
-
-function describePhenomena(t: TFunction, { descriptor, phenomena }: WeatherGroup): string {
-  if (phenomena.length === 0) return t(`weather.phenomenon.${descriptor === 'TS' ? 'TS' : 'SH'}`);
-  const weather = phenomena.map((code) => t(`weather.phenomenon.${code}`)).join(', ');
-  return descriptor ? t(`weather.descriptor.${descriptor}`, { weather }) : weather;
+  if (clouds.length > 0) return clouds.map((layer) => describeLayer(context, layer));
+  return [context.t(`weather.cloud.${NO_CLOUD_KEYS[noCloudCode ?? 'NSC']}`)];
 }
 
 function capitalizeText(text: string, locale: string): string {
@@ -97,24 +171,20 @@ function capitalizeText(text: string, locale: string): string {
 }
 
 export function describeWeather({ t, formatter }: TextContext, groups: WeatherGroup[]): string[] {
-  const texts = groups.map((group) => {
-    const weather = describePhenomena(t, group);
-    if (!group.intensity) return weather;
-    return t(`weather.intensity.${INTENSITY_KEYS[group.intensity]}`, { weather });
-  });
+  const texts = groups.map((group) => getWeatherPhrase(t, group));
   return (texts.length > 0 ? texts : [t('weather.phenomenon.NSW')]).map((text) =>
     capitalizeText(text, formatter.locale)
   );
 }
 
-/** One line with whatever `conditions` state. */
+/** An observation in one line. */
 export function describeConditions(context: TextContext, conditions: Conditions): string {
   const { wind, visibility, weather, clouds } = conditions;
   return [
     wind && describeWind(context, wind),
     visibility && formatVisibility(context.formatter, visibility).text,
-    weather && describeWeather(context, weather),
-    clouds && describeClouds(context, clouds),
+    weather?.length && describeWeather(context, weather),
+    clouds && describeClouds(context, conditions),
   ]
     .flat()
     .filter(Boolean)

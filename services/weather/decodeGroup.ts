@@ -7,6 +7,7 @@ import {
 } from '@/aviation/units';
 
 import type { CloudLayer, Conditions, ReportedWind, Visibility } from './Conditions';
+import { decodeSpecialGroup, toBound, UNLIMITED_VISIBILITY } from './decodeSpecialGroup';
 
 const PLACEHOLDER_HEADER = 'ZZZZ 010000Z';
 const KNOTS_PER_UNIT = {
@@ -14,38 +15,12 @@ const KNOTS_PER_UNIT = {
   MPS: KNOTS_PER_METER_PER_SECOND,
   'KM/H': convertToBaseUnit('speed', 1, 'kmh'),
 };
-const UNLIMITED_VISIBILITY: Visibility = { distanceM: 10_000, bound: 'above' };
 
 /** The parser takes any group that starts with five digits for a wind in knots. */
 const WIND_GROUP = /^(VRB|\d{3})\d{2}(G\d{2,3})?(KT|MPS|KMH)( |$)/;
 
-/** Valid groups that metar-taf-parser skips or misreads. */
-const SPECIAL_GROUPS: [RegExp, (match: string[]) => Partial<Conditions>][] = [
-  [/^CAVOK$/, () => ({ visibility: UNLIMITED_VISIBILITY, clouds: [], weather: [] })],
-  [/^(CLR|NCD|NSC|SKC)$/, () => ({ clouds: [] })],
-  [/^NSW$/, () => ({ weather: [] })],
-  [/^VV\/{3}$/, () => ({ clouds: [{ cover: 'VV', baseFt: null, convectiveType: null }] })],
-  [/^(M?)(\d{2})\/+$/, ([, minus, value]) => ({ temperatureC: Number(value) * (minus ? -1 : 1) })],
-  [/^(\d{1,2})KM$/, ([, km]) => ({ visibility: { distanceM: Number(km) * 1000, bound: null } })],
-  [/^(\d{4})[NSEW]{1,2}$/, ([, m]) => ({ visibility: { distanceM: Number(m), bound: null } })],
-  [
-    /^(\d)\/16SM$/,
-    ([, count]) => ({
-      visibility: { distanceM: (Number(count) / 16) * METERS_PER_STATUTE_MILE, bound: null },
-    }),
-  ],
-  [
-    /^(\d{3})(1\d{2})(?:G(\d{3}))?KT$/,
-    ([, direction, speed, gust]) => ({
-      wind: {
-        fromTrueDeg: Number(direction),
-        speedKt: Number(speed),
-        gustKt: gust ? Number(gust) : null,
-        variation: null,
-      },
-    }),
-  ],
-];
+/** Recent weather, and `VC -RA`, which the parser reads as rain at the aerodrome. */
+const PREFIXED_WEATHER = /^(RE|VC )[-+]?([A-Z]+)$/;
 
 function toWind(wind: IWind): ReportedWind {
   const { degrees, speed, gust, unit, minVariation: fromDeg, maxVariation: toDeg } = wind;
@@ -61,7 +36,7 @@ function toVisibility({ value, unit, indicator }: NonNullable<IMetar['visibility
   if (unit === 'm' && value === 9999) return UNLIMITED_VISIBILITY;
   return {
     distanceM: unit === 'SM' ? value * METERS_PER_STATUTE_MILE : value,
-    bound: indicator ? ({ P: 'above', M: 'below' } as const)[indicator] : null,
+    bound: toBound(indicator),
   };
 }
 
@@ -98,15 +73,24 @@ function toConditions(parsed: IMetar, group: string): Partial<Conditions> | null
   return null;
 }
 
-/** Returns what one group of a METAR or TAF states, or `null` if it cannot be decoded. */
-export function decodeGroup(group: string): Partial<Conditions> | null {
-  for (const [pattern, decode] of SPECIAL_GROUPS) {
-    const match = pattern.exec(group);
-    if (match) return decode(match);
-  }
+function parseGroup(group: string): Partial<Conditions> | null {
   try {
     return toConditions(parseMetar(`${PLACEHOLDER_HEADER} ${group.replace('KMH', 'KM/H')}`), group);
   } catch {
     return null;
   }
+}
+
+function decodePrefixedWeather([, prefix, code]: string[]): Partial<Conditions> | null {
+  const isRecent = prefix === 'RE';
+  const weather = parseGroup(isRecent ? code : `VC${code}`)?.weather;
+  if (!weather) return null;
+  return isRecent ? { recentWeather: weather } : { weather };
+}
+
+/** Returns what one group of a METAR or TAF states, or `null` if it cannot be decoded. */
+export function decodeGroup(group: string): Partial<Conditions> | null {
+  const prefixedWeather = PREFIXED_WEATHER.exec(group);
+  if (prefixedWeather) return decodePrefixedWeather(prefixedWeather);
+  return decodeSpecialGroup(group) ?? parseGroup(group);
 }

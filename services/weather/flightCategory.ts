@@ -15,12 +15,24 @@ export function getWorstCategory(categories: (FlightCategory | null)[]): FlightC
   return worst === 'VFR' && categories.includes(null) ? null : worst;
 }
 
+function getCeilingCategory(baseFt: number | null): FlightCategory | null {
+  if (baseFt === null) return null;
+  if (baseFt < 500) return 'LIFR';
+  if (baseFt < 1000) return 'IFR';
+  return baseFt <= 3000 ? 'MVFR' : 'VFR';
+}
+
+/** A layer of unknown cover may or may not be a ceiling. */
 function getLayerCategory(layer: CloudLayer): FlightCategory | null {
-  if (!isCeiling(layer)) return 'VFR';
-  if (layer.baseFt === null) return null;
-  if (layer.baseFt < 500) return 'LIFR';
-  if (layer.baseFt < 1000) return 'IFR';
-  return layer.baseFt <= 3000 ? 'MVFR' : 'VFR';
+  const category = getCeilingCategory(layer.baseFt);
+  if (layer.cover === null) return category === 'VFR' ? category : null;
+  return isCeiling(layer) ? category : 'VFR';
+}
+
+/** `///CB` beside measured layers only says that convective cloud is near. */
+export function listMeasuredLayers(clouds: CloudLayer[]): CloudLayer[] {
+  const measured = clouds.filter(({ cover, baseFt }) => cover !== null || baseFt !== null);
+  return measured.length > 0 ? measured : clouds;
 }
 
 function getVisibilityCategory({ distanceM }: Visibility): FlightCategory {
@@ -31,6 +43,6 @@ function getVisibilityCategory({ distanceM }: Visibility): FlightCategory {
 
 /** The FAA's categories. Missing visibility or cloud never gives VFR. */
 export function getFlightCategory({ visibility, clouds }: Conditions): FlightCategory | null {
-  const cloudCategories = clouds?.map(getLayerCategory) ?? [null];
+  const cloudCategories = clouds ? listMeasuredLayers(clouds).map(getLayerCategory) : [null];
   return getWorstCategory([visibility && getVisibilityCategory(visibility), ...cloudCategories]);
 }

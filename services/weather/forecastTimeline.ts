@@ -42,11 +42,17 @@ export function getGroupCategory(
   return getFlightCategory(applyGroup(latest, group));
 }
 
+function listTemporaryGroups(taf: DecodedTaf, time: EpochMs): ForecastGroup[] {
+  return taf.groups.filter(
+    (group) => isTemporary(group) && group.startAt <= time && time < (group.endAt ?? 0)
+  );
+}
+
 function getTemporaryCategory(taf: DecodedTaf, time: EpochMs): FlightCategory | null {
   const prevailing = getPrevailingCategory(taf, time);
-  const categories = taf.groups
-    .filter((group) => isTemporary(group) && group.startAt <= time && time < (group.endAt ?? 0))
-    .map((group) => getGroupCategory(taf, group, time));
+  const categories = listTemporaryGroups(taf, time).map((group) =>
+    getGroupCategory(taf, group, time)
+  );
   const worst = getWorstCategory([prevailing, ...categories]);
   return worst === prevailing ? null : worst;
 }
@@ -65,13 +71,28 @@ function buildSegments(
   return segments;
 }
 
-/** Covers the validity that remains at `now`. Both lists are empty once it has ended. */
-export function buildForecastTimeline(taf: DecodedTaf, now: EpochMs): ForecastTimeline {
+/** The times from `now` at which anything changes, with both ends of the remaining validity. */
+function listBoundaries(taf: DecodedTaf, now: EpochMs): EpochMs[] {
   const startAt = Math.max(taf.startAt, now);
   const groupTimes = taf.groups.flatMap((group) => [group.startAt, group.endAt ?? taf.endAt]);
-  const boundaries = [...new Set([startAt, ...groupTimes, taf.endAt])]
+  return [...new Set([startAt, ...groupTimes, taf.endAt])]
     .filter((time) => time >= startAt && time <= taf.endAt)
     .sort((first, second) => first - second);
+}
+
+/** Everything that is forecast, also as temporary, for the validity that remains at `now`. */
+export function listRemainingConditions(taf: DecodedTaf, now: EpochMs): Conditions[] {
+  return listBoundaries(taf, now)
+    .slice(0, -1)
+    .flatMap((time) => [
+      ...listPrevailingConditions(taf, time),
+      ...listTemporaryGroups(taf, time).map((group) => group.conditions),
+    ]);
+}
+
+/** Covers the validity that remains at `now`. Both lists are empty once it has ended. */
+export function buildForecastTimeline(taf: DecodedTaf, now: EpochMs): ForecastTimeline {
+  const boundaries = listBoundaries(taf, now);
   return {
     prevailing: buildSegments(boundaries, (time) => getPrevailingCategory(taf, time)),
     temporary: buildSegments(boundaries, (time) => getTemporaryCategory(taf, time)).filter(

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { MS_PER_MINUTE } from '@/constants/time';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/constants/time';
+import { createReport } from '@/dev/samples/cannedWeather';
 
 import { openInfoPanel } from '../support/mapScreen';
 import { addStations, searchStations } from '../support/planning';
@@ -92,8 +93,66 @@ test('the briefing decodes the METAR and the change groups', async () => {
   await pressByTestId('open-briefing');
 
   expect(await screen.findByLabelText('Ceiling: 1,500 ft')).toBeOnTheScreen();
-  expect(screen.getByText('Thunderstorm with rain (heavy)')).toBeOnTheScreen();
+  expect(screen.getByText('Thunderstorm with heavy rain')).toBeOnTheScreen();
   expect(screen.getByText('40% chance, temporarily')).toBeOnTheScreen();
+});
+
+test('the briefing lists the runway into wind first', async () => {
+  await renderApp();
+  await addStations('LSZH');
+  await pressByTestId('open-briefing');
+
+  const [firstRow] = await screen.findAllByTestId(/^runway-row-/);
+
+  expect(firstRow).toHaveTextContent(/^32.*Into wind/);
+});
+
+test.each([
+  ['0800SW', /^Lowest visibility: 800\sm · 225°T$/],
+  ['R25/0650N', /^Runway visual range: 25: 650\sm$/],
+  ['RETS', 'Recent weather: Thunderstorm'],
+  ['NOSIG', 'Trend: No significant change'],
+  ['///008///', 'Ceiling: —'],
+])('the briefing shows the group %s', async (group, expectedLabel) => {
+  const { weather, clock } = await renderApp();
+  weather.setReport('EDDS', 'METAR', createReport('EDDS', 'METAR', `4000 ${group}`, clock.now()));
+  await addStations('EDDS');
+  await pressByTestId('open-briefing');
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a thunderstorm is flagged in a forecast that stays VFR', async () => {
+  const { weather, clock } = await renderApp();
+  const body = '{0}/{9} 27010KT CAVOK TEMPO {2}/{4} TSRA';
+  weather.setReport('EDDS', 'TAF', createReport('EDDS', 'TAF', body, clock.now()));
+  await addStations('EDDS');
+
+  expect(screen.getByTestId('forecast-hazards')).toHaveTextContent(/Thunderstorm with rain/);
+});
+
+test('says that a forecast is cancelled', async () => {
+  const { weather, clock } = await renderApp();
+  weather.setReport('EDDS', 'TAF', createReport('EDDS', 'TAF', '{0}/{9} CNL', clock.now()));
+  await addStations('EDDS');
+
+  expect(screen.getByText('This forecast has been cancelled.')).toBeOnTheScreen();
+});
+
+test('a report from the future asks for a check of the clock', async () => {
+  const { weather, clock } = await renderApp();
+  const issuedAt = clock.now() + 5 * MS_PER_HOUR;
+  weather.setReport('EDDS', 'METAR', createReport('EDDS', 'METAR', 'CAVOK', issuedAt));
+  await addStations('EDDS');
+
+  expect(screen.getByTestId('metar-age-stale')).toHaveTextContent(/Check phone clock/);
+});
+
+test('loads the reports of a US airport without an ICAO code', async () => {
+  await renderApp();
+  await addStations('W29');
+
+  expect(await screen.findByTestId('raw-metar')).toHaveTextContent(/^KW29 /);
 });
 
 test('the airport panel marks only the runway into wind', async () => {

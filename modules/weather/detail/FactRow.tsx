@@ -8,9 +8,7 @@ type Props = { label: string; value: string };
 export function FactRow({ label, value }: Props): ReactElement {
   return (
     <View accessible accessibilityLabel={`${label}: ${value}`} style={styles.row}>
-      <AppText variant="caption" style={styles.label}>
-        {label}
-      </AppText>
+      <AppText variant="caption">{label}</AppText>
       <AppText variant="captionStrong" style={styles.value}>
         {value}
       </AppText>
@@ -19,7 +17,7 @@ export function FactRow({ label, value }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingVertical: 9 },
-  label: { maxWidth: '62%' },
-  value: { flex: 1, textAlign: 'right' },
+  // A long value moves below its label, where it has the whole width.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2, paddingVertical: 9 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

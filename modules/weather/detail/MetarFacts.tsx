@@ -2,16 +2,24 @@ import type { ReactElement } from 'react';
 
 import { getDensityAltitudeFt, getPressureAltitudeFt } from '@/aviation/flight-computer/atmosphere';
 import { DividedList } from '@/components/ui/DividedList';
+import { MS_PER_MINUTE } from '@/constants/time';
 import { UNKNOWN_TEXT } from '@/services/formatting/quantity';
 import type { Conditions } from '@/services/weather/Conditions';
 import type { DecodedMetar } from '@/services/weather/decodeMetar';
-import { isCeiling } from '@/services/weather/flightCategory';
+import { isCeiling, listMeasuredLayers } from '@/services/weather/flightCategory';
 import type { EpochMs } from '@/types/time';
 
 import { ChangeRow } from './ChangeRow';
 import { FactRow } from './FactRow';
 import { useTextContext } from '../useTextContext';
-import { describeClouds, type TextContext } from '../weatherText';
+import {
+  describeClouds,
+  describeVisibility,
+  describeVisualRange,
+  describeWeather,
+  formatPeriod,
+  type TextContext,
+} from '../weatherText';
 
 type Props = { metar: DecodedMetar; observedAt: EpochMs; elevationFt: number | null };
 
@@ -25,7 +33,10 @@ function getFieldDensityAltitudeFt(
 
 function describeCeiling({ t, formatter }: TextContext, { clouds }: Conditions): string {
   if (!clouds) return UNKNOWN_TEXT;
-  const ceiling = clouds.find(isCeiling);
+  const ceiling = listMeasuredLayers(clouds).find(
+    (layer) => isCeiling(layer) || layer.cover === null
+  );
+  if (ceiling?.cover === null) return UNKNOWN_TEXT;
   return ceiling ? formatter.formatAltitude(ceiling.baseFt, 10).text : t('weather.label.none');
 }
 
@@ -33,14 +44,15 @@ function describeCeiling({ t, formatter }: TextContext, { clouds }: Conditions):
 export function MetarFacts({ metar, observedAt, elevationFt }: Props): ReactElement {
   const context = useTextContext();
   const { t, formatter } = context;
-  const { conditions, trends } = metar;
+  const { conditions, trends, isAutomatic, isSteady } = metar;
+  const { minVisibility, runwayVisualRanges, recentWeather } = conditions;
   const variation = conditions.wind?.variation;
   const densityAltitudeFt = getFieldDensityAltitudeFt(conditions, elevationFt);
   return (
     <DividedList>
       <FactRow
-        label={t('weather.label.observed')}
-        value={`${formatter.formatDate(observedAt, 'day')} · ${formatter.formatTime(observedAt).text}`}
+        label={t(isAutomatic ? 'weather.label.observedAutomatically' : 'weather.label.observed')}
+        value={formatPeriod(formatter, observedAt, null)}
       />
       {variation && (
         <FactRow
@@ -50,9 +62,29 @@ export function MetarFacts({ metar, observedAt, elevationFt }: Props): ReactElem
             .join(' – ')}
         />
       )}
+      {minVisibility && (
+        <FactRow
+          label={t('weather.label.minVisibility')}
+          value={describeVisibility(formatter, minVisibility)}
+        />
+      )}
+      {runwayVisualRanges && (
+        <FactRow
+          label={t('weather.label.runwayVisualRange')}
+          value={runwayVisualRanges
+            .map((range) => describeVisualRange(formatter, range))
+            .join('\n')}
+        />
+      )}
+      {recentWeather && (
+        <FactRow
+          label={t('weather.label.recentWeather')}
+          value={describeWeather(context, recentWeather).join('\n')}
+        />
+      )}
       <FactRow
         label={t('weather.label.cloud')}
-        value={describeClouds(context, conditions.clouds).join('\n')}
+        value={describeClouds(context, conditions).join('\n')}
       />
       <FactRow label={t('weather.label.ceiling')} value={describeCeiling(context, conditions)} />
       <FactRow
@@ -67,10 +99,16 @@ export function MetarFacts({ metar, observedAt, elevationFt }: Props): ReactElem
         label={t('weather.label.densityAltitude')}
         value={formatter.formatAltitude(densityAltitudeFt, 10).text}
       />
-      {trends.map(({ type, change, category }, index) => (
+      {isSteady && <FactRow label={t('weather.label.trend')} value={t('weather.forecast.NOSIG')} />}
+      {trends.map(({ type, startOffsetMin, endOffsetMin, change, category }, index) => (
         <ChangeRow
           key={index}
           title={t(`weather.forecast.${type}`)}
+          period={formatPeriod(
+            formatter,
+            observedAt + startOffsetMin * MS_PER_MINUTE,
+            observedAt + endOffsetMin * MS_PER_MINUTE
+          )}
           change={change}
           category={category}
         />

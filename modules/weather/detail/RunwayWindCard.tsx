@@ -1,44 +1,86 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
-import type { Airport } from '@/types/airport';
+import { useTheme } from '@/providers/ThemeContext';
+import type { ReportedWind } from '@/services/weather/Conditions';
+import type { Runway } from '@/types/airport';
 
-import { RunwayWind } from '../RunwayWind';
+import { IconLine } from './IconLine';
+import { isIntoWind, sortByHeadwind, toSteadyWind } from '../runwayWinds';
+import { describeRunwayWind } from '../runwayWindText';
+import { useTextContext } from '../useTextContext';
 
-type Props = { airport: Airport };
+type Props = { runways: Runway[]; wind: ReportedWind };
 
-export function RunwayWindCard({ airport }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const runways = airport.runways.filter(({ trueHdg }) => trueHdg !== null);
-  if (runways.length === 0) return null;
+/** Every runway end with a known heading, the best headwind first. */
+export function RunwayWindCard({ runways, wind }: Props): ReactElement | null {
+  const context = useTextContext();
+  const { t } = context;
+  const { colors, isNight } = useTheme();
+  const backgroundColor = isNight ? colors.divider : colors.instrument;
+  const steadyWind = toSteadyWind(wind);
+  const knownRunways = runways.filter(({ trueHdg }) => trueHdg !== null);
+  if (knownRunways.length === 0) return null;
+
+  function renderRunway(runway: Runway, index: number): ReactElement | null {
+    if (runway.trueHdg === null) return null;
+    const { components, isTailwind, maxCrosswind } = describeRunwayWind(
+      context,
+      wind,
+      runway.trueHdg
+    );
+    const isBest = steadyWind !== null && isIntoWind(runway, runways, steadyWind);
+    return (
+      <View key={index} accessible style={styles.row} testID={`runway-row-${runway.endIdent}`}>
+        <View style={[styles.designator, { backgroundColor }]}>
+          <AppText variant="bodyStrong" color="onInstrument">
+            {runway.endIdent}
+          </AppText>
+        </View>
+        <View style={styles.wind}>
+          {isBest && <Badge label={t('weather.runway.intoWind')} tone="normal" icon="checkmark" />}
+          <View style={styles.components}>
+            {components.map((component, componentIndex) => (
+              <IconLine
+                key={component.text}
+                {...component}
+                isCaution={isTailwind && componentIndex === 0}
+              />
+            ))}
+          </View>
+          {maxCrosswind && <IconLine icon="swap-horizontal" text={maxCrosswind} />}
+        </View>
+      </View>
+    );
+  }
+
   return (
     <Card style={styles.card} testID="runway-wind-card">
       <AppText variant="heading" role="heading">
         {t('weather.runway.title')}
       </AppText>
       <DividedList>
-        {runways.map((runway, index) => (
-          <View key={index} style={styles.row}>
-            <AppText variant="bodyStrong" style={styles.designator}>
-              {runway.endIdent}
-            </AppText>
-            <View style={styles.wind}>
-              <RunwayWind airport={airport} runway={runway} />
-            </View>
-          </View>
-        ))}
+        {(steadyWind ? sortByHeadwind(knownRunways, steadyWind) : knownRunways).map(renderRunway)}
       </DividedList>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 10 },
-  designator: { minWidth: 36 },
-  wind: { flex: 1 },
+  card: { gap: 4, paddingBottom: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 10 },
+  designator: {
+    minWidth: 48,
+    minHeight: 40,
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+  },
+  wind: { flex: 1, alignItems: 'flex-start', gap: 3 },
+  components: { maxWidth: '100%', gap: 3 },
 });

@@ -3,20 +3,19 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
-import type { Formatter } from '@/services/formatting/Formatter';
 import type { DecodedTaf, ForecastGroup } from '@/services/weather/decodeTaf';
 import { getGroupCategory } from '@/services/weather/forecastTimeline';
-import type { EpochMs } from '@/types/time';
 
 import { ChangeRow } from './ChangeRow';
 import { FactRow } from './FactRow';
 import { ForecastAge } from '../ForecastAge';
 import { ForecastBar } from '../ForecastBar';
 import { HeaderRow } from '../HeaderRow';
+import { NoReport } from '../NoReport';
 import { RawReport } from '../RawReport';
 import type { StationWeather } from '../useStationWeather';
 import { useTextContext } from '../useTextContext';
-import type { TextContext } from '../weatherText';
+import { formatPeriod, type TextContext } from '../weatherText';
 
 type Props = { weather: StationWeather };
 
@@ -26,15 +25,6 @@ function formatGroupTitle(
 ): string {
   if (type === 'TEMPO' && percent !== null) return t('weather.forecast.probableTempo', { percent });
   return t(`weather.forecast.${type}`, { percent });
-}
-
-function formatPeriod(formatter: Formatter, startAt: EpochMs, endAt: EpochMs | null): string {
-  const day = formatter.formatDate(startAt, 'day');
-  const start = formatter.formatTime(startAt);
-  if (endAt === null) return `${day} · ${start.text}`;
-  const endDay = formatter.formatDate(endAt, 'day');
-  const end = formatter.formatTime(endAt).text;
-  return `${day} · ${start.value} – ${endDay === day ? end : `${endDay} · ${end}`}`;
 }
 
 function ForecastGroups({ taf }: { taf: DecodedTaf }): ReactElement {
@@ -73,7 +63,7 @@ function ForecastGroups({ taf }: { taf: DecodedTaf }): ReactElement {
 
 export function TafCard({ weather }: Props): ReactElement {
   const { t } = useTextContext();
-  const { taf, now } = weather;
+  const { taf, status, now } = weather;
   return (
     <Card testID="taf-card">
       <HeaderRow trailing={<ForecastAge weather={weather} />}>
@@ -81,7 +71,7 @@ export function TafCard({ weather }: Props): ReactElement {
           {t('weather.taf')}
         </AppText>
       </HeaderRow>
-      {!taf && <AppText variant="caption">{t('weather.status.noTaf')}</AppText>}
+      {!taf && <NoReport kind="TAF" status={status} />}
       {taf?.decoded && <ForecastBar taf={taf.decoded} now={now} />}
       {taf && <RawReport report={taf} />}
       {taf?.decoded && <ForecastGroups taf={taf.decoded} />}

@@ -42,7 +42,7 @@ export function StationCard({ ident, isExpanded, onExpand, onOpen, onAdd }: Prop
                 : t('weather.status.undecoded')}
             </AppText>
           ) : (
-            <NoReport status={status} />
+            <NoReport kind="METAR" status={status} />
           )}
         </Card>
       </Touchable>

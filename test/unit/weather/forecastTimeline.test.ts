@@ -1,5 +1,9 @@
 import { decodeTaf } from '@/services/weather/decodeTaf';
-import { buildForecastTimeline, type TimelineSegment } from '@/services/weather/forecastTimeline';
+import {
+  buildForecastTimeline,
+  listRemainingConditions,
+  type TimelineSegment,
+} from '@/services/weather/forecastTimeline';
 
 const ISSUED_AT = Date.parse('2027-01-10T11:00:00Z');
 
@@ -47,8 +51,34 @@ test('an expired forecast has no timeline', () => {
   expect(listPrevailing('', Date.parse('2027-01-10T23:00:00Z'))).toEqual([]);
 });
 
-test('a forecast with an unreadable change group is not shown as VFR', () => {
-  expect(listPrevailing('TEMPO 14/16 0300 FG')).toEqual(['12-22 null']);
+test.each([
+  'TEMPO 14/16 0300 FG',
+  'TEMPO 0114/0116 0300 FG',
+  'FM051500 27005KT CAVOK',
+  'FM106300 27005KT 0300 FG VV001',
+  'BEGMG 1014/1016 0300 FG',
+])('a forecast with the mistyped change "%s" is not shown as VFR', (change) => {
+  expect(listPrevailing(change)).toEqual(['12-22 null']);
+});
+
+test('a time in a closing note is not read as visibility', () => {
+  expect(listPrevailing('BECMG 1014/1016 30010KT LAST NO AMDS AFT 1018 NEXT 1105')).toEqual([
+    '12-22 VFR',
+  ]);
+});
+
+test('reads wind shear', () => {
+  expect(decodeChanges('WS020/18035KT').groups[0].conditions.windShears).toMatchObject([
+    { heightFt: 2000, wind: { fromTrueDeg: 180, speedKt: 35 } },
+  ]);
+});
+
+test('the remaining conditions leave out a change that has ended', () => {
+  const taf = decodeChanges('TEMPO 1012/1014 TSRA TEMPO 1018/1020 FZRA');
+
+  const conditions = listRemainingConditions(taf, Date.parse('2027-01-10T15:00:00Z'));
+
+  expect(conditions.flatMap(({ weather }) => weather ?? [])).toMatchObject([{ code: 'FZRA' }]);
 });
 
 test('the validity runs into the next month', () => {
@@ -66,6 +96,12 @@ test('reads the extreme temperatures', () => {
     minTemperatureC: -2,
     undecodedGroups: [],
   });
+});
+
+test('the highest temperature is the higher of two, in whichever part', () => {
+  const taf = decodeChanges('BECMG 1013/1014 8000 TX16/1014Z TX12/1021Z TEMPO 1015/1016 RA');
+
+  expect(taf.maxTemperatureC).toBe(16);
 });
 
 test.each(['TAF AMD EDDS 101100Z 1012/1022 CNL', 'TAF EDDS 101100Z NIL', ''])(

@@ -99,6 +99,17 @@ describe('staleness', () => {
     expect(isTafStale(report, Infinity, report.fetchedAt + ageMin * MS_PER_MINUTE)).toBe(expected);
   });
 
+  test.each([
+    [10, false],
+    [31, true],
+  ])('a METAR dated %d minutes ahead of the device clock is stale: %s', (aheadMin, expected) => {
+    expect(isMetarStale(report, report.issuedAt - aheadMin * MS_PER_MINUTE)).toBe(expected);
+  });
+
+  test('a TAF is stale after the device clock has jumped back', () => {
+    expect(isTafStale(report, Infinity, report.fetchedAt - MS_PER_HOUR)).toBe(true);
+  });
+
   test('a TAF is stale once its validity has ended', () => {
     expect(isTafStale(report, report.fetchedAt, report.fetchedAt)).toBe(true);
   });
