@@ -9,6 +9,7 @@ import { WeatherView } from '@/modules/weather/list/WeatherView';
 import { useStationList } from '@/modules/weather/stationListStore';
 
 import { PrefilledFlightComputer } from './planning/PrefilledFlightComputer';
+import { useIsKeyboardOpen } from './planning/useIsKeyboardOpen';
 import type { TabScreenProps } from '../navigation/routes';
 
 const VIEWS = ['weather', 'flightComputer'] as const;
@@ -17,12 +18,12 @@ type PlanningView = (typeof VIEWS)[number];
 export function PlanningScreen({ navigation }: TabScreenProps<'Planning'>): ReactElement {
   const { t } = useTranslation();
   const { isNarrow, isShort } = useWindowLayout();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const idents = useStationList((state) => state.idents);
   const [view, setView] = useState<PlanningView>('weather');
   const [pressedIdent, setPressedIdent] = useState<string | null>(null);
   const selectedIdent = idents.find((ident) => ident === pressedIdent) ?? idents.at(0) ?? null;
 
-  // A short screen needs the title's height for the fields above the keyboard.
   const header = (
     <>
       {!isShort && <ScreenHeader title={t('common.tabs.planning')} />}
@@ -36,8 +37,10 @@ export function PlanningScreen({ navigation }: TabScreenProps<'Planning'>): Reac
     </>
   );
 
+  // A phone in landscape has about 130 pt above the keyboard, which the fields need.
+  const hasHeader = !(isShort && isKeyboardOpen);
   return (
-    <Screen header={header} testID="planning">
+    <Screen header={hasHeader ? header : null} testID="planning">
       {view === 'weather' ? (
         <WeatherView
           selectedIdent={selectedIdent}

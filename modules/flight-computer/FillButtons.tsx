@@ -1,27 +1,33 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useTheme } from '@/providers/ThemeContext';
 
+import type { FillSource } from './Calculation';
 import type { FieldName, FieldValues } from './fields';
 import { useFields } from './useFields';
 
-export type FillSource = { kind: 'leg' | 'metar'; label: string; getValues(): FieldValues };
+const ICONS = { leg: 'navigate', metar: 'partly-sunny', result: 'calculator' } as const;
 
-export const FillSourcesContext = createContext<FillSource[]>([]);
-
-type Props = { names: FieldName[] };
+type Props = { names: FieldName[]; sources: FillSource[] };
 
 /** One button for each source that has a value for one of the fields in `names`. */
-export function FillButtons({ names }: Props): ReactElement | null {
+export function FillButtons({ names, sources }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const { getCodec, setText } = useFields();
-  const sources = useContext(FillSourcesContext).filter((source) =>
+  const usefulSources = sources.filter((source) =>
     names.some((name) => name in source.getValues())
   );
-  if (sources.length === 0) return null;
+  if (usefulSources.length === 0) return null;
+  const hasIcons = usefulSources.length <= (isNarrow ? 1 : 2);
 
   function fillFields(values: FieldValues): void {
     for (const name of names) {
@@ -34,15 +40,17 @@ export function FillButtons({ names }: Props): ReactElement | null {
     <View style={styles.container}>
       <AppText variant="label">{t('flightComputer.fill.title')}</AppText>
       <View style={styles.buttons}>
-        {sources.map(({ kind, label, getValues }) => (
-          <Button
+        {usefulSources.map(({ kind, label, getValues }) => (
+          <Touchable
             key={kind}
-            label={label}
-            variant="tinted"
             onPress={() => fillFields(getValues())}
-            style={styles.button}
-            testID={`fill-${kind}`}
-          />
+            style={[styles.button, { backgroundColor: colors.accentTint }]}
+            testID={`fill-${kind}`}>
+            {hasIcons && <Icon name={ICONS[kind]} size={16} />}
+            <AppText variant="captionStrong" color="accent" style={styles.label}>
+              {label}
+            </AppText>
+          </Touchable>
         ))}
       </View>
     </View>
@@ -51,6 +59,16 @@ export function FillButtons({ names }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+  buttons: { flexDirection: 'row', gap: 6 },
+  button: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.field,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,50 +1,105 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useFormatter } from '@/providers/FormatterContext';
 
-import { AirspeedCalculator } from './calculators/AirspeedCalculator';
-import { ConversionCalculator } from './calculators/ConversionCalculator';
-import { FuelCalculator } from './calculators/FuelCalculator';
-import { HeadingCalculator } from './calculators/HeadingCalculator';
-import { RunwayCalculator } from './calculators/RunwayCalculator';
-import { TripCalculator } from './calculators/TripCalculator';
-import { WindCalculator } from './calculators/WindCalculator';
+import type { Calculation, CalculatorContext, FillSource } from './Calculation';
+import { calculateAirspeed } from './calculators/calculateAirspeed';
+import { calculateConversion } from './calculators/calculateConversion';
+import { calculateFuel } from './calculators/calculateFuel';
+import { calculateHeading } from './calculators/calculateHeading';
+import { calculateRunway } from './calculators/calculateRunway';
+import { calculateTrip } from './calculators/calculateTrip';
+import { calculateWind } from './calculators/calculateWind';
 import { ChipRow } from './ChipRow';
-import { type FillSource, FillSourcesContext } from './FillButtons';
 import { type CalculatorName, CALCULATORS, useFlightComputer } from './flightComputerStore';
+import { InputCard } from './InputCard';
+import { PinnedResults } from './PinnedResults';
+import { ResultCard } from './ResultCard';
+import { useFields } from './useFields';
 
-const CALCULATOR_VIEWS: Record<CalculatorName, ComponentType> = {
-  heading: HeadingCalculator,
-  wind: WindCalculator,
-  airspeed: AirspeedCalculator,
-  trip: TripCalculator,
-  fuel: FuelCalculator,
-  runway: RunwayCalculator,
-  conversion: ConversionCalculator,
+const CALCULATIONS: Record<CalculatorName, (context: CalculatorContext) => Calculation> = {
+  heading: calculateHeading,
+  wind: calculateWind,
+  airspeed: calculateAirspeed,
+  trip: calculateTrip,
+  fuel: calculateFuel,
+  runway: calculateRunway,
+  conversion: calculateConversion,
 };
+
+const CARD_GAP = 10;
+/** From the top of the result card to the middle of its first value. */
+const MAIN_RESULT_OFFSET = 44;
 
 type Props = { fillSources: FillSource[] };
 
 export function FlightComputerView({ fillSources }: Props): ReactElement {
   const { t } = useTranslation();
-  const calculator = useFlightComputer((state) => state.calculator);
-  const setInputs = useFlightComputer((state) => state.setInputs);
-  const Calculator = CALCULATOR_VIEWS[calculator];
+  const formatter = useFormatter();
+  const fields = useFields();
+  const state = useFlightComputer((wholeState) => wholeState);
+  const { isWide, isShort } = useWindowLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const [cardsTop, setCardsTop] = useState(0);
+  const [isResultHidden, setIsResultHidden] = useState(false);
+
+  const calculation = CALCULATIONS[state.calculator]({ t, formatter, fields, state });
+  const { results, diagram, problem, selector, fieldNames, resultSource, extraInputs } =
+    calculation;
+  const isSideBySide = isWide && isShort;
   return (
-    <ScrollContent testID="flight-computer">
-      <ChipRow
-        options={CALCULATORS.map((value) => ({
-          value,
-          label: t(`flightComputer.calculator.${value}`),
-        }))}
-        value={calculator}
-        onChange={(value) => setInputs({ calculator: value })}
-        testID="calculator"
-      />
-      <FillSourcesContext value={fillSources}>
-        <Calculator />
-      </FillSourcesContext>
-    </ScrollContent>
+    <View style={styles.fill}>
+      <ScrollContent
+        ref={scrollRef}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsResultHidden(nativeEvent.contentOffset.y > cardsTop + MAIN_RESULT_OFFSET)
+        }
+        testID="flight-computer">
+        <ChipRow
+          options={CALCULATORS.map((value) => ({
+            value,
+            label: t(`flightComputer.calculator.${value}`),
+          }))}
+          value={state.calculator}
+          onChange={(calculator) => state.setInputs({ calculator })}
+          testID="calculator"
+        />
+        {selector}
+        <View
+          key={state.calculator}
+          onLayout={({ nativeEvent }) => setCardsTop(nativeEvent.layout.y)}
+          style={[styles.cards, isSideBySide && styles.row]}>
+          <View style={isSideBySide && styles.fill}>
+            <ResultCard results={results} diagram={diagram} problem={problem} />
+          </View>
+          <View style={isSideBySide && styles.fill}>
+            <InputCard
+              names={fieldNames}
+              fillSources={resultSource ? [...fillSources, resultSource] : fillSources}>
+              {extraInputs}
+            </InputCard>
+          </View>
+        </View>
+      </ScrollContent>
+      {isResultHidden && (
+        <PinnedResults
+          calculation={calculation}
+          onPress={() => scrollRef.current?.scrollTo({ y: 0 })}
+          style={isSideBySide && styles.pinnedAtSide}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cards: { gap: CARD_GAP },
+  row: { flexDirection: 'row' },
+  pinnedAtSide: { right: '50%', marginRight: CARD_GAP / 2 },
+});

@@ -1,19 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import type { Quantity } from '@/services/formatting/quantity';
 
-export type Result = { label: string; quantity: Quantity };
+import type { Calculation } from './Calculation';
 
-type Props = {
-  /** The first is the main result. */
-  results: Result[];
-  diagram?: ReactNode;
-  problem?: string | null;
-};
+type Props = Pick<Calculation, 'results' | 'diagram' | 'problem'>;
 
 export function ResultCard({ results, diagram, problem }: Props): ReactElement {
   return (
@@ -42,7 +36,7 @@ export function ResultCard({ results, diagram, problem }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  results: { flex: 1, rowGap: 6 },
+  results: { flex: 1, rowGap: 8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 12 },
   cell: { minWidth: '47%' },
 });

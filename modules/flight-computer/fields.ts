@@ -27,6 +27,7 @@ export const FIELDS = {
   groundSpeed: AIRCRAFT_SPEED,
   windSpeed: WIND_SPEED,
   surfaceWindSpeed: WIND_SPEED,
+  surfaceWindGust: WIND_SPEED,
   altitude: { measure: 'altitude', min: -2000, max: 30_000 },
   qnh: { measure: 'pressure', min: 850, max: 1100, fractionDigits: 2 },
   temperature: { measure: 'temperature', min: -80, max: 60, fractionDigits: 1 },

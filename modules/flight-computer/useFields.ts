@@ -4,7 +4,7 @@ import { createFieldCodec, type FieldCodec, type FieldReading } from './fieldCod
 import { type FieldName, FIELDS } from './fields';
 import { useFlightComputer } from './flightComputerStore';
 
-type Fields = {
+export type Fields = {
   getCodec(name: FieldName): FieldCodec;
   readField(name: FieldName): FieldReading;
   /** In the base unit; `null` for an empty or invalid field. */

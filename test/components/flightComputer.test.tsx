@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { startDirectTo } from '../support/mapScreen';
 import { addStations } from '../support/planning';
@@ -28,7 +29,13 @@ test.each([
     { runwayHeading: '70', surfaceWindFrom: '250', surfaceWindSpeed: '8' },
     'Tailwind: 8 kt',
   ],
-  ['conversion', { amount: '100' }, 'km/h: 185.2 km/h'],
+  ['conversion', { amount: '100' }, 'Kilometres per hour: 185.2 km/h'],
+  ['conversion', { amount: '0,5' }, 'Miles per hour: 0.58 mph'],
+  [
+    'runway',
+    { runwayHeading: '70', surfaceWindFrom: '100', surfaceWindGust: '28' },
+    'Gust crosswind: 14 kt',
+  ],
 ])('the %s calculator answers while typing', async (name, texts, expectedLabel) => {
   await renderApp();
   await openCalculator(name, texts);
@@ -41,6 +48,58 @@ test('explains a crosswind above TAS', async () => {
   await openCalculator('heading', { course: '90', tas: '50', windFrom: '360', windSpeed: '60' });
 
   expect(screen.getByText(/crosswind is too strong/)).toBeOnTheScreen();
+});
+
+test('the answer stays in view when the result card has scrolled away', async () => {
+  await renderApp();
+  await openCalculator('heading', { course: '90', tas: '120', windFrom: '45', windSpeed: '40' });
+
+  fireEvent.scroll(screen.getByTestId('flight-computer'), {
+    nativeEvent: { contentOffset: { y: 300 } },
+  });
+
+  expect(screen.getByTestId('pinned-results')).toHaveTextContent(/076°.*88/);
+});
+
+test('a short screen gives its header to the keyboard', async () => {
+  const window = Dimensions.get('window');
+  await renderApp();
+  await openCalculator('heading');
+
+  act(() => {
+    Dimensions.set({ window: { ...window, width: 844, height: 390 } });
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 180, height: 210 } });
+  });
+  const header = screen.queryByTestId('planning-view-weather');
+  act(() => {
+    DeviceEventEmitter.emit('keyboardDidHide', {});
+    Dimensions.set({ window });
+  });
+
+  expect(header).toBeNull();
+});
+
+test('one tap carries the calculated ground speed to the fuel calculator', async () => {
+  await renderApp();
+  await openCalculator('heading', { course: '90', tas: '120', windFrom: '45', windSpeed: '40' });
+  await openCalculator('fuel');
+  await pressByTestId('fill-result');
+
+  expect(screen.getByTestId('field-groundSpeed')).toHaveDisplayValue('88');
+});
+
+test('one tap carries the calculated airspeed to the heading calculator', async () => {
+  await renderApp();
+  await openCalculator('airspeed', {
+    cas: '150',
+    altitude: '4500',
+    qnh: '1013',
+    temperature: '28',
+  });
+  await openCalculator('heading');
+  await pressByTestId('fill-result');
+
+  expect(screen.getByTestId('field-tas')).toHaveDisplayValue('166');
 });
 
 test('inputs survive a restart', async () => {

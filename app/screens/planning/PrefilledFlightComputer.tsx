@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getDeclinationDeg, toMagneticBearing } from '@/aviation/declination';
 import { getBearingTrueDeg, getDistanceNm } from '@/aviation/geodesy';
 import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
-import type { FillSource } from '@/modules/flight-computer/FillButtons';
+import type { FillSource } from '@/modules/flight-computer/Calculation';
 import { FlightComputerView } from '@/modules/flight-computer/FlightComputerView';
 import { selectDirectToTarget, useActiveNav } from '@/modules/guidance/activeNavStore';
 import { usePosition, usePositionStore } from '@/modules/position/positionStore';
@@ -56,6 +56,7 @@ function useMetarSource(ident: string | null): FillSource | null {
         windSpeed: wind?.speedKt ?? null,
         surfaceWindFrom: toMagneticBearing(windFromTrueDeg, declinationDeg),
         surfaceWindSpeed: wind?.speedKt ?? null,
+        surfaceWindGust: wind?.gustKt ?? null,
         runwayHeading: toMagneticBearing(runwayTrueDeg ?? null, declinationDeg),
         altitude: airport?.elevFt ?? null,
         qnh: qnhHpa,

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { MS_PER_HOUR } from '@/constants/time';
 import type { WeatherBehavior } from '@/dev/fakes/createFakeWeatherSource';
+import { createReport } from '@/dev/samples/cannedWeather';
+import type { ReportKind } from '@/services/weather/WeatherSource';
 
 import type { Scene } from '../Scene';
 
@@ -12,6 +15,22 @@ async function addStations(page: Page, query: string): Promise<void> {
 
 async function setBehavior(page: Page, behavior: WeatherBehavior): Promise<void> {
   await page.evaluate((value) => window.preview.services.weather.setBehavior(value), behavior);
+}
+
+async function setReport(
+  page: Page,
+  ident: string,
+  kind: ReportKind,
+  body: string,
+  aheadHours = 0
+): Promise<void> {
+  const now = await page.evaluate(() => window.preview.services.clock.now());
+  const report = createReport(ident, kind, body, now + aheadHours * MS_PER_HOUR);
+  await page.evaluate((parameters) => window.preview.services.weather.setReport(...parameters), [
+    ident,
+    kind,
+    report,
+  ] as const);
 }
 
 async function scrollTo(page: Page, testId: string): Promise<void> {
@@ -42,17 +61,43 @@ export const scenes: Scene[] = [
       await page.getByTestId('station-search').fill('qqqqq');
       await page.getByTestId('station-search-empty').waitFor();
       await capture('search-empty');
+      await page.getByTestId('station-search').fill('EDDS EDNY qqqqq');
+      await page.getByTestId('add-stations').waitFor();
+      await capture('search-idents');
       await addStations(page, 'EDDS edny, lszh EDDM');
       await page.getByTestId('forecast-bar').waitFor();
       await capture('list');
       await page.getByTestId('station-LSZH').click();
+      await scrollTo(page, 'station-LSZH');
+      await capture('list-hazards');
       await page.getByTestId('open-briefing').click();
       await page.getByTestId('taf-card').waitFor();
       await capture('detail');
       await scrollTo(page, 'runway-wind-card');
       await capture('detail-runways');
-      await scrollTo(page, 'daylight-card');
+      await scrollTo(page, 'taf-card');
       await capture('detail-forecast');
+      await scrollTo(page, 'daylight-card');
+      await capture('detail-daylight');
+    },
+  },
+  {
+    name: 'weather-winter',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await page.getByTestId('tab-planning').click();
+      await setReport(
+        page,
+        'EDDN',
+        'METAR',
+        'AUTO VRB03KT 1200 0600SW R28/0550V0900U -FZDZ BCFG BKN002 ///TCU M01/M01 Q0998 RESN WS R28 BLU TEMPO 0400 FZFG VV001'
+      );
+      await addStations(page, 'EDDN');
+      await page.getByTestId('open-briefing').click();
+      await page.getByTestId('taf-card').waitFor();
+      await capture('detail');
+      await scrollTo(page, 'raw-metar');
+      await capture('facts');
     },
   },
   {
@@ -70,13 +115,13 @@ export const scenes: Scene[] = [
       await addStations(page, 'EDDL');
       await capture('refused');
       await setBehavior(page, 'normal');
-      await page.evaluate(() => {
-        const { weather, clock } = window.preview.services;
-        const raw = 'METAR EDDK 101420Z AUTO /////KT //// R32/////';
-        weather.setReport('EDDK', 'METAR', { raw, issuedAt: clock.now() });
-      });
+      await setReport(page, 'EDDK', 'METAR', 'AUTO /////KT //// R32/////');
+      await setReport(page, 'EDDK', 'TAF', '{0}/{9} CNL');
       await addStations(page, 'EDDK');
       await capture('undecoded');
+      await setReport(page, 'EDDH', 'METAR', '27009KT CAVOK 14/06 Q1018', 5);
+      await addStations(page, 'EDDH');
+      await capture('wrong-clock');
       await setBehavior(page, 'stale');
       await addStations(page, 'EDNY EDDS');
       await page.getByTestId('station-EDDS').getByTestId('metar-age-stale').waitFor();
@@ -118,8 +163,13 @@ export const scenes: Scene[] = [
         variation: '3',
       });
       await capture('heading');
+      await scrollTo(page, 'field-variation');
+      await capture('heading-fields');
       await calculate(page, 'heading', { windFrom: '360', windSpeed: '130', variation: '400' });
       await capture('impossible');
+      await scrollTo(page, 'field-variation');
+      await capture('field-error');
+      await calculate(page, 'heading', { windFrom: '45', windSpeed: '40', variation: '3' });
       await calculate(page, 'wind', { heading: '350', track: '5', groundSpeed: '104' });
       await capture('wind');
       await calculate(page, 'airspeed', {
@@ -133,10 +183,13 @@ export const scenes: Scene[] = [
       await capture('trip');
       await calculate(page, 'fuel', { fuelFlow: '32,5', fuelOnBoard: '60' });
       await capture('fuel');
+      await scrollTo(page, 'field-fuelOnBoard');
+      await capture('fuel-fields');
       await calculate(page, 'runway', {
         runwayHeading: '250',
         surfaceWindFrom: '290',
         surfaceWindSpeed: '18',
+        surfaceWindGust: '28',
       });
       await capture('runway');
       await calculate(page, 'conversion', { amount: '120' });
