@@ -74,8 +74,10 @@ export function createFlightHealth(dependencies: Dependencies): FlightHealth {
     const flight = await logbook.getFlight(flightId);
     if (!flight) return [];
     const window = getReadingWindow(flight);
-    const stored = await repository.getReadings(flightId).catch(() => []);
-    const readings = window ? selectInWindow(mergeReadings(stored, fresh), window) : [];
+    const stored = await repository.getReadings(flightId).catch(() => null);
+    const readings = window ? selectInWindow(mergeReadings(stored ?? [], fresh), window) : [];
+    // Stored readings that could not be read may be the only copy, so they are not replaced.
+    if (stored === null) return readings;
     // The readings are shown even if they cannot be stored, and the next refresh tries again.
     await repository.replaceReadings(flightId, readings).catch(() => undefined);
     return readings;

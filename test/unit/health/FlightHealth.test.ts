@@ -64,6 +64,15 @@ describe('refreshReadings', () => {
     expect((await refresh()).readings).toEqual([OXYGEN]);
   });
 
+  it('does not overwrite stored readings that it failed to read', async () => {
+    const { source, repository, refresh } = await setUp();
+    await refresh();
+    source.setState({ readings: [] });
+    jest.spyOn(repository, 'getReadings').mockRejectedValueOnce(new Error('database is locked'));
+    await refresh();
+    expect(await repository.getReadings(FLIGHT.id)).toEqual([OXYGEN]);
+  });
+
   it('returns the other kinds when one fails', async () => {
     const { source, refresh } = await setUp([OXYGEN, HEART_RATE]);
     source.setState({ failingKinds: ['spo2'] });
