@@ -1,4 +1,6 @@
+import { MS_PER_MINUTE } from '@/constants/time';
 import type { Airport } from '@/types/airport';
+import type { EpochMs } from '@/types/time';
 import type { FlightEvent, TrackPoint } from '@/types/track';
 
 import { type GroundRoll, measureGroundRoll, type SurveyedRunway } from './altitudeBias';
@@ -7,6 +9,9 @@ import { traceApproach, type TraceProblem } from './traceApproach';
 import { DEFAULT_THRESHOLD_CROSSING_HEIGHT_FT } from '../approach/glidepath';
 import { createApproach, listRunwayEnds } from '../approach/runwayEnds';
 import { findMinimumBy } from '../flight-analysis/series';
+
+/** The altitude error drifts with the satellites, or with the air pressure for a barometer. */
+const MAX_GROUND_ROLL_AGE_MS = 30 * MS_PER_MINUTE;
 
 export type DebriefProblem = TraceProblem | 'runwayUnknown' | 'notSurveyed';
 
@@ -48,6 +53,12 @@ function listGroundRolls(
   });
 }
 
+function findAltitudeBiasFt(groundRolls: GroundRoll[], time: EpochMs): number | null {
+  const getAgeMs = ({ t }: GroundRoll): number => Math.abs(t - time);
+  const recentRolls = groundRolls.filter((roll) => getAgeMs(roll) <= MAX_GROUND_ROLL_AGE_MS);
+  return recentRolls.length === 0 ? null : findMinimumBy(recentRolls, getAgeMs).biasFt;
+}
+
 /**
  * Returns a debrief for each landing and go-around among `events`, which are all at `airport`. Each
  * is corrected by the ground roll nearest in time, which is its own if it has one.
@@ -65,10 +76,7 @@ export function debriefApproaches(
     const trace = traceApproach(track, runway, event.t);
     if (typeof trace === 'string') return { event, approach: null, problem: trace };
 
-    const altitudeBiasFt =
-      groundRolls.length === 0
-        ? null
-        : findMinimumBy(groundRolls, ({ t }) => Math.abs(t - event.t)).biasFt;
+    const altitudeBiasFt = findAltitudeBiasFt(groundRolls, event.t);
     const points = trace.map((point) => ({
       ...point,
       heightFt:

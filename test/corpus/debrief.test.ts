@@ -30,3 +30,13 @@ test('a phone whose altitude lags by hundreds of feet gives no heights', async (
   const [{ approach }] = await debriefArrivals('forced-landing-practice-android-ybaf.csv');
   expect(approach!.altitudeBiasFt).toBeNull();
 });
+
+test.each(['circuits-android-ybaf.csv', 'circuits-two-flights-android-ybaf.csv'])(
+  'the lagging altitude of %s gives no threshold height above 60 ft in its first flight',
+  async (fileName) => {
+    const heightsFt = (await debriefArrivals(fileName)).flatMap(
+      ({ approach }) => approach!.gates[2].reading!.heightFt ?? []
+    );
+    expect(Math.max(...heightsFt)).toBeLessThan(60);
+  }
+);

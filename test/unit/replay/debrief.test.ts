@@ -86,6 +86,42 @@ test('altitude that still falls on the runway gives no heights', () => {
   expect(approach!.points.filter(({ heightFt }) => heightFt !== null)).toEqual([]);
 });
 
+/** Gives each point the altitude that the aircraft had `pointCount` seconds earlier. */
+function delayAltitudes(track: TrackPoint[], pointCount: number) {
+  return track.map((point, index) => ({
+    ...point,
+    altMsl: track[Math.max(0, index - pointCount)].altMsl,
+  }));
+}
+
+async function debriefCircuits(delaySeconds: number) {
+  const fixes = generateCircuitFlight({ startTime: TEST_TIME, touchAndGoCount: 3 });
+  const track = delayAltitudes(fixes.map(toTrackPoint), delaySeconds);
+  const [flight] = await analyzeTrack(track, aviation);
+  return debriefApproaches(flight.summary.events, flight.points, await aviation.getAirport('EDTY'));
+}
+
+test('circuits whose altitude does not lag all have heights', async () => {
+  const debriefs = await debriefCircuits(0);
+  expect(debriefs.filter(({ approach }) => approach!.altitudeBiasFt === null)).toEqual([]);
+});
+
+test.each(['touchAndGo', 'fullStop'])(
+  'a %s whose altitude lags by 8 s gives no heights',
+  async (kind) => {
+    const debrief = (await debriefCircuits(8)).find(({ event }) => event.kind === kind);
+    expect(debrief!.approach!.altitudeBiasFt).toBeNull();
+  }
+);
+
+test('a ground roll an hour earlier does not correct a go-around', () => {
+  const shiftMs = 3_600_000;
+  const laterPoints = points.map((point) => ({ ...point, t: point.t + shiftMs }));
+  const goAround = { ...landing, kind: 'goAround' as const, t: landing.t + shiftMs };
+  const [, second] = debriefApproaches([landing, goAround], [...points, ...laterPoints], stuttgart);
+  expect(second.approach!.altitudeBiasFt).toBeNull();
+});
+
 test('a go-around is corrected by the ground roll of a landing', () => {
   const goAround = { ...landing, kind: 'goAround' as const, t: landing.t - 10_000 };
   const [first, second] = debriefApproaches(
@@ -120,10 +156,7 @@ test('a track beside the runway does not cross its threshold', () => {
 });
 
 test('each circuit is traced over its own threshold crossing', async () => {
-  const fixes = generateCircuitFlight({ startTime: TEST_TIME, touchAndGoCount: 3 });
-  const [flight] = await analyzeTrack(fixes.map(toTrackPoint), aviation);
-  const airport = await aviation.getAirport('EDTY');
-  const endsNearEvent = debriefApproaches(flight.summary.events, flight.points, airport).map(
+  const endsNearEvent = (await debriefCircuits(0)).map(
     ({ event, approach }) => Math.abs(approach!.points.at(-1)!.t - event.t) < 30_000
   );
   expect(endsNearEvent).toEqual([true, true, true, true]);
