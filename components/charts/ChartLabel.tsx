@@ -14,28 +14,37 @@ type Props = {
   anchor?: TextAnchor;
   color?: string;
   isStrong?: boolean;
+  /** Keeps lines off a label inside the plot. */
+  hasHalo?: boolean;
 };
 
 const BASELINE_OFFSET = 4;
+const HALO_WIDTH = 4;
 
-export function ChartLabel({
-  text,
-  x,
-  y,
-  anchor = 'middle',
-  color,
-  isStrong,
-}: Props): ReactElement {
+export function ChartLabel(props: Props): ReactElement {
+  const { text, x, y, anchor = 'middle', color, isStrong, hasHalo } = props;
   const { colors } = useTheme();
+  const textProps = {
+    x,
+    y: y + BASELINE_OFFSET,
+    textAnchor: anchor,
+    fontFamily: isStrong ? FONTS.semibold : FONTS.regular,
+    fontSize: LABEL_FONT_SIZE,
+  };
   return (
-    <Text
-      x={x}
-      y={y + BASELINE_OFFSET}
-      textAnchor={anchor}
-      fill={color ?? colors.secondaryText}
-      fontFamily={isStrong ? FONTS.semibold : FONTS.regular}
-      fontSize={LABEL_FONT_SIZE}>
-      {text}
-    </Text>
+    <>
+      {hasHalo && (
+        <Text
+          {...textProps}
+          stroke={colors.surface}
+          strokeWidth={HALO_WIDTH}
+          strokeLinejoin="round">
+          {text}
+        </Text>
+      )}
+      <Text {...textProps} fill={color ?? colors.secondaryText}>
+        {text}
+      </Text>
+    </>
   );
 }

@@ -15,14 +15,16 @@ const HEIGHT = 150;
 export function ProfileChart({ points, events = [] }: Props): ReactElement {
   const { t } = useTranslation();
   const chartColors = useChartColors();
+  const hasAltitude = points.some(({ altMsl }) => altMsl !== null);
+  const dimensions = hasAltitude ? (['altitude', 'speed'] as const) : (['speed'] as const);
   return (
     <>
       <ChartHeader
         title={t('charts.profile')}
-        legend={[
-          { label: t('charts.altitude'), color: chartColors.altitude },
-          { label: t('charts.speed'), color: chartColors.speed },
-        ]}
+        legend={dimensions.map((name) => ({
+          label: t(`charts.${name}`),
+          color: chartColors[name],
+        }))}
       />
       <ProfilePlot points={points} events={events} height={HEIGHT} />
     </>

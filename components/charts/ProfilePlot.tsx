@@ -40,13 +40,15 @@ export function ProfilePlot({ points, events, height, renderOverlay }: Props): R
   function createAxis(dimension: keyof ProfileSeries): Axis {
     const values = getKnownValues(series[dimension]);
     const axis = createValueAxis({
-      values,
+      values: dimension === 'speed' ? [0, ...values] : values,
       formatTick: formatNumber,
       intervalCount: height < MIN_HEIGHT_FOR_THREE_INTERVALS ? 2 : 3,
       unit: UNIT_SYMBOLS[units[dimension]],
       color: chartColors[dimension],
     });
-    return values.length > 0 ? axis : { domain: axis.domain, ticks: [] };
+    if (values.length > 0) return axis;
+    // The ticks stay, without labels, because they draw the grid.
+    return { domain: axis.domain, ticks: axis.ticks.map(({ value }) => ({ value, label: '' })) };
   }
 
   function formatMaximum(dimension: keyof ProfileSeries): string {

@@ -17,14 +17,17 @@ export type Axis = {
 
 const STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 const TIME_TICK_COUNT = 5;
+const MINUTES_PER_HOUR = 60;
+/** Up to this duration, ticks are at quarter hours. */
+const MAX_SHORT_DURATION_MIN = 135;
 
 type ValueAxisOptions = Pick<Axis, 'unit' | 'color'> & {
-  /** Finite values in the displayed unit. Include 0 to start the axis there. */
+  /** In the displayed unit. Include 0 to start the axis there. */
   values: number[];
   formatTick(value: number): string;
   /** Two axes with the same count share their grid lines. */
   intervalCount?: number;
-  /** Every tick is a multiple of this power of ten. */
+  /** Every tick is a multiple of this. */
   resolution?: number;
 };
 
@@ -40,7 +43,9 @@ function findStep(min: number, max: number, intervalCount: number, resolution: n
 
 /** Returns the tightest axis of round ticks that contains `values`. `intervalCount` is at least 2. */
 export function createValueAxis(options: ValueAxisOptions): Axis {
-  const { values, formatTick, intervalCount = 3, resolution = 1, unit, color } = options;
+  const { formatTick, intervalCount = 3, resolution = 1, unit, color } = options;
+  // `findStep` would never end for NaN.
+  const values = options.values.filter(Number.isFinite);
   const min = values.reduce((a, b) => Math.min(a, b), values[0] ?? 0);
   const max = values.reduce((a, b) => Math.max(a, b), min);
   const step = findStep(min, max, intervalCount, resolution);
@@ -49,6 +54,18 @@ export function createValueAxis(options: ValueAxisOptions): Axis {
     return { value, label: formatTick(value) };
   });
   return { domain: [ticks[0].value, ticks[intervalCount].value], ticks, unit, color };
+}
+
+/** Returns an axis in minutes from 0, labelled in hours. */
+export function createDurationAxis(maxDurationMin: number, formatter: Formatter): Axis {
+  const values = [0, maxDurationMin];
+  return maxDurationMin <= MAX_SHORT_DURATION_MIN
+    ? createValueAxis({ values, resolution: 15, formatTick: formatter.formatHoursMinutes })
+    : createValueAxis({
+        values,
+        resolution: MINUTES_PER_HOUR,
+        formatTick: (durationMin) => formatter.formatNumber(durationMin / MINUTES_PER_HOUR),
+      });
 }
 
 export function createTimeAxis(from: EpochMs, to: EpochMs, { formatTime }: Formatter): Axis {

@@ -22,11 +22,19 @@ export const LABEL_FONT_SIZE = 11;
 export const LABEL_GAP = 6;
 
 const CHARACTER_WIDTH = 7;
+const PUNCTUATION_WIDTH = 3;
+const PUNCTUATION = /[.,:\s]/;
+const IDEOGRAPH = /[\u2E80-\u9FFF]/;
 const TOP_MARGIN = 24;
 const BOTTOM_MARGIN = 20;
 
-function estimateLabelWidth(label = ''): number {
-  return label.length * CHARACTER_WIDTH;
+function estimateCharacterWidth(character: string): number {
+  if (PUNCTUATION.test(character)) return PUNCTUATION_WIDTH;
+  return IDEOGRAPH.test(character) ? LABEL_FONT_SIZE : CHARACTER_WIDTH;
+}
+
+export function estimateLabelWidth(label: string): number {
+  return [...label].reduce((width, character) => width + estimateCharacterWidth(character), 0);
 }
 
 function getWidestLabelWidth(ticks: Tick[]): number {
@@ -52,7 +60,10 @@ export function createPlot({ xAxis, yAxis, rightYAxis }: ChartAxes, size: ViewSi
   };
 }
 
-/** Returns every nth of the evenly spaced ticks, so that labels touch neither each other nor the unit. */
+/**
+ * Returns every nth of the evenly spaced ticks, so that labels touch neither each other nor the
+ * unit. It counts from the last tick, which on a calendar axis is the present.
+ */
 export function selectVisibleTicks({ ticks, unit }: Axis, plot: Plot, chartWidth: number): Tick[] {
   const spacing =
     ticks.length > 1 ? Math.abs(plot.toX(ticks[1].value) - plot.toX(ticks[0].value)) : Infinity;
@@ -61,6 +72,7 @@ export function selectVisibleTicks({ ticks, unit }: Axis, plot: Plot, chartWidth
   return ticks.filter(({ value, label }, index) => {
     const x = plot.toX(value);
     const halfWidth = estimateLabelWidth(label) / 2;
-    return index % stride === 0 && x >= halfWidth && x + halfWidth <= maxX;
+    const isOnStride = (ticks.length - 1 - index) % stride === 0;
+    return isOnStride && x >= halfWidth && x + halfWidth <= maxX;
   });
 }

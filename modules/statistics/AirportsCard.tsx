@@ -31,7 +31,7 @@ export function AirportsCard({ airports }: Props): ReactElement {
             testID={`statistics-airport-${ident}`}>
             <View style={styles.texts}>
               <AppText variant="bodyStrong">{ident}</AppText>
-              <AppText variant="caption" numberOfLines={1} style={styles.name}>
+              <AppText variant="caption" style={styles.name}>
                 {name}
               </AppText>
               <AppText variant="captionStrong">

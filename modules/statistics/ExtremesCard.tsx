@@ -8,15 +8,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { LOGGED_ALTITUDE_STEP } from '@/constants/precision';
 import { RADIUS } from '@/constants/theme';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 import type { Extreme } from '@/services/statistics/statisticsQueries';
 
 type Props = { extremes: Extreme[]; onOpenFlight(flightId: string): void };
-
-/** GPS altitude is no more accurate than this. */
-const ALTITUDE_STEP = 10;
 
 const TILES = [
   { name: 'maxAltMsl', labelKey: 'maxAltMsl', dimension: 'altitude' },
@@ -39,7 +37,9 @@ export function ExtremesCard({ extremes, onOpenFlight }: Props): ReactElement {
     const readout = (
       <Readout
         label={t(`logbook.field.${labelKey}`)}
-        quantity={dimension === 'speed' ? formatSpeed(value) : formatAltitude(value, ALTITUDE_STEP)}
+        quantity={
+          dimension === 'speed' ? formatSpeed(value) : formatAltitude(value, LOGGED_ALTITUDE_STEP)
+        }
         fontSize={20}
         testID={`statistics-${name}`}
       />
@@ -74,6 +74,7 @@ export function ExtremesCard({ extremes, onOpenFlight }: Props): ReactElement {
     <Card>
       <ChartHeader title={t('statistics.extremes')} />
       <View style={styles.grid}>{TILES.map(renderTile)}</View>
+      {extremes.length > 0 && <AppText variant="caption">{t('statistics.aglNote')}</AppText>}
     </Card>
   );
 }

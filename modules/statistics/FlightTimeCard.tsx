@@ -2,11 +2,13 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Axis } from '@/components/charts/axes';
 import { BarChart } from '@/components/charts/BarChart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useFormatter } from '@/providers/FormatterContext';
+import { useTheme } from '@/providers/ThemeContext';
 import type { FlightTimeBucket } from '@/services/statistics/flightTimeSeries';
 import type { EpochMs } from '@/types/time';
 
@@ -14,6 +16,7 @@ type Props = { unit: 'month' | 'year'; buckets: FlightTimeBucket[]; caption?: st
 
 export function FlightTimeCard({ unit, buckets, caption }: Props): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatDate, formatDuration } = useFormatter();
 
   function formatStart(startsAt: EpochMs, monthStyle: 'month' | 'monthWithYear'): string {
@@ -29,6 +32,14 @@ export function FlightTimeCard({ unit, buckets, caption }: Props): ReactElement 
         `${formatStart(startsAt, 'monthWithYear')}, ${formatDuration(flightMin).text}`
     );
 
+  const xAxis: Axis = {
+    domain: [-0.5, buckets.length - 0.5],
+    ticks: buckets.map(({ startsAt }, index) => ({
+      value: index,
+      label: formatStart(startsAt, 'month'),
+    })),
+  };
+
   return (
     <Card>
       <ChartHeader
@@ -38,11 +49,10 @@ export function FlightTimeCard({ unit, buckets, caption }: Props): ReactElement 
         <AppText variant="caption">{t('statistics.noFlightTime')}</AppText>
       ) : (
         <BarChart
-          bars={buckets.map(({ startsAt, flightMin }) => ({
-            label: formatStart(startsAt, 'month'),
-            value: flightMin / 60,
-          }))}
-          valueUnit={t('common.duration.hourUnit')}
+          bars={buckets.map(({ flightMin }, index) => ({ x: index, durationMin: flightMin }))}
+          xAxis={xAxis}
+          spacing={1}
+          color={colors.accent}
           summary={t('statistics.hoursSummary', { values: spokenValues.join('; ') })}
           testID={`statistics-${unit}-chart`}
         />

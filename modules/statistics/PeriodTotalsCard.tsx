@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 import type { Totals } from '@/services/statistics/statisticsQueries';
+
+/** From 100 hours, the three amounts fit one line only in a smaller size. */
+const LONG_FLIGHT_TIME_MIN = 100 * 60;
 
 type Props = { totals: Totals };
 
@@ -16,6 +20,8 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
   const { colors } = useTheme();
   const { formatDistance, formatHoursMinutes, formatNumber } = useFormatter();
   const { isNarrow } = useWindowLayout();
+
+  const hasLongAmounts = (totals.flightMin ?? 0) >= LONG_FLIGHT_TIME_MIN;
 
   const amounts = [
     ['flightMin', t('logbook.field.flightTime'), formatHoursMinutes(totals.flightMin)],
@@ -28,6 +34,10 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
     ['landings', t('logbook.field.landings')],
     ['patternCount', t('logbook.field.patternCount')],
   ] as const;
+  const omissions = [
+    { name: 'withoutBlockTime', flightCount: totals.withoutBlockTimeCount } as const,
+    { name: 'withoutDistance', flightCount: totals.withoutDistanceCount } as const,
+  ].filter(({ flightCount }) => flightCount > 0);
 
   return (
     <Card>
@@ -37,7 +47,7 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
             key={name}
             label={label}
             quantity={quantity}
-            fontSize={isNarrow ? 22 : 26}
+            fontSize={isNarrow || hasLongAmounts ? 22 : 26}
             color={name === 'flightMin' ? 'accent' : 'text'}
             testID={`statistics-${name}`}
           />
@@ -55,12 +65,21 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
           />
         ))}
       </View>
+      {omissions.length > 0 && (
+        <View>
+          {omissions.map(({ name, flightCount }) => (
+            <AppText key={name} variant="caption">
+              {t(`statistics.${name}`, { number: formatNumber(flightCount) })}
+            </AppText>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 10 },
   narrowCount: { width: '47%' },
   counts: { paddingTop: 12, borderTopWidth: 1 },
 });

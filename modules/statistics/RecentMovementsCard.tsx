@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useFormatter } from '@/providers/FormatterContext';
 import { RECENT_DAY_COUNT } from '@/services/logbook/countedFlights';
-import type { Totals } from '@/services/statistics/statisticsQueries';
+import type { Movements } from '@/services/statistics/statisticsQueries';
 
-type Props = { totals: Totals };
+type Props = { movements: Movements };
 
 const COLUMNS = [
   { name: 'day', icon: 'sunny' },
@@ -17,12 +17,12 @@ const COLUMNS = [
 ] as const;
 
 /** Takeoffs and landings by day and by night. It does not judge currency: the rules vary. */
-export function RecentMovementsCard({ totals }: Props): ReactElement {
+export function RecentMovementsCard({ movements }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const rows = [
-    { name: 'takeoffs', day: totals.takeoffs - totals.nightTakeoffs, night: totals.nightTakeoffs },
-    { name: 'landings', day: totals.landings - totals.nightLandings, night: totals.nightLandings },
+    { name: 'takeoffs', day: movements.dayTakeoffs, night: movements.nightTakeoffs },
+    { name: 'landings', day: movements.dayLandings, night: movements.nightLandings },
   ] as const;
 
   return (
@@ -55,6 +55,13 @@ export function RecentMovementsCard({ totals }: Props): ReactElement {
           </View>
         );
       })}
+      {movements.withoutDaylightCount > 0 && (
+        <AppText variant="caption" testID="statistics-without-daylight">
+          {t('statistics.withoutDaylight', {
+            number: formatNumber(movements.withoutDaylightCount),
+          })}
+        </AppText>
+      )}
     </Card>
   );
 }

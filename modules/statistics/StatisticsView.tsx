@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { LoadErrorView, LoadingView } from '@/components/ui/StateView';
-import { RECENT_DAY_COUNT } from '@/services/logbook/countedFlights';
-import { type Period, PERIODS } from '@/services/statistics/periods';
+import type { Period } from '@/services/statistics/periods';
 
 import { AirportsCard } from './AirportsCard';
 import { ExtremesCard } from './ExtremesCard';
 import { FlightTimeCard } from './FlightTimeCard';
 import { FuelCard } from './FuelCard';
+import { PeriodPicker } from './PeriodPicker';
 import { PeriodTotalsCard } from './PeriodTotalsCard';
 import { RecentMovementsCard } from './RecentMovementsCard';
 import { SpeedProfileCard } from './SpeedProfileCard';
@@ -27,19 +26,10 @@ export function StatisticsView({ onOpenFlight }: Props): ReactElement {
   if (isError) return <LoadErrorView onRetry={refetch} />;
   if (!statistics) return <LoadingView />;
 
-  const { totals, recentTotals, extremes, fuelSums, months, years, airports } = statistics;
+  const { totals, recentMovements, extremes, fuelSums, months, years, airports } = statistics;
   return (
     <ScrollContent testID="statistics">
-      <SegmentedControl<Period>
-        label={t('statistics.period.label')}
-        options={PERIODS.map((value) => ({
-          value,
-          label: t(`statistics.period.${value}`, { days: RECENT_DAY_COUNT }),
-        }))}
-        value={period}
-        onChange={setPeriod}
-        testID="statistics-period"
-      />
+      <PeriodPicker period={period} onChange={setPeriod} />
       <PeriodTotalsCard totals={totals} />
       {totals.flightCount === 0 && (
         <Notice
@@ -50,7 +40,7 @@ export function StatisticsView({ onOpenFlight }: Props): ReactElement {
           testID="statistics-empty"
         />
       )}
-      <RecentMovementsCard totals={recentTotals} />
+      <RecentMovementsCard movements={recentMovements} />
       <FlightTimeCard
         unit="month"
         buckets={months}

@@ -10,7 +10,9 @@ import {
   getExtremes,
   getFuelSums,
   getMonthFlightTimes,
+  getMovements,
   getTotals,
+  type Movements,
   type Totals,
 } from './statisticsQueries';
 import type { Storage } from '../Storage';
@@ -22,7 +24,7 @@ export type VisitedAirport = AirportFlightCount & { name: string | null };
 export type Statistics = {
   totals: Totals;
   /** Of the recent period, whichever period was requested. */
-  recentTotals: Totals;
+  recentMovements: Movements;
   extremes: Extreme[];
   fuelSums: FuelEntry[];
   months: FlightTimeBucket[];
@@ -37,18 +39,19 @@ export async function getStatistics(
   now: EpochMs
 ): Promise<Statistics> {
   const since = getPeriodStart(period, now);
-  const [totals, recentTotals, extremes, fuelSums, monthTimes, airportCounts] = await Promise.all([
-    getTotals(userDatabase, since),
-    getTotals(userDatabase, getPeriodStart('recent', now)),
-    getExtremes(userDatabase, since),
-    getFuelSums(userDatabase, since),
-    getMonthFlightTimes(userDatabase, since),
-    getAirportFlightCounts(userDatabase, since, AIRPORT_LIMIT),
-  ]);
+  const [totals, recentMovements, extremes, fuelSums, monthTimes, airportCounts] =
+    await Promise.all([
+      getTotals(userDatabase, since),
+      getMovements(userDatabase, getPeriodStart('recent', now)),
+      getExtremes(userDatabase, since),
+      getFuelSums(userDatabase, since),
+      getMonthFlightTimes(userDatabase, since),
+      getAirportFlightCounts(userDatabase, since, AIRPORT_LIMIT),
+    ]);
   const knownAirports = await aviation.getAirports(airportCounts.map(({ ident }) => ident));
   return {
     totals,
-    recentTotals,
+    recentMovements,
     extremes,
     fuelSums,
     months: createMonthSeries(monthTimes, period, now),

@@ -7,21 +7,17 @@ import { SPEED_BAND_COLUMNS } from '../database/schema/logbook';
 import type { SqlExecutor } from '../database/SqlDatabase';
 import { COUNTED_FLIGHTS_SINCE } from '../logbook/countedFlights';
 
-const SUMMED_COLUMNS = [
-  'distanceNm',
-  'blockMin',
-  'flightMin',
-  'takeoffs',
-  'nightTakeoffs',
-  'landings',
-  'nightLandings',
-  'patternCount',
-] as const satisfies (keyof Flight)[];
-
 /** False for a recording that the pilot kept although the aircraft never took off. */
 const IS_FLIGHT = '(takeoffs + landings > 0 OR coalesce(flightMin, blockMin) IS NOT NULL)';
 
-export type Totals = Record<(typeof SUMMED_COLUMNS)[number] | 'flightCount', number> & {
+/** A sum is `null` when no flight has its value. */
+export type Totals = Pick<
+  Flight,
+  'flightMin' | 'blockMin' | 'distanceNm' | 'takeoffs' | 'landings' | 'patternCount'
+> & {
+  flightCount: number;
+  withoutBlockTimeCount: number;
+  withoutDistanceCount: number;
   /** As in `FlightSummary`, with an entry for every band. */
   speedBandSeconds: number[];
 };
@@ -29,13 +25,39 @@ export type Totals = Record<(typeof SUMMED_COLUMNS)[number] | 'flightCount', num
 export async function getTotals(database: SqlExecutor, since: EpochMs): Promise<Totals> {
   type Row = Omit<Totals, 'speedBandSeconds'> & { speedBandsJson: string };
   const [{ speedBandsJson, ...totals }] = await database.getAll<Row>(
-    `SELECT total(${IS_FLIGHT}) AS flightCount,
-       ${SUMMED_COLUMNS.map((column) => `total(${column}) AS ${column}`).join(', ')},
+    `SELECT count(*) AS flightCount,
+       count(*) - count(blockMin) AS withoutBlockTimeCount,
+       count(*) - count(distanceNm) AS withoutDistanceCount,
+       sum(flightMin) AS flightMin, sum(blockMin) AS blockMin, sum(distanceNm) AS distanceNm,
+       total(takeoffs) AS takeoffs, total(landings) AS landings,
+       total(patternCount) AS patternCount,
        json_array(${SPEED_BAND_COLUMNS.map((column) => `total(${column})`).join(', ')}) AS speedBandsJson
-     FROM ${COUNTED_FLIGHTS_SINCE}`,
+     FROM ${COUNTED_FLIGHTS_SINCE} AND ${IS_FLIGHT}`,
     [since]
   );
-  return { ...totals, speedBandSeconds: JSON.parse(speedBandsJson) };
+  const emptySums = totals.flightCount === 0 && { flightMin: 0, blockMin: 0, distanceNm: 0 };
+  return { ...totals, ...emptySums, speedBandSeconds: JSON.parse(speedBandsJson) };
+}
+
+export type Movements = {
+  dayTakeoffs: number;
+  nightTakeoffs: number;
+  dayLandings: number;
+  nightLandings: number;
+  /** Flights without a night time, such as one between unlisted strips. They count as neither. */
+  withoutDaylightCount: number;
+};
+
+export async function getMovements(database: SqlExecutor, since: EpochMs): Promise<Movements> {
+  const [movements] = await database.getAll<Movements>(
+    `SELECT total(takeoffs - nightTakeoffs) FILTER (WHERE nightMin IS NOT NULL) AS dayTakeoffs,
+       total(landings - nightLandings) FILTER (WHERE nightMin IS NOT NULL) AS dayLandings,
+       total(nightTakeoffs) AS nightTakeoffs, total(nightLandings) AS nightLandings,
+       count(*) - count(nightMin) AS withoutDaylightCount
+     FROM ${COUNTED_FLIGHTS_SINCE} AND takeoffs + landings > 0`,
+    [since]
+  );
+  return movements;
 }
 
 const EXTREME_ORDERS = {

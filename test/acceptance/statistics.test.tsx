@@ -59,6 +59,16 @@ it('splits the recent landings into day and night', async () => {
   expect(screen.getByLabelText('Landings: 3 by day, 2 by night')).toBeOnTheScreen();
 });
 
+it('says how many flights the day and night counts leave out', async () => {
+  await openStatistics([{ nightMin: null }]);
+  expect(getFigure('without-daylight')).toHaveTextContent(/unknown: 1/);
+});
+
+it('says how many flights the distance leaves out', async () => {
+  await openStatistics([{ distanceNm: null }]);
+  expect(screen.getByText('Flights without a distance: 1')).toBeOnTheScreen();
+});
+
 it('describes the hours per month to a screen reader', async () => {
   await openStatistics([{}]);
   expect(screen.getByLabelText('Flight time: January 2027, 52 min.')).toBeOnTheScreen();

@@ -41,6 +41,25 @@ describe('totals', () => {
     });
   });
 
+  it('has no distance when no flight has one', async () => {
+    expect((await computeStatistics([{ distanceNm: null }])).totals.distanceNm).toBeNull();
+  });
+
+  it('counts the flights that a sum leaves out', async () => {
+    const withoutBlockTime = { blockMin: null, distanceNm: null };
+    const { totals } = await computeStatistics([{}, withoutBlockTime, { distanceNm: null }]);
+    expect(totals).toMatchObject({ withoutBlockTimeCount: 1, withoutDistanceCount: 2 });
+  });
+
+  it('counts a landing in unknown daylight as neither day nor night', async () => {
+    const { recentMovements } = await computeStatistics([{ nightMin: null }]);
+    expect(recentMovements).toMatchObject({
+      dayLandings: 0,
+      nightLandings: 0,
+      withoutDaylightCount: 1,
+    });
+  });
+
   it('counts a flight that was recorded twice once', async () => {
     const { totals } = await computeStatistics([onDate('2027-01-05'), onDate('2027-01-05')]);
     expect(totals).toMatchObject({ flightCount: 1, flightMin: 52 });
@@ -59,11 +78,11 @@ describe('totals', () => {
   it("agrees with the logbook's totals at the start of the recent period", async () => {
     const start = getRecentPeriodStart(TEST_TIME);
     const storage = await openLogbook([{}, { blockOff: start }, { blockOff: start - MS_PER_DAY }]);
-    const { totals, recentTotals } = await getStatistics(storage, 'all', TEST_TIME);
+    const { totals, recentMovements } = await getStatistics(storage, 'all', TEST_TIME);
     expect(await getLogbookTotals(storage.userDatabase, TEST_TIME)).toMatchObject({
       flightMin: totals.flightMin,
       landings: totals.landings,
-      recentLandings: recentTotals.landings,
+      recentLandings: recentMovements.dayLandings,
     });
   });
 
@@ -78,7 +97,7 @@ describe('totals', () => {
 
   it('covers 90 days in the recent totals of any period', async () => {
     const flights = [{ ...onDate('2026-12-20'), nightLandings: 1 }];
-    expect((await computeStatistics(flights, 'year')).recentTotals.nightLandings).toBe(1);
+    expect((await computeStatistics(flights, 'year')).recentMovements.nightLandings).toBe(1);
   });
 
   it('sums the time in each speed band', async () => {
