@@ -9,15 +9,23 @@ import { useAirport } from '@/hooks/useAirport';
 import { joinDetails } from '@/modules/logbook/flightLabels';
 import { FlightPlaceholder } from '@/modules/logbook/FlightPlaceholder';
 import { DebriefView } from '@/modules/replay/debrief/DebriefView';
+import { FINAL_DURATION_MS } from '@/modules/replay/replayTrack';
 import { useFormatter } from '@/providers/FormatterContext';
+import type { EpochMs } from '@/types/time';
 import type { FlightEvent, TrackPoint } from '@/types/track';
 
 import { TrackLoader } from './replay/TrackLoader';
 import type { StackScreenProps } from '../navigation/routes';
 
-type Props = { events: FlightEvent[]; points: TrackPoint[]; landing: FlightEvent; onBack(): void };
+type Props = {
+  events: FlightEvent[];
+  points: TrackPoint[];
+  landing: FlightEvent;
+  onReplay(startAt: EpochMs): void;
+  onBack(): void;
+};
 
-function Debrief({ events, points, landing, onBack }: Props): ReactElement {
+function Debrief({ events, points, landing, onReplay, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const [selectedEvent, setSelectedEvent] = useState(landing);
@@ -50,6 +58,7 @@ function Debrief({ events, points, landing, onBack }: Props): ReactElement {
           debriefs={debriefs}
           selectedIndex={debriefs.findIndex(({ event }) => event.t === selectedEvent.t)}
           onSelect={(index) => setSelectedEvent(debriefs[index].event)}
+          onReplay={() => onReplay(selectedEvent.t - FINAL_DURATION_MS)}
         />
       )}
     </Screen>
@@ -64,7 +73,13 @@ export function DebriefScreen({ navigation, route }: StackScreenProps<'Debrief'>
       {({ events }, points) => {
         const landing = events.find(({ kind, t }) => kind !== 'takeoff' && t === landingAt);
         return landing ? (
-          <Debrief events={events} points={points} landing={landing} onBack={goBack} />
+          <Debrief
+            events={events}
+            points={points}
+            landing={landing}
+            onReplay={(startAt) => navigation.navigate('Replay', { flightId, startAt })}
+            onBack={goBack}
+          />
         ) : (
           <FlightPlaceholder status="success" onRetry={goBack} onBack={goBack} />
         );

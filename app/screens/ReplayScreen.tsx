@@ -8,31 +8,33 @@ import { getFlightTitle } from '@/modules/logbook/flightLabels';
 import { createPlaybackStore, PlaybackProvider } from '@/modules/replay/playbackStore';
 import { createReplayTrack } from '@/modules/replay/replayTrack';
 import type { Flight } from '@/types/flight';
+import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
 
 import { ReplayView } from './replay/ReplayView';
 import { TrackLoader } from './replay/TrackLoader';
 import type { StackScreenProps } from '../navigation/routes';
 
-type Props = { flight: Flight; points: TrackPoint[]; onBack(): void };
+type Props = { flight: Flight; points: TrackPoint[]; startAt?: EpochMs; onBack(): void };
 
-function Replay({ flight, points, onBack }: Props): ReactElement {
+function Replay({ flight, points, startAt, onBack }: Props): ReactElement {
   const [track] = useState(() => createReplayTrack(flight, points));
-  const [store] = useState(() => createPlaybackStore(track));
+  const [store] = useState(() => createPlaybackStore(track, startAt));
   return (
     <PlaybackProvider value={store}>
-      <ReplayView flight={flight} track={track} onBack={onBack} />
+      <ReplayView flight={flight} track={track} startAt={startAt} onBack={onBack} />
     </PlaybackProvider>
   );
 }
 
 export function ReplayScreen({ navigation, route }: StackScreenProps<'Replay'>): ReactElement {
   const { t } = useTranslation();
+  const { flightId, startAt } = route.params;
   return (
-    <TrackLoader flightId={route.params.flightId} onBack={navigation.goBack}>
+    <TrackLoader flightId={flightId} onBack={navigation.goBack}>
       {(flight, points) =>
         points.length > 1 ? (
-          <Replay flight={flight} points={points} onBack={navigation.goBack} />
+          <Replay flight={flight} points={points} startAt={startAt} onBack={navigation.goBack} />
         ) : (
           <Screen
             header={<ScreenHeader title={getFlightTitle(flight, t)} onBack={navigation.goBack} />}>
@@ -40,6 +42,7 @@ export function ReplayScreen({ navigation, route }: StackScreenProps<'Replay'>):
               icon="map-outline"
               title={t('logbook.detail.replay')}
               message={t('logbook.detail.noTrack')}
+              testID="replay-no-track"
             />
           </Screen>
         )

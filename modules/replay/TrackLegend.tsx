@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { LOGGED_ALTITUDE_STEP } from '@/constants/precision';
 import { useFormatter } from '@/providers/FormatterContext';
 import type { Quantity } from '@/services/formatting/quantity';
 
 import { createColorRamp, type TrackRanges, type ValueRange } from './trackColors';
 import { useTrackPalette } from './useTrackLayer';
-
-/** As in the flight detail. */
-const ALTITUDE_STEP = 10;
 
 type ScaleProps = {
   label: string;
@@ -65,7 +63,7 @@ export function TrackLegend({ ranges }: Props): ReactElement {
         label={t('charts.altitude')}
         stops={palette.altitude}
         range={ranges.altitudeFt}
-        formatValue={(altitudeFt) => formatAltitude(altitudeFt, ALTITUDE_STEP)}
+        formatValue={(altitudeFt) => formatAltitude(altitudeFt, LOGGED_ALTITUDE_STEP)}
         testID="legend-altitude"
       />
       <Scale

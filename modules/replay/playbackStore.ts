@@ -23,11 +23,15 @@ type PlaybackState = {
   setScrubbing(isScrubbing: boolean): void;
 };
 
-export function createPlaybackStore(track: ReplayTrack): StoreApi<PlaybackState> {
+export function createPlaybackStore(
+  track: ReplayTrack,
+  startAt: EpochMs = track.startedAt
+): StoreApi<PlaybackState> {
   const { startedAt, endedAt } = track;
+  const initialTime = clamp(startAt, startedAt, endedAt);
   return createStore<PlaybackState>()((set, get) => ({
-    time: startedAt,
-    frame: getFrame(track, startedAt),
+    time: initialTime,
+    frame: getFrame(track, initialTime),
     rate: 4,
     isPlaying: false,
     isScrubbing: false,

@@ -1,4 +1,5 @@
 import { getAngleDifference, normalizeBearing, normalizeSignedAngle } from '@/aviation/angles';
+import { sliceByTime } from '@/aviation/flight-analysis/samples';
 import { clamp, interpolate } from '@/aviation/math';
 import { getMaxDrawnStepMs } from '@/aviation/trackGaps';
 import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
@@ -8,6 +9,10 @@ import type { FlightSummary, TrackPoint } from '@/types/track';
 
 import { projectTrack, type Vertex } from './simplifyTrack';
 import { getTrackRanges, type TrackRanges } from './trackColors';
+
+/** About the 2 NM that the debrief shows. */
+export const FINAL_DURATION_MS = 120_000;
+const ROLLOUT_MS = 30_000;
 
 export type ReplayTrack = {
   points: TrackPoint[];
@@ -61,6 +66,12 @@ export function createReplayTrack(flight: FlightSummary, points: TrackPoint[]): 
     stretches,
     corners: getCorners(stretches),
   };
+}
+
+/** Returns the points of the final that begins at `startAt`; `null` if they have no extent. */
+export function getFinalPoints({ points }: ReplayTrack, startAt: EpochMs): TrackPoint[] | null {
+  const finalPoints = sliceByTime(points, startAt, startAt + FINAL_DURATION_MS + ROLLOUT_MS);
+  return finalPoints.length > 1 ? finalPoints : null;
 }
 
 /** Returns the index of the point that begins the step containing `time`. */

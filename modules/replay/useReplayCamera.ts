@@ -3,10 +3,11 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { anchorCamera, fitCamera, toScreenPoint } from '@/aviation/mercator';
 import type { LatLon } from '@/types/geo';
 import type { EdgeInsets, MapCamera, MapViewport, ViewSize } from '@/types/mapScene';
+import type { EpochMs } from '@/types/time';
 
 import { BALLOON_REACH } from './Balloon';
 import { usePlaybackStore } from './playbackStore';
-import type { ReplayTrack } from './replayTrack';
+import { getFinalPoints, type ReplayTrack } from './replayTrack';
 
 const FIT_MARGIN = { top: BALLOON_REACH + 6, side: 36, bottom: 48 };
 
@@ -29,32 +30,39 @@ function isUncovered(position: LatLon, viewport: MapViewport, insets: EdgeInsets
 }
 
 /**
- * Fits the track inside `insets` until the pilot moves the map. From then on, the map centres on
- * the aircraft whenever that leaves the view. `size` and `insets` must be memoized.
+ * Fits the track inside `insets`, or only the final that begins at `startAt`, until the pilot moves
+ * the map. It centres on the aircraft whenever that leaves the view. `size` and `insets` must be
+ * memoized.
  */
 export function useReplayCamera(
   track: ReplayTrack,
   size: ViewSize,
-  insets: EdgeInsets
+  insets: EdgeInsets,
+  startAt?: EpochMs
 ): ReplayCamera {
   const store = usePlaybackStore();
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
+  const [finalPoints, setFinalPoints] = useState(() =>
+    startAt === undefined ? null : getFinalPoints(track, startAt)
+  );
   const isGestureActive = useRef(false);
 
   const fittedCamera = useMemo(
     () =>
-      fitCamera(track.corners, size, {
+      fitCamera(finalPoints ?? track.corners, size, {
         top: insets.top + FIT_MARGIN.top,
         right: insets.right + FIT_MARGIN.side,
         bottom: insets.bottom + FIT_MARGIN.bottom,
         left: insets.left + FIT_MARGIN.side,
       }),
-    [track, size, insets]
+    [track, finalPoints, size, insets]
   );
+  const camera = movedCamera ?? fittedCamera;
+  const isFitted = movedCamera === null && finalPoints === null;
 
   useEffect(() => {
-    if (!movedCamera) return;
-    const viewport = { ...size, camera: movedCamera };
+    if (isFitted) return;
+    const viewport = { ...size, camera };
     const center = {
       x: (insets.left + size.width - insets.right) / 2,
       y: (insets.top + size.height - insets.bottom) / 2,
@@ -66,18 +74,21 @@ export function useReplayCamera(
         setMovedCamera(anchorCamera(frame.position, center, viewport));
       }
     });
-  }, [store, movedCamera, size, insets]);
+  }, [store, isFitted, camera, size, insets]);
 
   return {
-    viewport: { ...size, camera: movedCamera ?? fittedCamera },
-    isFitted: movedCamera === null,
-    fitTrack: () => setMovedCamera(null),
+    viewport: { ...size, camera },
+    isFitted,
+    fitTrack() {
+      setMovedCamera(null);
+      setFinalPoints(null);
+    },
     startGesture() {
       isGestureActive.current = true;
     },
-    endGesture(camera) {
+    endGesture(newCamera) {
       isGestureActive.current = false;
-      setMovedCamera(camera);
+      setMovedCamera(newCamera);
     },
   };
 }

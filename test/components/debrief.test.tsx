@@ -4,6 +4,7 @@ import { toTrackPoint } from '@/aviation/fixes';
 import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
 import type { TrackPoint } from '@/types/track';
 
+import { getMapScene } from '../fakes/FakeMapRenderer';
 import { createTestFlight } from '../support/createTestFlight';
 import { renderFlightDetail } from '../support/logbook';
 import { TEST_TIME } from '../support/openTestStorage';
@@ -53,6 +54,27 @@ test('without altitude, a notice replaces the side view', async () => {
   await renderDebrief(CIRCUITS.map((point) => ({ ...point, altMsl: null })));
   expect(screen.getByTestId('debrief-no-heights')).toBeOnTheScreen();
   expect(screen.queryByTestId('debrief-side')).toBeNull();
+});
+
+test('without altitude, the table has no rows for heights', async () => {
+  await renderDebrief(CIRCUITS.map((point) => ({ ...point, altMsl: null })));
+  expect(screen.queryAllByTestId(/^gate-.*-(sinkRate|pathError)$/)).toEqual([]);
+});
+
+test('the replay of an approach opens two minutes before its landing', async () => {
+  await renderFlightDetail(createTestFlight(), { pointCount: 4000 });
+  await pressByTestId('landing-0');
+  await pressByTestId('replay-approach');
+  expect(await screen.findByTestId('replay-time')).toHaveTextContent('14:51:00 UTC');
+});
+
+test('the replay of an approach opens closer than the whole flight', async () => {
+  await renderFlightDetail(createTestFlight(), { pointCount: 4000 });
+  await pressByTestId('landing-0');
+  await pressByTestId('replay-approach');
+  const approachZoom = getMapScene().camera.zoom;
+  await pressByTestId('replay-fit');
+  expect(getMapScene().camera.zoom).toBeLessThan(approachZoom - 2);
 });
 
 test('without points on the final, the debrief says so and draws nothing', async () => {

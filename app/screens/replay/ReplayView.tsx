@@ -14,6 +14,7 @@ import { TrackLegend } from '@/modules/replay/TrackLegend';
 import { useReplayCamera } from '@/modules/replay/useReplayCamera';
 import type { Flight } from '@/types/flight';
 import type { ViewSize } from '@/types/mapScene';
+import type { EpochMs } from '@/types/time';
 
 import { ReplayMap } from './ReplayMap';
 
@@ -22,9 +23,9 @@ const MARGIN = 12;
 const ESTIMATED_HEADER_HEIGHT = 59;
 const ESTIMATED_PANEL_HEIGHT = 240;
 
-type Props = { flight: Flight; track: ReplayTrack; onBack(): void };
+type Props = { flight: Flight; track: ReplayTrack; startAt?: EpochMs; onBack(): void };
 
-export function ReplayView({ flight, track, onBack }: Props): ReactElement {
+export function ReplayView({ flight, track, startAt, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
@@ -43,7 +44,7 @@ export function ReplayView({ flight, track, onBack }: Props): ReactElement {
         : { ...safeArea, top: safeArea.top + MARGIN + headerHeight, bottom: panelSize.height },
     [isLandscape, safeArea, headerHeight, panelSize]
   );
-  const camera = useReplayCamera(track, size, insets);
+  const camera = useReplayCamera(track, size, insets, startAt);
   const airportIdents = [flight.fromIdent, flight.toIdent].filter((ident) => ident !== null);
   const headerFrame = {
     top: safeArea.top + MARGIN,

@@ -65,7 +65,9 @@ const styles = StyleSheet.create({
   picker: { flexGrow: 0, flexShrink: 0, marginBottom: 10 },
   chips: { gap: CHIP_GAP, paddingHorizontal: PAGE_MARGIN },
   chip: {
-    width: CHIP_WIDTH,
+    minWidth: CHIP_WIDTH,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import type {
   MeasuredApproach,
 } from '@/aviation/debrief/debriefApproaches';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -15,6 +16,7 @@ import { StateView } from '@/components/ui/StateView';
 import { useFormatter } from '@/providers/FormatterContext';
 
 import { ApproachPicker } from './ApproachPicker';
+import { formatLength, isShownAsZero } from './gateFigures';
 import { GateTable } from './GateTable';
 import { SideView } from './SideView';
 import { TopView } from './TopView';
@@ -26,11 +28,22 @@ const PROBLEM_ICONS: Record<DebriefProblem, IconName> = {
   thresholdNotCrossed: 'git-branch-outline',
 };
 
+function BiasNote({ biasFt }: { biasFt: number }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const bias = formatLength(Math.abs(biasFt), formatter).text;
+  const correctionText = t(biasFt < 0 ? 'debrief.biasLow' : 'debrief.biasHigh', { bias });
+  return (
+    <AppText variant="caption" style={styles.note} testID="debrief-bias">
+      {isShownAsZero(biasFt, formatter) ? t('debrief.biasNone') : correctionText}
+    </AppText>
+  );
+}
+
 type DetailsProps = { selected: MeasuredApproach; others: MeasuredApproach[] };
 
 function ApproachDetails({ selected, others }: DetailsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAltitude } = useFormatter();
   const { altitudeBiasFt, gates } = selected;
   return (
     <>
@@ -47,24 +60,32 @@ function ApproachDetails({ selected, others }: DetailsProps): ReactElement {
       )}
       <TopView selected={selected} others={others} />
       <GateTable gates={gates} />
-      {altitudeBiasFt !== null && (
-        <AppText variant="caption" style={styles.note} testID="debrief-bias">
-          {t(altitudeBiasFt < 0 ? 'debrief.biasLow' : 'debrief.biasHigh', {
-            bias: formatAltitude(Math.abs(altitudeBiasFt)).text,
-          })}
-        </AppText>
-      )}
+      {altitudeBiasFt !== null && <BiasNote biasFt={altitudeBiasFt} />}
     </>
   );
 }
 
-type Props = { debriefs: ApproachDebrief[]; selectedIndex: number; onSelect(index: number): void };
+type Props = {
+  debriefs: ApproachDebrief[];
+  selectedIndex: number;
+  onSelect(index: number): void;
+  onReplay(): void;
+};
 
-export function DebriefView({ debriefs, selectedIndex, onSelect }: Props): ReactElement {
+export function DebriefView({ debriefs, selectedIndex, onSelect, onReplay }: Props): ReactElement {
   const { t } = useTranslation();
   const selected = debriefs[selectedIndex];
   const others = debriefs.flatMap(({ approach }) =>
     approach && approach !== selected.approach ? [approach] : []
+  );
+  const replayButton = (
+    <Button
+      variant="tinted"
+      icon="play"
+      label={t('debrief.replay')}
+      onPress={onReplay}
+      testID="replay-approach"
+    />
   );
   return (
     <>
@@ -77,14 +98,18 @@ export function DebriefView({ debriefs, selectedIndex, onSelect }: Props): React
       )}
       <ScrollContent>
         {selected.problem === null ? (
-          <ApproachDetails selected={selected.approach} others={others} />
+          <>
+            <ApproachDetails selected={selected.approach} others={others} />
+            {replayButton}
+          </>
         ) : (
           <StateView
             icon={PROBLEM_ICONS[selected.problem]}
             title={t(`debrief.${selected.problem}.title`)}
             message={t(`debrief.${selected.problem}.message`)}
-            testID={`debrief-${selected.problem}`}
-          />
+            testID={`debrief-${selected.problem}`}>
+            {replayButton}
+          </StateView>
         )}
       </ScrollContent>
     </>

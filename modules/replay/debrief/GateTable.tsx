@@ -3,79 +3,76 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Gate } from '@/aviation/debrief/gates';
-import { Readout } from '@/components/Readout';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
-import { createQuantity, type Quantity } from '@/services/formatting/quantity';
+import { UNKNOWN_TEXT } from '@/services/formatting/quantity';
 
-/** GPS altitude supports no finer figures. */
-const SINK_RATE_STEP_FPM = 10;
-const PATH_ERROR_STEP = 5;
-
-function GateColumn({ gate: { heightFt, reading } }: { gate: Gate }): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { formatAltitude, formatSpeed, formatVerticalSpeed, formatNumber } = useFormatter();
-  const fontSize = useWindowLayout().isNarrow ? 17 : 20;
-  const { speedKt = null, sinkRateFpm = null, pathErrorFt = null } = reading ?? {};
-  const name = heightFt ?? 'threshold';
-
-  function formatPathError(): Quantity {
-    const quantity = formatAltitude(pathErrorFt, PATH_ERROR_STEP);
-    const isAbove = (pathErrorFt ?? 0) > 0 && quantity.value !== formatNumber(0);
-    return isAbove ? createQuantity(`+${quantity.value}`, quantity.unit) : quantity;
-  }
-
-  const roundedSinkRateFpm =
-    sinkRateFpm === null ? null : Math.round(sinkRateFpm / SINK_RATE_STEP_FPM) * SINK_RATE_STEP_FPM;
-  const figures = [
-    ['speed', formatSpeed(speedKt)],
-    ['sinkRate', formatVerticalSpeed(roundedSinkRateFpm)],
-    ['pathError', formatPathError()],
-  ] as const;
-
-  return (
-    <View style={styles.column}>
-      <View style={[styles.heading, { borderColor: colors.divider }]}>
-        <AppText
-          variant="captionStrong"
-          color="accent"
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit>
-          {heightFt === null ? t('debrief.gate.threshold') : formatAltitude(heightFt).text}
-        </AppText>
-      </View>
-      {figures.map(([figure, quantity]) => (
-        <Readout
-          key={figure}
-          label={t(`debrief.gate.${figure}`)}
-          quantity={quantity}
-          fontSize={fontSize}
-          testID={`gate-${name}-${figure}`}
-        />
-      ))}
-    </View>
-  );
-}
+import { formatGateFigure, GATE_FIGURES, type GateFigure } from './gateFigures';
 
 type Props = { gates: Gate[] };
 
+/** A column for each gate, and a row for each figure that at least one gate has. */
 export function GateTable({ gates }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const fontSize = useWindowLayout().isNarrow ? 17 : 20;
+  const gateNames = gates.map(({ heightFt }) =>
+    heightFt === null ? t('debrief.gate.threshold') : formatter.formatAltitude(heightFt).text
+  );
+
+  function renderRow(figure: GateFigure): ReactElement | null {
+    const label = t(`debrief.gate.${figure}`);
+    const quantities = gates.map(({ reading }) => formatGateFigure(figure, reading, formatter));
+    if (quantities.every(({ value }) => value === UNKNOWN_TEXT)) return null;
+    return (
+      <View key={figure} style={[styles.figure, { borderTopColor: colors.divider }]}>
+        <AppText variant="label" aria-hidden>
+          {label}
+        </AppText>
+        <View style={styles.row}>
+          {quantities.map(({ value, unit, text }, index) => (
+            <AppText
+              key={index}
+              variant="readout"
+              accessibilityLabel={`${label}, ${gateNames[index]}: ${text}`}
+              style={[styles.cell, { fontSize }]}
+              testID={`gate-${gates[index].heightFt ?? 'threshold'}-${figure}`}>
+              {value}
+              <AppText variant="readoutUnit" color="secondaryText">{` ${unit}`}</AppText>
+            </AppText>
+          ))}
+        </View>
+      </View>
+    );
+  }
+
   return (
-    <Card style={styles.table}>
-      {gates.map((gate) => (
-        <GateColumn key={gate.heightFt} gate={gate} />
-      ))}
+    <Card style={styles.table} testID="debrief-gates">
+      <View aria-hidden style={styles.row}>
+        {gateNames.map((name, index) => (
+          <AppText
+            key={name}
+            variant="captionStrong"
+            color="accent"
+            style={index === gates.length - 1 ? styles.lastHeading : styles.cell}>
+            {name}
+          </AppText>
+        ))}
+      </View>
+      {GATE_FIGURES.map(renderRow)}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { flexDirection: 'row' },
-  column: { flex: 1, gap: 8 },
-  heading: { paddingBottom: 6, borderBottomWidth: 1 },
+  table: { gap: 10 },
+  figure: { gap: 2, paddingTop: 10, borderTopWidth: 1 },
+  row: { flexDirection: 'row' },
+  cell: { width: '33.3%' },
+  // It may reach into the card's padding, since a single word cannot wrap.
+  lastHeading: { width: '38%' },
 });

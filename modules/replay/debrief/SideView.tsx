@@ -11,6 +11,7 @@ import { createValueAxis } from '@/components/charts/axes';
 import { useChartColors } from '@/components/charts/chartColors';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartHeader } from '@/components/charts/ChartHeader';
+import { ChartLabel } from '@/components/charts/ChartLabel';
 import { LineSeries } from '@/components/charts/LineSeries';
 import type { Plot } from '@/components/charts/plot';
 import type { ChartPoint } from '@/components/charts/series';
@@ -19,9 +20,11 @@ import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 
 import { ApproachLines } from './ApproachLines';
+import { formatLength } from './gateFigures';
 import { useDebriefUnits } from './useDebriefUnits';
 
-const HEIGHT = 180;
+const HEIGHT = 190;
+const CROSSING_LABEL_LIFT = 16;
 const BAND_OPACITY = 0.13;
 
 /** Includes the last point before the left edge, from which the line enters the plot. */
@@ -37,7 +40,7 @@ export function SideView({ selected, others }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const pathColor = useChartColors().altitude;
-  const { formatNumber, formatAltitude } = useFormatter();
+  const formatter = useFormatter();
   const { distanceAxis, heightUnit, convertHeight } = useDebriefUnits();
   const { runway, gates } = selected;
 
@@ -71,11 +74,12 @@ export function SideView({ selected, others }: Props): ReactElement {
     .map(({ heightFt }) => convertHeight(Math.max(0, heightFt ?? 0)));
   const yAxis = createValueAxis({
     values: [0, getPathHeight(DEBRIEF_LENGTH_NM, 1), ...heights],
-    formatTick: formatNumber,
+    formatTick: formatter.formatNumber,
     intervalCount: 4,
     unit: heightUnit,
   });
-  const crossingHeight = formatAltitude(gates.at(-1)?.reading?.heightFt ?? null).text;
+  const crossingHeightFt = gates.at(-1)?.reading?.heightFt ?? null;
+  const crossingHeight = formatLength(crossingHeightFt, formatter).text;
 
   return (
     <Card>
@@ -117,6 +121,16 @@ export function SideView({ selected, others }: Props): ReactElement {
               gates={gates.flatMap(({ reading }) => (reading ? [toChartPoint(reading)] : []))}
               testID="debrief-side"
             />
+            {crossingHeightFt !== null && (
+              <ChartLabel
+                text={crossingHeight}
+                x={plot.toX(0) + CROSSING_LABEL_LIFT / 2}
+                y={plot.toY(convertHeight(Math.max(0, crossingHeightFt))) - CROSSING_LABEL_LIFT}
+                color={colors.accent}
+                isStrong
+                hasHalo
+              />
+            )}
           </>
         )}
       </ChartFrame>

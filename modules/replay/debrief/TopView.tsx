@@ -17,6 +17,7 @@ import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 
 import { ApproachLines } from './ApproachLines';
+import { formatLength } from './gateFigures';
 import { useDebriefUnits } from './useDebriefUnits';
 
 const HEIGHT = 164;
@@ -33,7 +34,8 @@ export function TopView({ selected, others }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const centrelineColor = useChartColors().altitude;
-  const { units, formatNumber, formatAltitude } = useFormatter();
+  const formatter = useFormatter();
+  const { units, formatNumber } = formatter;
   const { distanceAxis, heightUnit, convertHeight } = useDebriefUnits();
   const { runway, gates } = selected;
 
@@ -55,7 +57,7 @@ export function TopView({ selected, others }: Props): ReactElement {
   );
   const crossingOffsetFt = (gates.at(-1)?.reading?.crossTrackNm ?? NaN) * FEET_PER_NM;
   const summary = t(crossingOffsetFt < 0 ? 'debrief.top.summaryLeft' : 'debrief.top.summaryRight', {
-    offset: formatAltitude(Math.abs(crossingOffsetFt)).text,
+    offset: formatLength(Math.abs(crossingOffsetFt), formatter).text,
   });
 
   return (

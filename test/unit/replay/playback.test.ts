@@ -25,6 +25,14 @@ describe('a frame', () => {
     expect(getFrame(track, START_TIME + 500).trackTrueDeg).toBe(5);
   });
 
+  test('crosses the antimeridian the short way', () => {
+    const track = createTrack([
+      { ...POINTS[0], lon: 179.999 },
+      { ...POINTS[1], lon: -179.997 },
+    ]);
+    expect(getFrame(track, START_TIME + 500).position.lon).toBeCloseTo(-179.999, 6);
+  });
+
   test('has no direction while the aircraft stands', () => {
     const track = createTrack(POINTS.map((point) => ({ ...point, speedKt: 1 })));
     expect(getFrame(track, START_TIME).trackTrueDeg).toBeNull();
@@ -38,6 +46,10 @@ describe('a frame', () => {
 });
 
 describe('playback', () => {
+  test('opens at the first point for an earlier start time', () => {
+    expect(createPlaybackStore(createTrack(), START_TIME - 1000).getState().time).toBe(START_TIME);
+  });
+
   function startPlayback() {
     const store = createPlaybackStore(createTrack());
     store.getState().togglePlaying();
