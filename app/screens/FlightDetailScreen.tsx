@@ -16,6 +16,7 @@ import { FiguresCard } from '@/modules/logbook/detail/FiguresCard';
 import { FlightActions } from '@/modules/logbook/detail/FlightActions';
 import { LandingList } from '@/modules/logbook/detail/LandingList';
 import { LogEntrySection } from '@/modules/logbook/detail/LogEntrySection';
+import { PartialRecordingNotice } from '@/modules/logbook/detail/PartialRecordingNotice';
 import { TimesCard } from '@/modules/logbook/detail/TimesCard';
 import { getFlightTitle, joinDetails } from '@/modules/logbook/flightLabels';
 import { FlightPlaceholder } from '@/modules/logbook/FlightPlaceholder';
@@ -49,12 +50,12 @@ export function FlightDetailScreen({
   }
 
   const points = track.data ?? NO_POINTS;
-  const dateText = formatDate(flight.departedAt, isNarrow ? 'date' : 'dayWithYear');
+  const dateText = formatDate(flight.departedAt, 'dayWithYear');
   const openEditor = (): void => navigation.navigate('FlightEdit', { flightId });
   const header = (
     <ScreenHeader
       title={getFlightTitle(flight, t)}
-      subtitle={joinDetails(dateText, t(`logbook.source.${flight.source}`))}
+      subtitle={joinDetails(dateText, !isNarrow && t(`logbook.source.${flight.source}`))}
       onBack={navigation.goBack}
       action={
         <RoundButton
@@ -82,6 +83,7 @@ export function FlightDetailScreen({
           flight={flight}
           onOpenFlight={(id) => navigation.replace('FlightDetail', { flightId: id })}
         />
+        <PartialRecordingNotice flight={flight} onEdit={openEditor} />
         <TimesCard flight={flight} />
         <FlightActions
           flight={flight}
@@ -89,11 +91,11 @@ export function FlightDetailScreen({
         />
         <FiguresCard flight={flight} points={points} />
         <LogEntrySection flight={flight} onEdit={openEditor} />
-        <HealthCard flight={flight} points={points} />
         <LandingList
           events={flight.events}
           onOpenDebrief={(landingAt) => navigation.navigate('Debrief', { flightId, landingAt })}
         />
+        <HealthCard flight={flight} points={points} />
         <Button
           variant="danger"
           icon="trash-outline"

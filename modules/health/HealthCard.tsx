@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { PrivacyPolicyButton } from '@/modules/settings/privacy/PrivacyPolicyButton';
 import { useTheme } from '@/providers/ThemeContext';
 import { HEALTH_KINDS } from '@/services/health/HealthReading';
 import { getReadingWindow } from '@/services/health/readingWindow';
@@ -59,7 +60,7 @@ function HealthContent({ flight, points }: Props): ReactElement {
       {hasReadings && <ReadingsView readings={readings} window={window} points={points} />}
       {hasFailed && (
         <Notice
-          tone="neutral"
+          tone="accent"
           icon="alert-circle-outline"
           title={hasFailedEntirely ? t('health.failedAll') : t('health.failedSome')}
           action={{ label: t('common.retry'), onPress: retry }}
@@ -77,9 +78,10 @@ function HealthContent({ flight, points }: Props): ReactElement {
         </>
       )}
       {access === 'notGranted' && !hasReadings && (
-        <AppText color="secondaryText">{t('common.permissions.health')}</AppText>
+        <AppText variant="caption">{t('common.permissions.health')}</AppText>
       )}
       {access !== undefined && access !== 'granted' && <AccessRequest access={access} />}
+      {access === 'notGranted' && <PrivacyPolicyButton />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import { type Axis, createTimeAxis, createValueAxis } from '@/components/charts/axes';
+import { createTimeAxis, createValueAxis } from '@/components/charts/axes';
 import { useChartColors } from '@/components/charts/chartColors';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartHeader } from '@/components/charts/ChartHeader';
@@ -18,6 +18,7 @@ import type { ReadingWindow } from '@/services/health/readingWindow';
 import type { MeasureSummary } from '@/services/health/summarizeReadings';
 import type { TrackPoint } from '@/types/track';
 
+import { createSaturationAxis } from './saturationAxis';
 import { useMeasureFormat } from './useMeasureFormat';
 
 type Props = { summary: MeasureSummary; window: ReadingWindow; points: TrackPoint[] };
@@ -29,7 +30,6 @@ const MAX_CONNECTED_STEP_MS = 20 * MS_PER_MINUTE;
 /** Up to this many readings are marked one by one. */
 const MAX_DOT_COUNT = 40;
 const DOT_RADIUS = 3;
-const MAX_SPO2_PERCENT = 100;
 
 /** A measure against time, over the altitude where the flight has a track. */
 export function MeasureChart({ summary, window: { from, to }, points }: Props): ReactElement {
@@ -46,7 +46,7 @@ export function MeasureChart({ summary, window: { from, to }, points }: Props): 
     const pointsInWindow = points.filter((point) => point.t >= from && point.t <= to);
     return createProfileSeries(pointsInWindow, units, width).altitude;
   }, [points, from, to, units, width]);
-  const altitudes = getKnownValues(altitudeSeries).map((altitude) => Math.max(0, altitude));
+  const altitudes = getKnownValues(altitudeSeries);
   const hasAltitude = altitudes.length > 0;
   const measureSeries = reduceSeries(readings, {
     getX: (reading) => reading.t,
@@ -56,18 +56,15 @@ export function MeasureChart({ summary, window: { from, to }, points }: Props): 
   });
   const markedReadings = readings.length <= MAX_DOT_COUNT ? readings : [];
 
-  function createMeasureAxis(): Axis {
-    const axis = createValueAxis({
-      values: [minimum, maximum].map(format.convertValue),
-      formatTick: format.formatConvertedValue,
-      resolution: 10 ** -format.fractionDigits,
-      unit: format.unit,
-      color: colors.accent,
-    });
-    if (measure !== 'spo2') return axis;
-    return { ...axis, ticks: axis.ticks.filter(({ value }) => value <= MAX_SPO2_PERCENT) };
-  }
-
+  const measureScale =
+    measure === 'spo2'
+      ? createSaturationAxis(minimum, formatNumber)
+      : createValueAxis({
+          values: [minimum, maximum].map(format.convertValue),
+          formatTick: format.formatConvertedValue,
+          resolution: 10 ** -format.fractionDigits,
+        });
+  const measureAxis = { ...measureScale, unit: format.unit, color: colors.accent };
   const altitudeAxis = createValueAxis({
     values: altitudes,
     formatTick: formatNumber,
@@ -83,7 +80,7 @@ export function MeasureChart({ summary, window: { from, to }, points }: Props): 
       />
       <ChartFrame
         xAxis={createTimeAxis(from, to, formatter)}
-        yAxis={createMeasureAxis()}
+        yAxis={measureAxis}
         rightYAxis={hasAltitude ? altitudeAxis : undefined}
         height={HEIGHT}
         summary={format.describeSummary(summary)}

@@ -38,9 +38,11 @@ function ReceiptRow({ receipt, getTitle, onOpenFlight }: RowProps): ReactElement
   );
 }
 
-export function LastFlightSection(props: Props): ReactElement {
+export function LastFlightSection(props: Props): ReactElement | null {
   const { t } = useTranslation();
   const receipt = useWatch((state) => state.lastReceipt);
+  const isUnsupported = useWatch((state) => state.pairingStatus === 'unsupported');
+  if (isUnsupported && !receipt) return null;
   return (
     <ListSection title={t('watch.lastFlight.title')}>
       {receipt ? (

@@ -14,6 +14,10 @@ export async function pressScrubBar(page: Page, fraction: number): Promise<void>
   await scrubBar.click({ position: { x: box.width * fraction, y: box.height / 2 } });
 }
 
+export async function selectMetricUnits(page: Page): Promise<void> {
+  await clickVisible(page, 'tab-settings', 'unit-speed-kmh', 'unit-altitude-m', 'unit-distance-km');
+}
+
 /** Stores `points` as a recorded flight, and opens its detail from any tab. */
 export async function openNewFlight(page: Page, id: string, points: TrackPoint[]): Promise<void> {
   await page.evaluate(`window.preview.services.openStorage().then(({ logbook }) =>

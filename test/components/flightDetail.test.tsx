@@ -21,6 +21,40 @@ test('shows a dash for a height above unknown terrain', async () => {
   expect(screen.getByTestId('flight-maxAltAgl')).toHaveTextContent('—');
 });
 
+test('shows a dash for night landings when day or night is unknown', async () => {
+  await renderFlightDetail({ ...FLIGHT, nightMin: null });
+
+  expect(screen.getByTestId('flight-nightLandings')).toHaveTextContent('—');
+});
+
+describe('the notice of an incomplete recording', () => {
+  const [takeoff, landing] = FLIGHT.events;
+  const touchAndGo = { ...landing, kind: 'touchAndGo' as const };
+
+  test.each([
+    ['starts in the air', { blockOff: null, takeoffAt: null }],
+    ['ends in the cruise', { landingAt: null, blockOn: null }],
+    ['ends after a touch-and-go', { blockOn: null, events: [takeoff, touchAndGo] }],
+  ])('is shown for a track that %s', async (_, changes) => {
+    await renderFlightDetail({ ...FLIGHT, ...changes });
+
+    expect(screen.getByTestId('partial-recording')).toBeOnTheScreen();
+  });
+
+  test('is not shown for a flight that lacks only its block times', async () => {
+    await renderFlightDetail({ ...FLIGHT, blockOff: null, blockOn: null, events: [] });
+
+    expect(screen.queryByTestId('partial-recording')).toBeNull();
+  });
+});
+
+test('marks the times after midnight with +1', async () => {
+  await renderFlightDetail(createTestFlight({ blockOff: Date.parse('2027-01-08T23:30:00Z') }));
+
+  expect(screen.getByTestId('flight-takeoffAt')).toHaveTextContent('23:39');
+  expect(screen.getByTestId('flight-landingAt')).toHaveTextContent('00:31+1');
+});
+
 test('lists a landing with its airport, runway and time', async () => {
   await renderFlightDetail(FLIGHT);
 

@@ -32,6 +32,14 @@ test.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
+test('a device that cannot pair has no section for the last flight', async () => {
+  const services = await openWatchSettings();
+
+  await act(async () => services.watch.link.setPairingStatus('unsupported'));
+
+  await waitFor(() => expect(screen.queryByText('Last flight received')).toBeNull());
+});
+
 test('a pairing status that cannot be read is shown as unknown', async () => {
   const services = createTestServices();
   jest.spyOn(services.watch, 'getPairingStatus').mockRejectedValue(new Error('API unavailable'));

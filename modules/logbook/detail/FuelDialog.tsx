@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { type Control, Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -11,6 +11,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FieldError } from '@/components/ui/FieldError';
 import { NumberField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useStorage } from '@/providers/ServicesContext';
 import { fuelEntrySchema } from '@/services/backup/flightRecordSchema';
@@ -37,11 +38,56 @@ function createFuelFormSchema(locale: string): z.ZodType<FuelEntry, FuelFormValu
 
 const UNIT_OPTIONS = UNIT_CHOICES.fuel.map((unit) => ({ value: unit, label: UNIT_SYMBOLS[unit] }));
 
+type AmountFieldsProps = { control: Control<FuelFormValues, unknown, FuelEntry> };
+
+/** In landscape the unit stands beside the amount, which leaves room for the buttons. */
+function AmountFields({ control }: AmountFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { isWide, isShort } = useWindowLayout();
+  const isInRow = isWide && isShort;
+  const amountError = t('logbook.fuel.amountError', { limit: formatNumber(FUEL_AMOUNT_LIMIT) });
+  return (
+    <View style={[styles.amountFields, isInRow && styles.amountRow]}>
+      <Controller
+        control={control}
+        name="amount"
+        render={({ field, fieldState }) => (
+          <View style={isInRow && styles.amountInRow}>
+            <NumberField
+              autoFocus
+              label={t('logbook.fuel.amount')}
+              value={field.value}
+              error={fieldState.error && amountError}
+              onChangeText={field.onChange}
+              testID="fuel-amount"
+            />
+          </View>
+        )}
+      />
+      <Controller
+        control={control}
+        name="unit"
+        render={({ field }) => (
+          <SegmentedControl
+            label={t('logbook.fuel.unit')}
+            options={UNIT_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+            style={isInRow && styles.unitInRow}
+            testID="fuel-unit"
+          />
+        )}
+      />
+    </View>
+  );
+}
+
 type Props = { flight: Flight; defaultType: FuelType; onClose(): void };
 
 export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { locale, units, formatNumber } = useFormatter();
+  const { locale, units } = useFormatter();
   const { logbook } = useStorage();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {
@@ -59,7 +105,6 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
     onSuccess: onClose,
   });
   const submitForm = handleSubmit((newFuel) => saving.mutate(newFuel));
-  const amountError = t('logbook.fuel.amountError', { limit: formatNumber(FUEL_AMOUNT_LIMIT) });
 
   // The question reuses the mounted Dialog: iOS cannot dismiss two stacked modals at once.
   if (isConfirmingDiscard) {
@@ -79,33 +124,7 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
     <Dialog
       title={t('logbook.fuel.title')}
       onDismiss={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}>
-      <Controller
-        control={control}
-        name="amount"
-        render={({ field, fieldState }) => (
-          <NumberField
-            autoFocus
-            label={t('logbook.fuel.amount')}
-            value={field.value}
-            error={fieldState.error && amountError}
-            onChangeText={field.onChange}
-            testID="fuel-amount"
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="unit"
-        render={({ field }) => (
-          <SegmentedControl
-            label={t('logbook.fuel.unit')}
-            options={UNIT_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-            testID="fuel-unit"
-          />
-        )}
-      />
+      <AmountFields control={control} />
       <Controller
         control={control}
         name="type"
@@ -149,6 +168,11 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
 }
 
 const styles = StyleSheet.create({
+  amountFields: { gap: 12 },
+  amountRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  amountInRow: { flex: 1 },
+  // The margin is the height of the amount's label.
+  unitInRow: { width: 170, marginTop: 21 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 8 },
   button: { flexGrow: 1, minWidth: '40%' },
 });

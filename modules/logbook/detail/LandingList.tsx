@@ -30,7 +30,7 @@ export function LandingList({ events, onOpenDebrief }: Props): ReactElement | nu
   const arrivals = events.filter(isArrival);
   if (arrivals.length === 0) return null;
   return (
-    <ListSection title={t('logbook.landing.title')}>
+    <ListSection title={t('logbook.landing.title')} footnote={t('logbook.landing.hint')}>
       {arrivals.map((event, index) => (
         <ListRow
           key={event.t}

@@ -6,13 +6,22 @@ import { Readout } from '@/components/Readout';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RADIUS } from '@/constants/theme';
+import { MS_PER_DAY } from '@/constants/time';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
 import { TIME_FIELDS } from '@/services/logbook/flightTimes';
 import type { Flight } from '@/types/flight';
+import type { EpochMs } from '@/types/time';
 
 type Props = { flight: Flight };
+
+/** Returns `+1` for a time on the UTC day after the flight's date, and otherwise nothing. */
+function formatDayOffset(time: EpochMs | null, { departedAt }: Flight): string {
+  if (time === null) return '';
+  const dayCount = Math.floor(time / MS_PER_DAY) - Math.floor(departedAt / MS_PER_DAY);
+  return dayCount > 0 ? `+${dayCount}` : '';
+}
 
 /** Taxi out, flight and taxi in, to scale. */
 function PhaseBar({ flight: { blockOff, takeoffAt, landingAt, blockOn } }: Props): ReactElement {
@@ -71,7 +80,7 @@ export function TimesCard({ flight }: Props): ReactElement {
           testID="flight-distance"
         />
       </View>
-      <PhaseBar flight={flight} />
+      {flight.flightMin !== null && <PhaseBar flight={flight} />}
       <View style={styles.times}>
         {TIME_FIELDS.map((field, index) => {
           const { value, unit } = formatTime(flight[field]);
@@ -86,6 +95,9 @@ export function TimesCard({ flight }: Props): ReactElement {
               </AppText>
               <AppText variant="captionStrong" testID={`flight-${field}`}>
                 {value}
+                <AppText variant="label" color="accent">
+                  {formatDayOffset(flight[field], flight)}
+                </AppText>
                 {isLast && <AppText variant="label">{` ${unit}`}</AppText>}
               </AppText>
             </View>

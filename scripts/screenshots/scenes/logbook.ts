@@ -2,14 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { BrowserFileStore } from '@/dev/fakes/createBrowserFileStore';
 
+import { clickVisible } from '../replaySteps';
 import type { Scene } from '../Scene';
 
 const WITHOUT_FLIGHTS = 'onboarded&scenario=none';
 const WITH_FLIGHTS = `${WITHOUT_FLIGHTS}&flights=6`;
-
-async function click(page: Page, ...testIds: string[]): Promise<void> {
-  for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).click();
-}
 
 async function swipeLeft(page: Page, testId: string): Promise<void> {
   const box = await page.getByTestId(testId).boundingBox();
@@ -25,16 +22,16 @@ export const scenes: Scene[] = [
     name: 'logbook-empty',
     parameters: WITHOUT_FLIGHTS,
     async run(page, capture) {
-      await click(page, 'tab-logbook');
+      await clickVisible(page, 'tab-logbook');
       await page.getByTestId('logbook-empty').waitFor();
       await capture('list');
-      await click(page, 'add-flight');
+      await clickVisible(page, 'add-flight');
       await capture('add-menu');
-      await click(page, 'add-by-hand', 'save-flight');
+      await clickVisible(page, 'add-by-hand', 'save-flight');
       await capture('form-errors');
-      await click(page, 'edit-date');
+      await clickVisible(page, 'edit-date');
       await page.getByTestId('date-picker-text').fill('2026-12-05');
-      await click(page, 'date-picker-confirm');
+      await clickVisible(page, 'date-picker-confirm');
       const texts = {
         fromIdent: 'EDDS',
         toIdent: 'EDNY',
@@ -48,9 +45,9 @@ export const scenes: Scene[] = [
         await page.getByTestId(`edit-${name}`).fill(text);
       await page.getByTestId('edit-fromIdent').focus();
       await capture('form-overnight');
-      await click(page, 'back');
+      await clickVisible(page, 'back');
       await capture('discard');
-      await click(page, 'dialog-cancel', 'save-flight');
+      await clickVisible(page, 'dialog-cancel', 'save-flight');
       await page.getByTestId('replay-flight').waitFor();
       await capture('manual-detail');
     },
@@ -59,46 +56,73 @@ export const scenes: Scene[] = [
     name: 'logbook-flights',
     parameters: WITH_FLIGHTS,
     async run(page, capture) {
-      await click(page, 'tab-logbook');
+      await clickVisible(page, 'tab-logbook');
       await page.getByTestId('flight-sample-1').waitFor();
       await capture('list');
       await swipeLeft(page, 'flight-sample-1');
       await capture('swiped');
-      await click(page, 'delete-flight-sample-1');
+      await clickVisible(page, 'delete-flight-sample-1');
       await capture('delete');
-      await click(page, 'dialog-cancel', 'open-logbook-search');
+      await clickVisible(page, 'dialog-cancel', 'open-logbook-search');
       await page.getByTestId('logbook-search').fill('edny');
       await capture('search');
       await page.getByTestId('logbook-search').fill('lszh');
       await capture('search-no-match');
-      await click(page, 'close-logbook-search', 'flight-sample-2');
+      await clickVisible(page, 'close-logbook-search', 'flight-sample-2');
       await page.getByTestId('replay-flight').waitFor();
       await capture('detail');
-      await page.getByTestId('delete-flight').scrollIntoViewIfNeeded();
+      await page
+        .getByTestId('landing-5')
+        .evaluate((row) => row.scrollIntoView({ block: 'center' }));
       await capture('detail-end');
-      await click(page, 'flight-fuel');
+      await clickVisible(page, 'flight-fuel');
       await page.getByTestId('fuel-amount').fill('0');
-      await click(page, 'save-fuel');
+      await clickVisible(page, 'save-fuel');
       await capture('fuel-error');
-      await click(page, 'cancel-fuel', 'edit-flight');
+      await clickVisible(page, 'cancel-fuel', 'edit-flight');
       await page.getByTestId('edit-notes').waitFor();
       await capture('edit');
-      await click(page, 'edit-compute-night');
+      await clickVisible(page, 'edit-compute-night');
       await page.getByTestId('edit-notes').scrollIntoViewIfNeeded();
       await capture('edit-end');
+    },
+  },
+  {
+    name: 'logbook-ground',
+    parameters: WITHOUT_FLIGHTS,
+    async run(page, capture) {
+      await page.evaluate(async () => {
+        const { logbook } = await window.preview.services.openStorage();
+        const points = [0, 1].map((index) => ({
+          t: Date.parse('2026-06-13T09:00:00Z') + index * 1000,
+          lat: 48.689,
+          lon: 9.2 + index * 0.0001,
+          altMsl: null,
+          groundElev: null,
+          speedKt: null,
+          trackDeg: null,
+        }));
+        await logbook.addTrackWithoutFlight({ id: 'ground', source: 'phone', points });
+      });
+      await clickVisible(page, 'tab-logbook', 'flight-ground');
+      await page.getByTestId('replay-flight').waitFor();
+      await capture('detail');
+      await clickVisible(page, 'replay-flight');
+      await page.getByTestId('scrub-bar').waitFor();
+      await capture('replay');
     },
   },
   {
     name: 'logbook-backup',
     parameters: `${WITHOUT_FLIGHTS}&flights=2`,
     async run(page, capture) {
-      await click(page, 'tab-logbook');
+      await clickVisible(page, 'tab-logbook');
       await page.evaluate(async () => {
         const { files, openStorage } = window.preview.services;
         const { logbook } = await openStorage();
         const flight = await logbook.getFlight('sample-1');
         if (!flight) throw new Error('Flight sample-1 does not exist');
-        (files as BrowserFileStore).backupDirectory.setFault('revoked');
+        (files as BrowserFileStore).backupDirectory.setFault('diskFull');
         await logbook.putFlight(
           { ...flight, id: 'duplicate', source: 'phone' },
           await logbook.getTrack(flight.id)
@@ -106,22 +130,22 @@ export const scenes: Scene[] = [
       });
       await page.getByTestId('backup-failure').waitFor();
       await capture('failure-notice');
-      await click(page, 'flight-duplicate');
+      await clickVisible(page, 'flight-duplicate');
       await page.getByTestId('choose-flight').waitFor();
       await capture('duplicate');
-      await click(page, 'back', 'backup-failure-action');
+      await clickVisible(page, 'back', 'backup-failure-action');
       await capture('failed');
-      await click(page, 'backup-directory');
+      await clickVisible(page, 'backup-directory');
       await page.getByTestId('retry-backup').waitFor({ state: 'detached' });
       await capture('settings');
 
       const [download] = await Promise.all([
         page.waitForEvent('download'),
-        click(page, 'export-archive'),
+        clickVisible(page, 'export-archive'),
       ]);
       const [fileChooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        click(page, 'import-backups'),
+        clickVisible(page, 'import-backups'),
       ]);
       await fileChooser.setFiles([await download.path(), 'package.json']);
       await page.getByTestId('close-report').waitFor();
