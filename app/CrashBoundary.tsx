@@ -4,18 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateView } from '@/components/ui/StateView';
 
 function CrashView({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen testID="crash-view">
-      <StateView
-        icon="construct-outline"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}>
-        <Button label={t('common.crash.action')} icon="map" onPress={resetErrorBoundary} />
-      </StateView>
+      <ScrollContent>
+        <StateView
+          icon="construct-outline"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}>
+          <Button label={t('common.crash.action')} icon="map" onPress={resetErrorBoundary} />
+        </StateView>
+      </ScrollContent>
     </Screen>
   );
 }

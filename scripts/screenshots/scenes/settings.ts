@@ -15,6 +15,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'onboarding-denied',
+    parameters: 'access=denied',
+    async run(page, capture) {
+      await page.getByTestId('onboarding-continue').click();
+      await capture('location');
+    },
+  },
+  {
     name: 'settings',
     async run(page, capture) {
       await page.getByTestId('tab-settings').click();

@@ -29,6 +29,34 @@ export const scenes: Scene[] = [
       await restartAfterSql(page, DAMAGE_SCHEMA);
       await page.getByTestId('damaged-database').waitFor();
       await capture('database');
+      await page.getByTestId('restore-backups').click();
+      await page.getByTestId('startup-continue').waitFor();
+      await capture('restored');
+    },
+  },
+  {
+    name: 'startup-storage',
+    async run(page, capture) {
+      await page.route(/\.db(\?|$)/, (route) => route.abort());
+      await page.reload();
+      await page.getByTestId('startup-failed').waitFor();
+      await capture('failure');
+    },
+  },
+  {
+    name: 'startup-crash',
+    parameters: '',
+    async run(page, capture) {
+      await page.getByTestId('onboarding-continue').click();
+      await page.getByTestId('onboarding-continue').click();
+      await page.evaluate(() => {
+        window.preview.services.MapRenderer = () => {
+          throw new Error('Simulated render failure');
+        };
+      });
+      await page.getByTestId('accept-disclaimers').click();
+      await page.getByTestId('crash-view').waitFor();
+      await capture('view');
     },
   },
 ];
