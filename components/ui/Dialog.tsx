@@ -41,6 +41,7 @@ export function Dialog({ title, message, onDismiss, children, testID }: Props): 
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
         <Pressable accessible={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <View
+          onAccessibilityEscape={onDismiss}
           style={[styles.card, isWide && styles.wideCard, { backgroundColor: colors.surface }]}
           testID={testID}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
-import { OptionList } from '@/components/ui/OptionList';
+import { OptionPills } from '@/components/ui/OptionPills';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { LANGUAGES } from '@/types/settings';
 
 import { LANGUAGE_NAMES } from './languageNames';
@@ -33,17 +36,27 @@ export function LanguageRow(): ReactElement {
       />
       {isChoosing && (
         <Dialog title={t('settings.language')} onDismiss={() => setIsChoosing(false)}>
-          <OptionList
-            options={options}
-            value={chosenLanguage ?? 'device'}
-            onChange={(value) => {
-              updateSettings({ locale: value === 'device' ? null : value });
-              setIsChoosing(false);
-            }}
-            testID="language"
-          />
+          <View role="radiogroup" accessibilityLabel={t('settings.language')} style={styles.grid}>
+            <OptionPills
+              variant="chip"
+              pillStyle={styles.option}
+              options={options}
+              value={chosenLanguage ?? 'device'}
+              onChange={(value) => {
+                updateSettings({ locale: value === 'device' ? null : value });
+                setIsChoosing(false);
+              }}
+              testID="language"
+            />
+          </View>
+          <Button label={t('common.cancel')} variant="plain" onPress={() => setIsChoosing(false)} />
         </Dialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  option: { flexGrow: 1, flexBasis: 112, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+});

@@ -9,7 +9,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { LanguageRow } from './LanguageRow';
 import { useSettings } from './settingsStore';
 
-const THEME_CONTROL_WIDTH = 222;
+const THEME_CONTROL_WIDTH = 210;
 
 export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +18,7 @@ export function DisplaySection(): ReactElement {
   return (
     <ListSection title={t('settings.display')}>
       <ChoiceRow
+        icon="contrast"
         title={t('settings.theme.title')}
         options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
         value={theme}
