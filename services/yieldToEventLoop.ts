@@ -1,4 +1,13 @@
-/** Lets pending renders and touches run between the steps of a long task. */
+/** One frame. Without a timeout, a busy thread could hold an idle callback back indefinitely. */
+const IDLE_TIMEOUT_MS = 16;
+
+/**
+ * Lets pending renders and touches run between the steps of a long task. A timer would wait for
+ * the next frame, and Android stops timers in the background. Node has only timers.
+ */
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => {
+    if (typeof requestIdleCallback === 'undefined') setTimeout(resolve, 0);
+    else requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS });
+  });
 }

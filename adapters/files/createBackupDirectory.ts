@@ -1,10 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
-import type { BackupDirectory } from '@/services/files/FileStore';
+import { mapInSteps } from '@/aviation/steps';
+import type { BackupDirectory, BackupFile } from '@/services/files/FileStore';
+import { runSteps } from '@/services/longTask';
 
 const JSON_MIME_TYPE = 'application/json';
 const PROBE_FILE_NAME = 'flarepath-probe.json';
+/** Android's provider for the phone's own storage and memory cards. */
+const LOCAL_PROVIDER_PREFIX = 'content://com.android.externalstorage';
 
 /** Holds the URI of the directory that the pilot chose on Android. */
 function getChoiceFile(): File {
@@ -41,6 +46,28 @@ function assertNamesAreReadable(directory: Directory): void {
   if (!name.endsWith('.json')) throw new Error(`File ${PROBE_FILE_NAME} is listed as ${name}`);
 }
 
+/** `openFile` runs only for the few files that are used, since each `File` costs a native call. */
+function createBackupFile(name: string, openFile: () => File): BackupFile {
+  return { name, readText: async () => openFile().text(), delete: async () => openFile().delete() };
+}
+
+/**
+ * `Directory.list` is synchronous, and on Android asks the provider about every file. Only the
+ * legacy API lists off the JavaScript thread, and it refuses providers other than the local one.
+ */
+async function listFiles(directory: Directory): Promise<BackupFile[]> {
+  if (directory.uri.startsWith('file:')) {
+    const names = await readDirectoryAsync(directory.uri);
+    return names.map((name) => createBackupFile(name, () => new File(directory, name)));
+  }
+  const uris = directory.uri.startsWith(LOCAL_PROVIDER_PREFIX)
+    ? await StorageAccessFramework.readDirectoryAsync(directory.uri)
+    : directory.list().map(({ uri }) => uri);
+  return runSteps(
+    mapInSteps(uris, (uri) => createBackupFile(Paths.basename(uri), () => new File(uri)))
+  );
+}
+
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
@@ -68,15 +95,7 @@ export function createBackupDirectory(): BackupDirectory {
       getChoiceFile().write(directory.uri);
       return true;
     },
-    listFiles: async () =>
-      openDirectory()
-        .list()
-        .filter((entry) => entry instanceof File)
-        .map((file) => ({
-          name: file.name,
-          readText: () => file.text(),
-          delete: async () => file.delete(),
-        })),
+    listFiles: async () => listFiles(openDirectory()),
     async createFile(name, text) {
       const file = openDirectory().createFile(name, JSON_MIME_TYPE);
       try {

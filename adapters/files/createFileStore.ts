@@ -11,8 +11,6 @@ function convertToPickedFile({ name, uri }: DocumentPickerAsset): PickedFile {
   return {
     name,
     sizeBytes: file.size,
-    // On iOS, `File.text` throws on the first byte that is not UTF-8.
-    readText: async () => new TextDecoder().decode(await file.bytes()),
     async readBytes(offset, length) {
       const handle = file.open(FileMode.ReadOnly);
       try {

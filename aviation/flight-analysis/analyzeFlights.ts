@@ -1,4 +1,4 @@
-// The steps: clean the track, smooth it into samples, find the stops, keep the segments between
+// The stages: clean the track, smooth it into samples, find the stops, keep the segments between
 // them that were flown (legs), find the approaches within each leg, and group the legs into flights.
 import { MS_PER_MINUTE } from '@/constants/time';
 import type { Airport } from '@/types/airport';
@@ -18,6 +18,8 @@ import {
 } from './measurements';
 import { createSamples, type Sample, sliceByTime } from './samples';
 import { MIN_PARKED_DURATION_MS } from './thresholds';
+import { interpolate } from '../math';
+import { filterInSteps, flattenInSteps, mapInSteps, type Steps } from '../steps';
 
 /** Half the shortest parking time, so that two flights share no point. */
 const PARKED_MARGIN_MS = MIN_PARKED_DURATION_MS / 2 - 1;
@@ -29,11 +31,13 @@ const GROUND_ROLL_HALF_DURATION_MS = 8_000;
 const ELEVATION_LOOKUP_INTERVAL_MS = 5_000;
 /** One circuit. A track that ends in the air longer after a landing has an unknown destination. */
 const MAX_FINAL_CLIMB_MS = 5 * MS_PER_MINUTE;
+/** The fraction of the analysis that is done after each stage. The summaries take the rest. */
+const PROGRESS = { elevation: 0.2, samples: 0.45, legs: 0.55 };
 
-function addGroundElevation(points: TrackPoint[], airfields: AirfieldIndex): TrackPoint[] {
+function addGroundElevation(points: TrackPoint[], airfields: AirfieldIndex): Steps<TrackPoint[]> {
   let lookupTime = -Infinity;
   let elevationFt: number | null = null;
-  return points.map((point) => {
+  return mapInSteps(points, (point) => {
     if (point.t - lookupTime >= ELEVATION_LOOKUP_INTERVAL_MS) {
       lookupTime = point.t;
       elevationFt = airfields.getGroundElevationFt(point);
@@ -57,27 +61,29 @@ function selectPoints({ blockOff, blockOn }: LegGroup, points: TrackPoint[]): Tr
   );
 }
 
-function removeGroundRolls(samples: Sample[], events: RunwayEvent[]): Sample[] {
-  const rollSamples = new Set(
+function findGroundRolls(samples: Sample[], events: RunwayEvent[]): Set<Sample> {
+  return new Set(
     events
       .filter(({ kind }) => kind === 'touchAndGo')
       .flatMap(({ sample: { t } }) =>
         sliceByTime(samples, t - GROUND_ROLL_HALF_DURATION_MS, t + GROUND_ROLL_HALF_DURATION_MS)
       )
   );
-  return samples.filter((sample) => !rollSamples.has(sample));
 }
 
-function summarizeFlight(
+function* summarizeFlight(
   { legs, blockOff, blockOn }: LegGroup,
   points: TrackPoint[],
   context: ApproachContext
-): FlightSummary {
-  const events = legs.flatMap((leg) => findRunwayEvents(leg, context));
+): Steps<FlightSummary> {
+  const events: RunwayEvent[] = [];
+  for (const leg of legs) events.push(...(yield* findRunwayEvents(leg, context)));
   const liftoffs = events.filter(({ kind }) => kind === 'takeoff' || kind === 'touchAndGo');
   const landings = events.filter(({ kind }) => kind === 'fullStop' || kind === 'touchAndGo');
   const legSamples = legs.map(({ samples }) => samples);
-  const flightSamples = legSamples.flat();
+  const flightSamples = yield* flattenInSteps(legSamples);
+  const rollSamples = findGroundRolls(flightSamples, events);
+  const airborneSamples = yield* filterInSteps(flightSamples, (sample) => !rollSamples.has(sample));
   const flightMs = legs.reduce((sum, leg) => sum + getLegEnd(leg) - getLegStart(leg), 0);
   const startsInAir = legs[0].liftoff === null;
   const endsInAir = legs[legs.length - 1].touchdown === null;
@@ -96,16 +102,16 @@ function summarizeFlight(
     taxiMin: blockMs === null ? null : (blockMs - flightMs) / MS_PER_MINUTE,
     flightMin: flightMs / MS_PER_MINUTE,
     blockMin: blockMs === null ? null : blockMs / MS_PER_MINUTE,
-    nightMin: measureNightMin(sliceByTime(points, blockOff, blockOn)),
+    nightMin: yield* measureNightMin(sliceByTime(points, blockOff, blockOn)),
     takeoffs: liftoffs.length,
     landings: landings.length,
-    patternCount: countPatterns(events, flightSamples),
-    distanceNm: legSamples.reduce((sum, samples) => sum + measureDistanceNm(samples), 0),
-    ...measureExtremes(removeGroundRolls(flightSamples, events)),
+    patternCount: yield* countPatterns(events, flightSamples),
+    distanceNm: yield* measureDistanceNm(legSamples),
+    ...(yield* measureExtremes(airborneSamples)),
     fromIdent: legs[0].departure?.airport?.ident ?? null,
     toIdent: finalLanding?.airport?.ident ?? null,
     events: events.map(toFlightEvent),
-    speedBandSeconds: measureSpeedBands(legSamples),
+    speedBandSeconds: yield* measureSpeedBands(legSamples),
   };
 }
 
@@ -113,18 +119,28 @@ function summarizeFlight(
  * Returns the flights in a track, in time order. `cleanPoints` come from `cleanTrack`, and
  * `airports` are those within `AIRFIELD_SEARCH_RADIUS_NM` of them.
  */
-export function analyzeFlights(cleanPoints: TrackPoint[], airports: Airport[]): AnalyzedFlight[] {
+export function* analyzeFlights(
+  cleanPoints: TrackPoint[],
+  airports: Airport[]
+): Steps<AnalyzedFlight[]> {
   const airfields = createAirfieldIndex(airports);
-  const points = addGroundElevation(cleanPoints, airfields);
-  const samples = createSamples(points);
-  const legs = findLegs(samples, airfields);
+  const points = yield* addGroundElevation(cleanPoints, airfields);
+  yield PROGRESS.elevation;
+  const samples = yield* createSamples(points);
+  yield PROGRESS.samples;
+  const legs = yield* findLegs(samples, airfields);
+  const groups = yield* groupLegs(legs, samples, airfields);
+  yield PROGRESS.legs;
+
   const groundSites = legs
     .flatMap(({ departure, arrival }) => [departure, arrival])
     .filter((site) => site !== null);
-
-  return groupLegs(legs, samples, airfields).map((group) => {
+  const flights: AnalyzedFlight[] = [];
+  for (const group of groups) {
     const flightPoints = selectPoints(group, points);
-    const summary = summarizeFlight(group, flightPoints, { airfields, groundSites });
-    return { summary, points: flightPoints };
-  });
+    const summary = yield* summarizeFlight(group, flightPoints, { airfields, groundSites });
+    flights.push({ summary, points: flightPoints });
+    yield interpolate(PROGRESS.legs, 1, flights.length / groups.length);
+  }
+  return flights;
 }

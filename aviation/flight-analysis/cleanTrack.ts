@@ -7,7 +7,9 @@ import type { TrackPoint } from '@/types/track';
 import { getBearingTrueDeg, getDistanceNm } from '../geodesy';
 import { removeAltitudeDropouts } from './removeAltitudeDropouts';
 import { repairClockJumps } from './repairClockJumps';
-import { splitBetween } from './series';
+import { splitBetweenInSteps } from './series';
+import { sortByTime } from './sortByTime';
+import { everyInSteps, filterInSteps, flattenInSteps, mapInSteps, type Steps } from '../steps';
 import { MAX_OUTLIER_COUNT, MAX_STEP_MS } from './thresholds';
 
 const MAX_SPEED_KT = 700;
@@ -35,10 +37,29 @@ function keepWithin(value: number | null, minimum: number, maximum: number): num
   return value !== null && value >= minimum && value <= maximum ? value : null;
 }
 
-function removeOutliers(points: TrackPoint[]): TrackPoint[] {
-  const groups = splitBetween(points, isPositionJump);
+function* removeOutliers(points: TrackPoint[]): Steps<TrackPoint[]> {
+  const groups = yield* splitBetweenInSteps(points, isPositionJump);
   const longGroups = groups.filter((group) => group.length > MAX_OUTLIER_COUNT);
-  return longGroups.length > 0 ? longGroups.flat() : points;
+  return longGroups.length > 0 ? yield* flattenInSteps(longGroups) : points;
+}
+
+function removeRepeatedTimes(points: TrackPoint[]): Steps<TrackPoint[]> {
+  return filterInSteps(points, ({ t }, index) => index === 0 || t > points[index - 1].t);
+}
+
+function* removeImpossibleValues(points: TrackPoint[]): Steps<TrackPoint[]> {
+  // Some loggers write 0 in every point for a value that they do not measure.
+  const lacksSpeed = yield* everyInSteps(points, ({ speedKt }) => !speedKt);
+  const lacksTrack = yield* everyInSteps(points, ({ trackDeg }) => !trackDeg);
+  return yield* mapInSteps(points, (point) => {
+    const trackDeg = lacksTrack ? null : keepWithin(point.trackDeg, 0, 360);
+    return {
+      ...point,
+      altMsl: keepWithin(point.altMsl, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT),
+      speedKt: lacksSpeed ? null : keepWithin(point.speedKt, 0, MAX_SPEED_KT),
+      trackDeg: trackDeg === 360 ? 0 : trackDeg,
+    };
+  });
 }
 
 /** Returns the end of the derivation window on one side of `index`, stopping at a gap. */
@@ -64,7 +85,8 @@ function findDerivationWindow(points: TrackPoint[], index: number): [TrackPoint,
   return from.t - previous.t < next.t - to.t ? [previous, to] : [from, next];
 }
 
-function deriveMotion(point: TrackPoint, index: number, points: TrackPoint[]): TrackPoint {
+function deriveMotion(points: TrackPoint[], index: number): TrackPoint {
+  const point = points[index];
   if (point.speedKt !== null && point.trackDeg !== null) return point;
   const [from, to] = findDerivationWindow(points, index);
   if (from === to || isPositionJump(from, to)) return point;
@@ -74,30 +96,30 @@ function deriveMotion(point: TrackPoint, index: number, points: TrackPoint[]): T
   return { ...point, speedKt, trackDeg: point.trackDeg ?? derivedTrackDeg };
 }
 
+function deriveMotions(points: TrackPoint[]): Steps<TrackPoint[]> {
+  return mapInSteps(points, (_, index) => deriveMotion(points, index));
+}
+
+const CLEANING_PASSES: ((points: TrackPoint[]) => Steps<TrackPoint[]>)[] = [
+  (points) => filterInSteps(points, hasTimeAndPosition),
+  repairClockJumps,
+  sortByTime,
+  removeRepeatedTimes,
+  removeOutliers,
+  removeAltitudeDropouts,
+  removeImpossibleValues,
+  deriveMotions,
+];
+
 /**
  * Returns the points in time order, without repeated timestamps, position outliers and impossible
  * values. Speed and track are derived from the positions where the source has none.
  */
-export function cleanTrack(sourcePoints: TrackPoint[]): TrackPoint[] {
-  const points = removeOutliers(
-    repairClockJumps(sourcePoints.filter(hasTimeAndPosition))
-      .sort((a, b) => a.t - b.t)
-      .filter((point, index, sortedPoints) => index === 0 || point.t > sortedPoints[index - 1].t)
-  );
-
-  // Some loggers write 0 in every point for a value that they do not measure.
-  const hasSpeed = points.some(({ speedKt }) => speedKt);
-  const hasTrack = points.some(({ trackDeg }) => trackDeg);
-
-  return removeAltitudeDropouts(points)
-    .map((point) => {
-      const trackDeg = hasTrack ? keepWithin(point.trackDeg, 0, 360) : null;
-      return {
-        ...point,
-        altMsl: keepWithin(point.altMsl, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT),
-        speedKt: hasSpeed ? keepWithin(point.speedKt, 0, MAX_SPEED_KT) : null,
-        trackDeg: trackDeg === 360 ? 0 : trackDeg,
-      };
-    })
-    .map(deriveMotion);
+export function* cleanTrack(sourcePoints: TrackPoint[]): Steps<TrackPoint[]> {
+  let points = sourcePoints;
+  for (const [index, runPass] of CLEANING_PASSES.entries()) {
+    points = yield* runPass(points);
+    yield (index + 1) / CLEANING_PASSES.length;
+  }
+  return points;
 }

@@ -17,6 +17,7 @@ import {
   splitBetween,
 } from './series';
 import type { Site, StopSite } from './stops';
+import { filterInSteps, mapInSteps, type Steps } from '../steps';
 
 const MIN_DESCENT_AND_CLIMB_FT = 150;
 /** For a track that ends just after a touch-and-go. */
@@ -126,12 +127,16 @@ function classifyLowPoint(
   return isGoAround ? { kind: 'goAround', sample: lowest, airport } : null;
 }
 
-function findByAltitude(legSamples: Sample[], context: ApproachContext): Approach[] {
-  const samples = legSamples.filter(({ altMsl }) => altMsl !== null);
-  const altitudes = samples.map(({ altMsl }) => altMsl ?? 0);
-  return findValleys(altitudes, MIN_DESCENT_AND_CLIMB_FT, MIN_FINAL_CLIMB_FT)
-    .map((index) => classifyLowPoint(samples, index, context))
-    .filter((approach) => approach !== null);
+function* findByAltitude(legSamples: Sample[], context: ApproachContext): Steps<Approach[]> {
+  const samples = yield* filterInSteps(legSamples, ({ altMsl }) => altMsl !== null);
+  const altitudes = yield* mapInSteps(samples, ({ altMsl }) => altMsl ?? 0);
+  const approaches: Approach[] = [];
+  for (const index of findValleys(altitudes, MIN_DESCENT_AND_CLIMB_FT, MIN_FINAL_CLIMB_FT)) {
+    yield;
+    const approach = classifyLowPoint(samples, index, context);
+    if (approach) approaches.push(approach);
+  }
+  return approaches;
 }
 
 /** Without altitude, only a deep speed dip along a runway shows a touch-and-go. */
@@ -147,14 +152,14 @@ function findBySpeed(samples: Sample[], { airfields }: ApproachContext): Approac
   });
 }
 
-export function findApproaches(
+export function* findApproaches(
   { samples, liftoff, touchdown }: Leg,
   context: ApproachContext
-): Approach[] {
+): Steps<Approach[]> {
   const earliest = liftoff ? liftoff.t + MIN_APPROACH_INTERVAL_MS : -Infinity;
   const latest = touchdown ? touchdown.t - MIN_APPROACH_INTERVAL_MS : Infinity;
   const candidates = hasAltitudeProfile(samples)
-    ? findByAltitude(samples, context)
+    ? yield* findByAltitude(samples, context)
     : findBySpeed(samples, context);
   return splitBetween(
     candidates.filter(({ sample }) => sample.t >= earliest && sample.t <= latest),

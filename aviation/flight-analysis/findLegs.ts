@@ -6,9 +6,10 @@ import { findRunwayTransition } from './findRunwayTransition';
 import { getArrivalEnd, isFlightSegment, risesFromSite, type Segment } from './flightEvidence';
 import { removeAirborneStops } from './removeAirborneStops';
 import { getAltitudes, type Sample, sliceByTime } from './samples';
-import { getMinimum, splitBetween } from './series';
+import { getMinimum, splitBetweenInSteps } from './series';
 import { findStops, type Stop } from './stops';
 import { LANDING_SPEED_KT, MIN_PARKED_DURATION_MS } from './thresholds';
+import type { Steps } from '../steps';
 
 /** A gap this long between two airborne points separates two recordings. */
 const MIN_INTERRUPTION_MS = 30 * MS_PER_MINUTE;
@@ -71,14 +72,15 @@ function createLeg(segment: Segment): Leg {
   };
 }
 
-function findRecordingLegs(samples: Sample[], airfields: AirfieldIndex): Leg[] {
+function* findRecordingLegs(samples: Sample[], airfields: AirfieldIndex): Steps<Leg[]> {
   const legs: Leg[] = [];
   let lastGroundStop: Stop | null = null;
   let isAirborne = false;
 
-  const stops = removeAirborneStops(findStops(samples, airfields), samples);
+  const stops = removeAirborneStops(yield* findStops(samples, airfields), samples);
   // The final `null` stands for the end of the track, which closes the last segment.
   for (const stop of [...stops, null]) {
+    yield;
     if (isAirborne && stop && !isLanding(stop, samples)) continue;
     const segment: Segment = {
       samples: samples.slice(lastGroundStop?.lastIndex, stop ? stop.firstIndex + 1 : undefined),
@@ -95,8 +97,10 @@ function findRecordingLegs(samples: Sample[], airfields: AirfieldIndex): Leg[] {
   return legs;
 }
 
-export function findLegs(samples: Sample[], airfields: AirfieldIndex): Leg[] {
-  return splitBetween(samples, isInterruption)
-    .flatMap((recording) => findRecordingLegs(recording, airfields))
-    .filter((leg) => leg.samples.length > 1);
+export function* findLegs(samples: Sample[], airfields: AirfieldIndex): Steps<Leg[]> {
+  const legs: Leg[][] = [];
+  for (const recording of yield* splitBetweenInSteps(samples, isInterruption)) {
+    legs.push(yield* findRecordingLegs(recording, airfields));
+  }
+  return legs.flat().filter((leg) => leg.samples.length > 1);
 }

@@ -11,6 +11,7 @@ import { createSamples, getAltitudes, getDurationMs, getSpeeds, sliceByTime } fr
 import { getMinimum } from './series';
 import { findStops } from './stops';
 import { LANDING_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
+import type { Steps } from '../steps';
 
 /** A takeoff is reported for this long after the start of its roll. */
 const MAX_TAKEOFF_AGE_MS = 180_000;
@@ -31,10 +32,13 @@ export function canEndInTakeoff(points: TrackPoint[]): boolean {
 }
 
 /** Returns the takeoff that `points` end in: a roll along a runway, then a climb. */
-export function findLiveTakeoff(points: TrackPoint[], airports: Airport[]): LiveTakeoff | null {
+export function* findLiveTakeoff(
+  points: TrackPoint[],
+  airports: Airport[]
+): Steps<LiveTakeoff | null> {
   const airfields = createAirfieldIndex(airports);
-  const samples = createSamples(cleanTrack(points));
-  const stop = findStops(samples, airfields).at(-1);
+  const samples = yield* createSamples(yield* cleanTrack(points));
+  const stop = (yield* findStops(samples, airfields)).at(-1);
   if (!stop?.end.airport) return null;
 
   const climb = samples.slice(stop.lastIndex);

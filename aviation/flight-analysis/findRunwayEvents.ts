@@ -5,13 +5,14 @@ import { findRunwayEndIdent } from './airfields';
 import { type ApproachContext, findApproaches } from './findApproaches';
 import type { Leg } from './findLegs';
 import type { Site } from './stops';
+import type { Steps } from '../steps';
 
 export type RunwayEvent = Site & { kind: FlightEventKind };
 
 /** Returns the events of a leg in time order. */
-export function findRunwayEvents(leg: Leg, context: ApproachContext): RunwayEvent[] {
+export function* findRunwayEvents(leg: Leg, context: ApproachContext): Steps<RunwayEvent[]> {
   const { liftoff, departure, touchdown, arrival } = leg;
-  const events: RunwayEvent[] = findApproaches(leg, context);
+  const events: RunwayEvent[] = yield* findApproaches(leg, context);
   if (liftoff && departure) {
     events.unshift({ kind: 'takeoff', sample: liftoff, airport: departure.airport });
   }

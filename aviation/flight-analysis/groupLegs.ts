@@ -4,6 +4,7 @@ import type { AirfieldIndex } from './airfields';
 import type { Leg } from './findLegs';
 import { findTaxiLimit } from './findTaxiLimit';
 import { type Sample, sliceByTime } from './samples';
+import type { Steps } from '../steps';
 
 /** The legs of one flight: those that no parking separates. */
 export type LegGroup = { legs: Leg[]; blockOff: EpochMs; blockOn: EpochMs };
@@ -16,7 +17,11 @@ export function getLegEnd({ touchdown, samples }: Leg): EpochMs {
   return (touchdown ?? samples[samples.length - 1]).t;
 }
 
-export function groupLegs(legs: Leg[], samples: Sample[], airfields: AirfieldIndex): LegGroup[] {
+export function* groupLegs(
+  legs: Leg[],
+  samples: Sample[],
+  airfields: AirfieldIndex
+): Steps<LegGroup[]> {
   const groups: LegGroup[] = [];
   let openGroup: LegGroup | null = null;
 
@@ -27,7 +32,7 @@ export function groupLegs(legs: Leg[], samples: Sample[], airfields: AirfieldInd
     return findTaxiLimit(leg.liftoff, groundSamples, airfields).time;
   }
 
-  legs.forEach((leg, index) => {
+  for (const [index, leg] of legs.entries()) {
     if (!openGroup) {
       openGroup = { legs: [], blockOff: findBlockOff(leg), blockOn: getLegEnd(leg) };
       groups.push(openGroup);
@@ -40,6 +45,7 @@ export function groupLegs(legs: Leg[], samples: Sample[], airfields: AirfieldInd
     openGroup.legs.push(leg);
     openGroup.blockOn = taxiIn.time;
     if (taxiIn.isParked) openGroup = null;
-  });
+    yield;
+  }
   return groups;
 }

@@ -7,6 +7,7 @@ import { isPositionJump } from './cleanTrack';
 import { getAltitudes, getSpeeds, type Sample } from './samples';
 import { getMaximum, getMinimum } from './series';
 import { MAX_STEP_MS } from './thresholds';
+import { forEachInSteps, type Steps } from '../steps';
 
 const DAYLIGHT_CHECK_INTERVAL_MS = 20_000;
 
@@ -15,12 +16,20 @@ type Extremes = Pick<
   'minAltMsl' | 'maxAltMsl' | 'minAltAgl' | 'maxAltAgl' | 'minSpeedKt' | 'maxSpeedKt'
 >;
 
-export function measureDistanceNm(samples: Sample[]): number {
-  let distanceNm = 0;
-  for (let index = 1; index < samples.length; index++) {
-    const [from, to] = [samples[index - 1], samples[index]];
-    if (!isPositionJump(from, to)) distanceNm += getDistanceNm(from, to);
+/** Visits every two successive samples of a leg. */
+function* forEachPair(legs: Sample[][], visit: (from: Sample, to: Sample) => void): Steps<void> {
+  for (const samples of legs) {
+    yield* forEachInSteps(samples, (sample, index) => {
+      if (index > 0) visit(samples[index - 1], sample);
+    });
   }
+}
+
+export function* measureDistanceNm(legs: Sample[][]): Steps<number> {
+  let distanceNm = 0;
+  yield* forEachPair(legs, (from, to) => {
+    if (!isPositionJump(from, to)) distanceNm += getDistanceNm(from, to);
+  });
   return distanceNm;
 }
 
@@ -32,14 +41,16 @@ function getHeightsFt(samples: Sample[]): number[] {
     .filter((heightFt) => heightFt !== null);
 }
 
-export function measureExtremes(samples: Sample[]): Extremes {
+export function* measureExtremes(samples: Sample[]): Steps<Extremes> {
   const altitudesFt = getAltitudes(samples);
   const heightsFt = getHeightsFt(samples);
+  yield;
   const speedsKt = getSpeeds(samples);
   const maxAltMsl = getMaximum(altitudesFt);
   const isGroundKnownAtHighest = samples.some(
     ({ altMsl, groundElev }) => altMsl === maxAltMsl && groundElev !== null
   );
+  yield;
   return {
     minAltMsl: getMinimum(altitudesFt),
     maxAltMsl,
@@ -51,24 +62,22 @@ export function measureExtremes(samples: Sample[]): Extremes {
 }
 
 /** Gaps count for no band. */
-export function measureSpeedBands(legs: Sample[][]): number[] {
+export function* measureSpeedBands(legs: Sample[][]): Steps<number[]> {
   const bandSeconds: number[] = [];
-  for (const samples of legs) {
-    for (let index = 1; index < samples.length; index++) {
-      const stepMs = samples[index].t - samples[index - 1].t;
-      if (stepMs > MAX_STEP_MS) continue;
-      const bandIndex = Math.floor(samples[index].speedKt / SPEED_BAND_WIDTH_KT);
-      while (bandSeconds.length <= bandIndex) bandSeconds.push(0);
-      bandSeconds[bandIndex] += stepMs / MS_PER_SECOND;
-    }
-  }
+  yield* forEachPair(legs, (from, to) => {
+    const stepMs = to.t - from.t;
+    if (stepMs > MAX_STEP_MS) return;
+    const bandIndex = Math.floor(to.speedKt / SPEED_BAND_WIDTH_KT);
+    while (bandSeconds.length <= bandIndex) bandSeconds.push(0);
+    bandSeconds[bandIndex] += stepMs / MS_PER_SECOND;
+  });
   return bandSeconds.map(Math.round);
 }
 
-export function measureNightMin(points: TrackPoint[]): number {
+export function* measureNightMin(points: TrackPoint[]): Steps<number> {
   let nightMs = 0;
   let intervalStart = points[0];
-  points.forEach((point, index) => {
+  yield* forEachInSteps(points, (point, index) => {
     const intervalMs = point.t - intervalStart.t;
     if (intervalMs < DAYLIGHT_CHECK_INTERVAL_MS && index < points.length - 1) return;
     if (isNight(point, point.t - intervalMs / 2)) nightMs += intervalMs;

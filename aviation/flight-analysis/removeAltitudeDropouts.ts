@@ -1,7 +1,8 @@
 import { MS_PER_MINUTE } from '@/constants/time';
 import type { TrackPoint } from '@/types/track';
 
-import { splitBetween } from './series';
+import { filterInSteps, forEachInSteps, mapInSteps, type Steps } from '../steps';
+import { splitBetweenInSteps } from './series';
 import { MAX_OUTLIER_COUNT } from './thresholds';
 
 /** Faster than a spin. */
@@ -24,13 +25,18 @@ function isAltitudeJump(from: PointWithAltitude, to: PointWithAltitude): boolean
  * Sets `altMsl` to `null` in spikes, and in the runs of 0 that loggers write without a 3D fix.
  * Either would look like a descent to a runway.
  */
-export function removeAltitudeDropouts(points: TrackPoint[]): TrackPoint[] {
-  const groups = splitBetween(points.filter(hasAltitude), isAltitudeJump);
-  const isSpike = (group: TrackPoint[]): boolean =>
-    groups.length > 1 && group.length <= MAX_OUTLIER_COUNT;
-  const dropouts = new Set<TrackPoint>(
-    groups.filter((group) => isSpike(group) || group.every(({ altMsl }) => altMsl === 0)).flat()
-  );
+export function* removeAltitudeDropouts(points: TrackPoint[]): Steps<TrackPoint[]> {
+  const pointsWithAltitude = yield* filterInSteps(points, hasAltitude);
+  const groups = yield* splitBetweenInSteps(pointsWithAltitude, isAltitudeJump);
+  const dropouts = new Set<TrackPoint>();
+  for (const group of groups) {
+    const isSpike = groups.length > 1 && group.length <= MAX_OUTLIER_COUNT;
+    if (isSpike || group.every(({ altMsl }) => altMsl === 0)) {
+      yield* forEachInSteps(group, (point) => dropouts.add(point));
+    }
+  }
   if (dropouts.size === 0) return points;
-  return points.map((point) => (dropouts.has(point) ? { ...point, altMsl: null } : point));
+  return yield* mapInSteps(points, (point) =>
+    dropouts.has(point) ? { ...point, altMsl: null } : point
+  );
 }

@@ -3,6 +3,7 @@ import type { TrackPoint } from '@/types/track';
 
 import { getDistanceNm } from '../geodesy';
 import { MAX_STEP_MS, TAKEOFF_SPEED_KT } from './thresholds';
+import { mapInSteps, type Steps } from '../steps';
 
 const MIN_CLOCK_JUMP_MS = MS_PER_MINUTE;
 /** How far the position may move on during a clock jump, beyond two ordinary steps. */
@@ -35,9 +36,9 @@ function isClockJump(points: TrackPoint[], index: number): boolean {
 }
 
 /** Shifts the points after each clock jump, so that they continue the time before it. */
-export function repairClockJumps(points: TrackPoint[]): TrackPoint[] {
+export function repairClockJumps(points: TrackPoint[]): Steps<TrackPoint[]> {
   let offsetMs = 0;
-  return points.map((point, index) => {
+  return mapInSteps(points, (point, index) => {
     if (index > 0 && isClockJump(points, index)) {
       const stepMs = points[index - 1].t - points[index - 2].t;
       offsetMs += points[index - 1].t + stepMs - point.t;

@@ -2,7 +2,8 @@ import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
 
 import { getAngleDifference } from '../angles';
-import { findRuns, getMovingMedians, sliceRange } from './series';
+import { filterInSteps, mapInSteps, type Steps } from '../steps';
+import { getMovingMedians } from './series';
 import { TAKEOFF_SPEED_DURATION_MS, TAKEOFF_SPEED_KT } from './thresholds';
 
 /** A track point with smoothed altitude and speed: what the detectors work on. */
@@ -64,25 +65,29 @@ export function getTurnRangeDeg(samples: Sample[]): number {
 
 /** Returns the first sample of the first run at takeoff speed. Works in either time direction. */
 export function findTakeoffSpeedSample(samples: Sample[]): Sample | null {
-  const run = findRuns(samples, ({ speedKt }) => speedKt > TAKEOFF_SPEED_KT).find(
-    (range) => getDurationMs(sliceRange(samples, range)) >= TAKEOFF_SPEED_DURATION_MS
-  );
-  return run ? samples[run.firstIndex] : null;
+  let runStart: Sample | null = null;
+  for (const sample of samples) {
+    runStart = sample.speedKt > TAKEOFF_SPEED_KT ? (runStart ?? sample) : null;
+    if (runStart && Math.abs(sample.t - runStart.t) >= TAKEOFF_SPEED_DURATION_MS) return runStart;
+  }
+  return null;
 }
 
 /** `points` come from `cleanTrack`. */
-export function createSamples(points: TrackPoint[]): Sample[] {
-  const spacedPoints: TrackPoint[] = [];
-  for (const point of points) {
-    const previous = spacedPoints.at(-1);
-    if (!previous || point.t - previous.t >= MIN_SAMPLE_STEP_MS) spacedPoints.push(point);
+export function* createSamples(points: TrackPoint[]): Steps<Sample[]> {
+  const times: EpochMs[] = [];
+  const spacedPoints = yield* filterInSteps(points, ({ t }) => {
+    const isSpaced = times.length === 0 || t - times[times.length - 1] >= MIN_SAMPLE_STEP_MS;
+    if (isSpaced) times.push(t);
+    return isSpaced;
+  });
+  function* smoothField(field: 'altMsl' | 'speedKt'): Steps<(number | null)[]> {
+    const values = yield* mapInSteps(spacedPoints, (point) => point[field]);
+    return yield* getMovingMedians(times, values, SMOOTHING_HALF_WINDOW_MS);
   }
-  const times = spacedPoints.map(({ t }) => t);
-  const smooth = (values: (number | null)[]): (number | null)[] =>
-    getMovingMedians(times, values, SMOOTHING_HALF_WINDOW_MS);
-  const altitudesFt = smooth(spacedPoints.map(({ altMsl }) => altMsl));
-  const speedsKt = smooth(spacedPoints.map(({ speedKt }) => speedKt));
-  return spacedPoints.map(({ t, lat, lon, groundElev, trackDeg }, index) => ({
+  const altitudesFt = yield* smoothField('altMsl');
+  const speedsKt = yield* smoothField('speedKt');
+  return yield* mapInSteps(spacedPoints, ({ t, lat, lon, groundElev, trackDeg }, index) => ({
     t,
     lat,
     lon,

@@ -1,3 +1,5 @@
+import { forEachInSteps, mapInSteps, runWithoutPause, type Steps } from '../steps';
+
 /** A range of array indexes, both ends included. */
 export type IndexRange = { firstIndex: number; lastIndex: number };
 
@@ -12,11 +14,11 @@ export function getMovingMedians(
   times: number[],
   values: (number | null)[],
   halfWindow: number
-): (number | null)[] {
+): Steps<(number | null)[]> {
   const sortedWindow: number[] = [];
   let startIndex = 0;
   let endIndex = 0;
-  return times.map((time) => {
+  return mapInSteps(times, (time) => {
     while (endIndex < times.length && times[endIndex] <= time + halfWindow) {
       const value = values[endIndex++];
       if (value === null) continue;
@@ -46,30 +48,47 @@ export function findMinimumBy<Item>(items: Item[], getValue: (item: Item) => num
 }
 
 /** Splits `items` between every two neighbours for which `isBoundary` holds. */
+export function* splitBetweenInSteps<Item>(
+  items: Item[],
+  isBoundary: (previous: Item, next: Item) => boolean
+): Steps<Item[][]> {
+  const groups: Item[][] = [];
+  let startIndex = 0;
+  yield* forEachInSteps(items, (item, index) => {
+    if (index < items.length - 1 && !isBoundary(item, items[index + 1])) return;
+    groups.push(items.slice(startIndex, index + 1));
+    startIndex = index + 1;
+  });
+  return groups;
+}
+
 export function splitBetween<Item>(
   items: Item[],
   isBoundary: (previous: Item, next: Item) => boolean
 ): Item[][] {
-  const groups: Item[][] = [];
-  let startIndex = 0;
-  for (let index = 1; index <= items.length; index++) {
-    if (index < items.length && !isBoundary(items[index - 1], items[index])) continue;
-    groups.push(items.slice(startIndex, index));
-    startIndex = index;
-  }
-  return groups;
+  return runWithoutPause(splitBetweenInSteps(items, isBoundary));
 }
 
 /** Returns the maximal ranges of consecutive items that satisfy `predicate`. */
-export function findRuns<Item>(items: Item[], predicate: (item: Item) => boolean): IndexRange[] {
+export function* findRunsInSteps<Item>(
+  items: Item[],
+  predicate: (item: Item) => boolean
+): Steps<IndexRange[]> {
   const runs: IndexRange[] = [];
-  items.forEach((item, index) => {
+  let lastRun: IndexRange | null = null;
+  yield* forEachInSteps(items, (item, index) => {
     if (!predicate(item)) return;
-    const lastRun = runs.at(-1);
-    if (lastRun?.lastIndex === index - 1) lastRun.lastIndex = index;
-    else runs.push({ firstIndex: index, lastIndex: index });
+    if (lastRun?.lastIndex !== index - 1) {
+      lastRun = { firstIndex: index, lastIndex: index };
+      runs.push(lastRun);
+    }
+    lastRun.lastIndex = index;
   });
   return runs;
+}
+
+export function findRuns<Item>(items: Item[], predicate: (item: Item) => boolean): IndexRange[] {
+  return runWithoutPause(findRunsInSteps(items, predicate));
 }
 
 export function sliceRange<Item>(items: Item[], { firstIndex, lastIndex }: IndexRange): Item[] {
@@ -97,7 +116,8 @@ export function findValleys(values: number[], minDepth: number, minFinalRise = m
   const valleyIndexes: number[] = [];
   let peak = -Infinity;
   let valleyIndex: number | null = null;
-  for (const [index, value] of values.entries()) {
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
     if (valleyIndex === null) {
       peak = Math.max(peak, value);
       if (value <= peak - minDepth) valleyIndex = index;

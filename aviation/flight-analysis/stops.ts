@@ -3,7 +3,7 @@ import type { Airport } from '@/types/airport';
 import { getDistanceNm } from '../geodesy';
 import { AIRFIELD_MARGIN_NM, type AirfieldIndex } from './airfields';
 import { getAltitudes, getDurationMs, type Sample, sliceByTime } from './samples';
-import { findRuns, getMedian, type IndexRange, sliceRange } from './series';
+import { findRuns, findRunsInSteps, getMedian, type IndexRange, sliceRange } from './series';
 import {
   FULL_STOP_SPEED_KT,
   LANDING_SPEED_DURATION_MS,
@@ -11,6 +11,7 @@ import {
   MAX_ALTITUDE_ERROR_FT,
   MOVEMENT_SPEED_KT,
 } from './thresholds';
+import type { Steps } from '../steps';
 
 const GROUND_ALTITUDE_WINDOW_MS = 15_000;
 
@@ -68,18 +69,21 @@ function findStopRange(samples: Sample[], slowRun: IndexRange): IndexRange | nul
   };
 }
 
-export function findStops(samples: Sample[], airfields: AirfieldIndex): Stop[] {
-  return findRuns(samples, ({ speedKt }) => speedKt < LANDING_SPEED_KT)
-    .map((slowRun) => findStopRange(samples, slowRun))
-    .filter((range) => range !== null)
-    .map((range) => {
-      const stopSamples = sliceRange(samples, range);
-      return {
-        ...range,
-        start: createSite(stopSamples, 0, airfields),
-        end: createSite(stopSamples, stopSamples.length - 1, airfields),
-        durationMs: getDurationMs(stopSamples),
-        hasStandstill: stopSamples.some(({ speedKt }) => speedKt <= MOVEMENT_SPEED_KT),
-      };
+export function* findStops(samples: Sample[], airfields: AirfieldIndex): Steps<Stop[]> {
+  const stops: Stop[] = [];
+  const slowRuns = yield* findRunsInSteps(samples, ({ speedKt }) => speedKt < LANDING_SPEED_KT);
+  for (const slowRun of slowRuns) {
+    yield;
+    const range = findStopRange(samples, slowRun);
+    if (!range) continue;
+    const stopSamples = sliceRange(samples, range);
+    stops.push({
+      ...range,
+      start: createSite(stopSamples, 0, airfields),
+      end: createSite(stopSamples, stopSamples.length - 1, airfields),
+      durationMs: getDurationMs(stopSamples),
+      hasStandstill: stopSamples.some(({ speedKt }) => speedKt <= MOVEMENT_SPEED_KT),
     });
+  }
+  return stops;
 }

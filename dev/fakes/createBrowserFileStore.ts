@@ -34,7 +34,6 @@ function convertToPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     sizeBytes: file.size,
-    readText: () => file.text(),
     readBytes: async (offset, length) =>
       new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
     release: () => undefined,

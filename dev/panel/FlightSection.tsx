@@ -1,3 +1,4 @@
+import { readText } from '@/services/files/readText';
 import { readTrackFile } from '@/services/tracks/readTrackFile';
 import type { LocationAccess } from '@/types/position';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
@@ -27,7 +28,7 @@ export function FlightSection({ preview: { player, services } }: SectionProps): 
     const [file] = await files.pickFiles({ allowsMultiple: false });
     if (!file) return;
     try {
-      player.play(toFixes(await readTrackFile(await file.readText())));
+      player.play(toFixes(await readTrackFile(await readText(file))));
       setTrackFileLabel(`Track file: ${file.name}`);
     } catch (error) {
       setTrackFileLabel(`Track file: ${String(error)}`);

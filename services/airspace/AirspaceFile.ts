@@ -1,6 +1,8 @@
 import type { AirspaceDefinition, AltitudeUnit } from '@/types/airspace';
 import type { EpochMs } from '@/types/time';
 
+import type { TaskOptions } from '../longTask';
+
 export type SkipReason =
   'invalidBoundary' | 'noArea' | 'invertedLimits' | 'overlayGraphic' | 'notAirspace';
 
@@ -13,13 +15,9 @@ export type AirspaceFile = {
   publishedAt: EpochMs | null;
 };
 
-/** Receives a fraction from 0 to 1. The caller awaits it, so it may yield to the event loop. */
-export type ProgressListener = (fraction: number) => Promise<void> | void;
-
-export type ReadOptions = {
+export type ReadOptions = TaskOptions & {
   /** The unit of limits that state none, for a file that does not show which it is. */
   altitudeUnit?: AltitudeUnit;
-  onProgress?: ProgressListener;
 };
 
 export type AirspaceFileErrorCode =

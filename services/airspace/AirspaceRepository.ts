@@ -11,10 +11,10 @@ import {
 import type { GeoBounds, LatLon } from '@/types/geo';
 
 import { createEmitter, type Unsubscribe } from '../createEmitter';
-import type { ProgressListener } from './AirspaceFile';
 import { type AirspaceRow, toAirspace } from './airspaceRows';
 import { type NewAirspaceSource, writeAirspaceSource } from './writeAirspaceSource';
 import type { SqlDatabase, SqlExecutor } from '../database/SqlDatabase';
+import type { ProgressListener } from '../longTask';
 
 const COVERAGE_RADIUS_NM = 60;
 /** The bounds of a larger airspace, such as a FIR, reach far into countries without data. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Steps } from '@/aviation/steps';
 import { convertToBaseUnit } from '@/aviation/units';
 import { type AirspaceKind, type AirspaceLimit, ICAO_CLASSES } from '@/types/airspace';
 import type { LatLon } from '@/types/geo';
@@ -12,9 +13,12 @@ import {
 } from './AirspaceFile';
 import { addRecord, type AirspaceFields, type ReadResult } from './createAirspaces';
 import { findFrequencyMhz } from './frequencies';
+import { parseLargeJson } from '../files/parseLargeJson';
+import { getStageOptions, runSteps } from '../longTask';
 
 const CREDIT = 'openAIP (openaip.net), CC BY-NC 4.0';
-const FEATURES_PER_PROGRESS_STEP = 50;
+/** The share of the reading time that parsing the JSON takes. */
+const PARSING_SHARE = 0.3;
 
 const KINDS_BY_TYPE = new Map<number, AirspaceKind>([
   [1, 'restricted'],
@@ -62,7 +66,7 @@ const featureSchema = z.object({
     .catch(null),
 });
 
-const collectionSchema = z.object({ features: z.array(z.unknown()) });
+const collectionSchema = z.object({ features: z.custom<unknown[]>(Array.isArray) });
 
 function toLimit(limit: z.infer<typeof limitSchema> | null): AirspaceLimit | null {
   if (!limit) return null;
@@ -114,31 +118,33 @@ function readFields({ properties, geometry }: z.infer<typeof featureSchema>): Ai
   };
 }
 
-function parseJson(text: string): unknown {
+function* parseJson(text: string): Steps<unknown> {
   try {
-    return JSON.parse(text);
+    return yield* parseLargeJson(text, 'features');
   } catch (error) {
     throw new AirspaceFileError('invalidJson', `The JSON is invalid or truncated: ${error}`);
   }
 }
 
-export async function readOpenAip(
-  text: string,
-  { onProgress }: ReadOptions
-): Promise<AirspaceFile> {
-  const features = collectionSchema.safeParse(parseJson(text)).data?.features;
-  if (!features) {
-    throw new AirspaceFileError('unknownFormat', 'The JSON is not a GeoJSON FeatureCollection.');
-  }
-
+function* readFeatures(features: unknown[]): Steps<ReadResult> {
   const result: ReadResult = { airspaces: [], skippedRecords: [] };
   for (const [index, rawFeature] of features.entries()) {
-    if (index % FEATURES_PER_PROGRESS_STEP === 0) await onProgress?.(index / features.length);
     const feature = featureSchema.safeParse(rawFeature).data;
     addRecord(result, feature?.properties.name ?? `Feature ${index + 1}`, () => {
       if (feature) return readFields(feature);
       throw new RecordError('notAirspace', 'The feature has no numeric openAIP "type" property.');
     });
+    yield (index + 1) / features.length;
   }
+  return result;
+}
+
+export async function readOpenAip(text: string, options: ReadOptions): Promise<AirspaceFile> {
+  const json = await runSteps(parseJson(text), getStageOptions(options, 0, PARSING_SHARE));
+  const features = collectionSchema.safeParse(json).data?.features;
+  if (!features) {
+    throw new AirspaceFileError('unknownFormat', 'The JSON is not a GeoJSON FeatureCollection.');
+  }
+  const result = await runSteps(readFeatures(features), getStageOptions(options, PARSING_SHARE, 1));
   return { ...result, credit: CREDIT, publishedAt: null };
 }

@@ -1,8 +1,9 @@
 import type { EpochMs } from '@/types/time';
 
-import type { AirspaceFile, ProgressListener } from './AirspaceFile';
+import type { AirspaceFile } from './AirspaceFile';
 import { toColumns } from './airspaceRows';
 import type { SqlExecutor } from '../database/SqlDatabase';
+import type { ProgressListener } from '../longTask';
 
 /** Keeps a statement under 999 parameters, the limit of older SQLite builds. */
 const ROWS_PER_INSERT = 50;
@@ -31,6 +32,6 @@ export async function writeAirspaceSource(
       `INSERT INTO airspaces (${columnNames.join()}) VALUES ${rows.map(() => placeholders).join()}`,
       rows.flatMap((row) => Object.values(row))
     );
-    await onProgress?.((offset + rows.length) / airspaces.length);
+    onProgress?.((offset + rows.length) / airspaces.length);
   }
 }

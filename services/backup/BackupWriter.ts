@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { filterInSteps } from '@/aviation/steps';
+
 import { createEmitter, type Unsubscribe } from '../createEmitter';
 import {
   type BackupCopy,
@@ -12,6 +14,7 @@ import type { SqlDatabase } from '../database/SqlDatabase';
 import type { BackupDirectory, BackupLocation } from '../files/FileStore';
 import { getEditTime } from '../logbook/flightTimes';
 import type { Logbook } from '../logbook/Logbook';
+import { runSteps } from '../longTask';
 
 /** One bad file must not hold up the other flights, but on a full disk every write fails. */
 const MAX_FAILURES_PER_RUN = 5;
@@ -55,7 +58,8 @@ export function createBackupWriter({ database, logbook, directory }: Dependencie
   async function replaceCopies(flightId: string, copies: BackupCopy[]): Promise<void> {
     const flight = await logbook.getFlight(flightId);
     if (flight) {
-      const text = writeFlightBackup({ record: flight, points: await logbook.getTrack(flightId) });
+      const points = await logbook.getTrack(flightId);
+      const text = await runSteps(writeFlightBackup({ record: flight, points }));
       await directory.createFile(createBackupFileName(flight, copies), text);
     }
     for (const { file, editTime } of copies) {
@@ -71,7 +75,8 @@ export function createBackupWriter({ database, logbook, directory }: Dependencie
   /** Covers a file that the pilot deleted, and a crash just after a change of directory. */
   async function queueFlightsWithoutCopy(copiesByKey: Map<string, BackupCopy[]>): Promise<void> {
     const flights = await database.getAll<{ id: string }>('SELECT id FROM flights');
-    const ids = flights.map(({ id }) => id).filter((id) => !copiesByKey.has(getFlightKey(id)));
+    const allIds = flights.map(({ id }) => id);
+    const ids = await runSteps(filterInSteps(allIds, (id) => !copiesByKey.has(getFlightKey(id))));
     await database.run(
       'INSERT OR IGNORE INTO pendingBackups (flightId) SELECT value FROM json_each(?)',
       [JSON.stringify(ids)]

@@ -1,10 +1,12 @@
 import moment from 'moment';
 
+import { forEachInSteps } from '@/aviation/steps';
 import type { Flight } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 
 import type { BackupDirectory, BackupFile } from '../files/FileStore';
 import { getEditTime } from '../logbook/flightTimes';
+import { runSteps } from '../longTask';
 
 /** `<date>_<flight key>_<edit time>-<copy number>.json` */
 const FILE_NAME_PATTERN = /^\d{4}-\d\d-\d\d_([^_]+)_(\d+)-(\d+)\.json$/;
@@ -32,9 +34,9 @@ export async function listBackupCopies(
   directory: BackupDirectory
 ): Promise<Map<string, BackupCopy[]>> {
   const copiesByKey = new Map<string, BackupCopy[]>();
-  for (const file of await directory.listFiles()) {
+  function addCopy(file: BackupFile): void {
     const [, key, editTime, copyNumber] = FILE_NAME_PATTERN.exec(file.name) ?? [];
-    if (key === undefined) continue;
+    if (key === undefined) return;
     const copies = copiesByKey.get(key) ?? [];
     copies.push({ file, editTime: Number(editTime), copyNumber: Number(copyNumber) });
     copies.sort(
@@ -42,5 +44,6 @@ export async function listBackupCopies(
     );
     copiesByKey.set(key, copies);
   }
+  await runSteps(forEachInSteps(await directory.listFiles(), addCopy));
   return copiesByKey;
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { filterInSteps, mapInSteps, type Steps } from '@/aviation/steps';
 import type { FlightRecord } from '@/types/flight';
 import type { TrackPoint } from '@/types/track';
 
 import { BackupError } from './BackupError';
 import { flightRecordSchema, MAX_TIME, MIN_TIME } from './flightRecordSchema';
+import { parseLargeJson } from '../files/parseLargeJson';
 
 /** Raise it for any change that an older app would misread, and keep reading the old versions. */
 const FORMAT_VERSION = 1;
@@ -33,8 +35,8 @@ const envelopeSchema = z.object({ format: z.string(), version: z.int().positive(
 
 const flightBackupSchema = z.object({
   flight: flightRecordSchema,
-  // A zod tuple per row would take longer than the rest of the import.
-  trackRows: z.custom<TrackRow[]>((rows) => Array.isArray(rows) && rows.every(isTrackRow)),
+  // `isTrackRow` checks the rows: a zod tuple for each would take longer than the whole import.
+  trackRows: z.custom<unknown[]>(Array.isArray),
 });
 
 const archiveHeaderSchema = z.object({
@@ -46,7 +48,7 @@ function isInRange(value: unknown, min: number, max: number): boolean {
   return typeof value === 'number' && value >= min && value <= max;
 }
 
-function isTrackRow(row: unknown): boolean {
+function isTrackRow(row: unknown): row is TrackRow {
   return (
     Array.isArray(row) &&
     row.length === TRACK_COLUMNS.length &&
@@ -57,11 +59,15 @@ function isTrackRow(row: unknown): boolean {
   );
 }
 
-function parseDocument<Content>(text: string, format: string, schema: z.ZodType<Content>): Content {
+function* parseDocument<Content>(
+  text: string,
+  format: string,
+  schema: z.ZodType<Content>
+): Steps<Content> {
   let json: unknown;
   try {
     // `trim` also removes the byte order mark that an editor may have added.
-    json = JSON.parse(text.trim());
+    json = yield* parseLargeJson(text.trim(), 'trackRows');
   } catch (error) {
     throw new BackupError(text.includes(format) ? 'damaged' : 'notBackup', String(error));
   }
@@ -75,43 +81,45 @@ function parseDocument<Content>(text: string, format: string, schema: z.ZodType<
   return result.data;
 }
 
+function convertPointToRow(point: TrackPoint): TrackRow {
+  const { t, lat, lon, altMsl, groundElev, speedKt, trackDeg } = point;
+  return [t, lat, lon, altMsl, groundElev, speedKt, trackDeg];
+}
+
+function convertRowToPoint(row: TrackRow): TrackPoint {
+  const [t, lat, lon, altMsl, groundElev, speedKt, trackDeg] = row;
+  return { t, lat, lon, altMsl, groundElev, speedKt, trackDeg };
+}
+
 /** Returns JSON on one line. */
-export function writeFlightBackup({ record, points }: FlightBackup): string {
-  return JSON.stringify({
+export function* writeFlightBackup({ record, points }: FlightBackup): Steps<string> {
+  const documentWithoutRows = JSON.stringify({
     format: FLIGHT_FORMAT,
     version: FORMAT_VERSION,
     flight: flightRecordSchema.parse(record),
     trackColumns: TRACK_COLUMNS,
-    trackRows: points.map((point): TrackRow => [
-      point.t,
-      point.lat,
-      point.lon,
-      point.altMsl,
-      point.groundElev,
-      point.speedKt,
-      point.trackDeg,
-    ]),
   });
+  const rows = yield* mapInSteps(points, (point) => JSON.stringify(convertPointToRow(point)));
+  // `JSON.stringify` cannot pause, so the rows are inserted before the closing brace.
+  return `${documentWithoutRows.slice(0, -1)},"trackRows":[${rows.join()}]}`;
 }
 
-export function readFlightBackup(text: string): FlightBackup {
-  const { flight, trackRows } = parseDocument(text, FLIGHT_FORMAT, flightBackupSchema);
-  const points = trackRows.map(([t, lat, lon, altMsl, groundElev, speedKt, trackDeg]) => ({
-    t,
-    lat,
-    lon,
-    altMsl,
-    groundElev,
-    speedKt,
-    trackDeg,
-  }));
-  return { record: flight, points };
+export function* readFlightBackup(text: string): Steps<FlightBackup> {
+  const { flight, trackRows } = yield* parseDocument(text, FLIGHT_FORMAT, flightBackupSchema);
+  const validRows = yield* filterInSteps(trackRows, isTrackRow);
+  if (validRows.length < trackRows.length) {
+    throw new BackupError(
+      'damaged',
+      `${trackRows.length - validRows.length} trackRows are invalid`
+    );
+  }
+  return { record: flight, points: yield* mapInSteps(validRows, convertRowToPoint) };
 }
 
 export function writeArchiveHeader(header: ArchiveHeader): string {
   return JSON.stringify({ format: ARCHIVE_FORMAT, version: FORMAT_VERSION, ...header });
 }
 
-export function readArchiveHeader(line: string): ArchiveHeader {
+export function readArchiveHeader(line: string): Steps<ArchiveHeader> {
   return parseDocument(line, ARCHIVE_FORMAT, archiveHeaderSchema);
 }

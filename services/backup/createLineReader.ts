@@ -2,8 +2,7 @@ import { MAX_IMPORT_FILE_BYTES } from '@/constants/limits';
 
 import { BackupError } from './BackupError';
 import type { PickedFile } from '../files/FileStore';
-
-const CHUNK_BYTES = 128 * 1024;
+import { createChunkReader } from '../files/readText';
 
 export type LineReader = {
   /** Returns the next line that is not blank, or `null` at the end of the file. */
@@ -12,19 +11,17 @@ export type LineReader = {
 
 /** Holds one line of `file` in memory, plus one chunk. */
 export function createLineReader(file: PickedFile): LineReader {
-  const decoder = new TextDecoder();
-  let offset = 0;
+  const readChunk = createChunkReader(file);
   let lines: string[] = [];
   let partialLine = '';
   let isAtEnd = false;
 
-  async function readChunk(): Promise<void> {
-    const bytes = await file.readBytes(offset, CHUNK_BYTES).catch((error: unknown) => {
+  async function readMoreLines(): Promise<void> {
+    const chunk = await readChunk().catch((error: unknown) => {
       throw new BackupError('unreadable', String(error));
     });
-    offset += bytes.length;
-    isAtEnd = bytes.length === 0;
-    const segments = (isAtEnd ? '\n' : decoder.decode(bytes, { stream: true })).split('\n');
+    isAtEnd = chunk === null;
+    const segments = (chunk ?? '\n').split('\n');
     segments[0] = partialLine + segments[0];
     partialLine = segments.pop() ?? '';
     lines = segments.filter((line) => line.trim() !== '');
@@ -35,7 +32,7 @@ export function createLineReader(file: PickedFile): LineReader {
 
   return {
     async readLine() {
-      while (lines.length === 0 && !isAtEnd) await readChunk();
+      while (lines.length === 0 && !isAtEnd) await readMoreLines();
       return lines.shift() ?? null;
     },
   };

@@ -3,12 +3,12 @@ import moment from 'moment';
 import type { EpochMs } from '@/types/time';
 
 import { writeArchiveHeader, writeFlightBackup } from './backupFormat';
-import type { ProgressListener } from './importBackups';
 import type { SqlDatabase } from '../database/SqlDatabase';
 import type { LargeSharedFile, SharedFile } from '../files/FileStore';
 import { selectDeletedIds, selectTrack } from '../logbook/flightTables';
 import { getAllFlights } from '../logbook/logbookQueries';
 import { writeLogbookCsv } from '../logbook/writeLogbookCsv';
+import { limitToWholePercents, type ProgressListener, runSteps } from '../longTask';
 
 function createFileName(now: EpochMs, extension: string): string {
   return `flarepath-logbook-${moment.utc(now).format('YYYY-MM-DD')}.${extension}`;
@@ -24,19 +24,25 @@ export function createArchiveFile(
     name: createFileName(now, 'jsonl'),
     mimeType: 'application/x-ndjson',
     async writeParts(appendText) {
+      const reportProgress = limitToWholePercents(onProgress);
       const flights = await getAllFlights(database);
       const deletedFlightIds = await selectDeletedIds(database);
       appendText(`${writeArchiveHeader({ flightCount: flights.length, deletedFlightIds })}\n`);
       for (const [index, record] of flights.entries()) {
         const points = await selectTrack(database, record.id);
-        appendText(`${writeFlightBackup({ record, points })}\n`);
-        onProgress?.((index + 1) / flights.length);
+        appendText(`${await runSteps(writeFlightBackup({ record, points }))}\n`);
+        reportProgress((index + 1) / flights.length);
       }
     },
   };
 }
 
-export async function createCsvFile(database: SqlDatabase, now: EpochMs): Promise<SharedFile> {
-  const text = writeLogbookCsv(await getAllFlights(database));
+export async function createCsvFile(
+  database: SqlDatabase,
+  now: EpochMs,
+  onProgress?: ProgressListener
+): Promise<SharedFile> {
+  const steps = writeLogbookCsv(await getAllFlights(database));
+  const text = await runSteps(steps, { onProgress: limitToWholePercents(onProgress) });
   return { name: createFileName(now, 'csv'), mimeType: 'text/csv', text };
 }

@@ -4,16 +4,15 @@ import { BackupError, type BackupErrorCode } from './BackupError';
 import { listBackupCopies } from './backupFileNames';
 import { ARCHIVE_FORMAT, readArchiveHeader, readFlightBackup } from './backupFormat';
 import { createLineReader } from './createLineReader';
-import type { BackupDirectory, BackupFile, PickedFile } from '../files/FileStore';
+import type { BackupDirectory, PickedFile } from '../files/FileStore';
+import { readText } from '../files/readText';
 import type { Logbook, PutFlightResult } from '../logbook/Logbook';
+import { limitToWholePercents, type ProgressListener, runSteps } from '../longTask';
 
 export type ImportFailure = { fileName: string; code: BackupErrorCode };
 
 /** The number of flights with each result, and the files that were refused in whole or in part. */
 export type ImportReport = Record<PutFlightResult, number> & { failures: ImportFailure[] };
-
-/** `fraction` runs from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 /** An archive names its format within this many bytes. */
 const SIGNATURE_BYTES = 64;
@@ -38,16 +37,16 @@ function throwUnreadable(error: unknown): never {
 }
 
 async function importFlight(logbook: Logbook, text: string, report: ImportReport): Promise<void> {
-  const { record, points } = readFlightBackup(text);
+  const { record, points } = await runSteps(readFlightBackup(text));
   report[await logbook.putFlight(record, points)] += 1;
 }
 
 async function importFlightFile(
   logbook: Logbook,
-  file: PickedFile | BackupFile,
+  reading: Promise<string>,
   report: ImportReport
 ): Promise<void> {
-  await importFlight(logbook, await file.readText().catch(throwUnreadable), report);
+  await importFlight(logbook, await reading.catch(throwUnreadable), report);
 }
 
 /** Imports every intact flight, even from an archive that is damaged or cut short. */
@@ -58,7 +57,8 @@ async function importArchive(
   onProgress: ProgressListener
 ): Promise<void> {
   const reader = createLineReader(file);
-  const { flightCount, deletedFlightIds } = readArchiveHeader((await reader.readLine()) ?? '');
+  const headerLine = (await reader.readLine()) ?? '';
+  const { flightCount, deletedFlightIds } = await runSteps(readArchiveHeader(headerLine));
   await logbook.rememberDeletedIds(deletedFlightIds);
   let intactCount = 0;
   for (let line = await reader.readLine(); line !== null; line = await reader.readLine()) {
@@ -86,45 +86,53 @@ async function importPickedFile(
       `sizeBytes ${file.sizeBytes} exceeds ${MAX_IMPORT_FILE_BYTES}`
     );
   }
-  return importFlightFile(logbook, file, report);
+  return importFlightFile(logbook, readText(file), report);
 }
 
 /** Imports flight backups and logbook archives, each flight in a transaction of its own. */
-export async function importBackupFiles(
+export function importBackupFiles(
   logbook: Logbook,
   files: PickedFile[],
   onProgress?: ProgressListener
 ): Promise<ImportReport> {
-  const report = createEmptyReport();
-  try {
-    for (const [index, file] of files.entries()) {
-      const reportProgress: ProgressListener = (fraction) =>
-        onProgress?.((index + fraction) / files.length);
-      const code = await catchBackupError(importPickedFile(logbook, file, report, reportProgress));
-      if (code !== null) report.failures.push({ fileName: file.name, code });
-      reportProgress(1);
+  const reportProgress = limitToWholePercents(onProgress);
+  return logbook.runBatch(async () => {
+    const report = createEmptyReport();
+    try {
+      for (const [index, file] of files.entries()) {
+        const reportFileProgress: ProgressListener = (fraction) =>
+          reportProgress((index + fraction) / files.length);
+        const code = await catchBackupError(
+          importPickedFile(logbook, file, report, reportFileProgress)
+        );
+        if (code !== null) report.failures.push({ fileName: file.name, code });
+        reportFileProgress(1);
+      }
+    } finally {
+      files.forEach((file) => file.release());
     }
-  } finally {
-    files.forEach((file) => file.release());
-  }
-  return report;
+    return report;
+  });
 }
 
 /** Imports the newest intact copy of each flight in the backup directory. */
-export async function restoreFromBackupDirectory(
+export function restoreFromBackupDirectory(
   logbook: Logbook,
   directory: BackupDirectory,
   onProgress?: ProgressListener
 ): Promise<ImportReport> {
-  const report = createEmptyReport();
-  const copyGroups = [...(await listBackupCopies(directory)).values()];
-  for (const [index, copies] of copyGroups.entries()) {
-    for (const { file } of copies) {
-      const code = await catchBackupError(importFlightFile(logbook, file, report));
-      if (code === null) break;
-      report.failures.push({ fileName: file.name, code });
+  const reportProgress = limitToWholePercents(onProgress);
+  return logbook.runBatch(async () => {
+    const report = createEmptyReport();
+    const copyGroups = [...(await listBackupCopies(directory)).values()];
+    for (const [index, copies] of copyGroups.entries()) {
+      for (const { file } of copies) {
+        const code = await catchBackupError(importFlightFile(logbook, file.readText(), report));
+        if (code === null) break;
+        report.failures.push({ fileName: file.name, code });
+      }
+      reportProgress((index + 1) / copyGroups.length);
     }
-    onProgress?.((index + 1) / copyGroups.length);
-  }
-  return report;
+    return report;
+  });
 }

@@ -1,8 +1,7 @@
 export type PickedFile = {
   name: string;
   sizeBytes: number;
-  readText(): Promise<string>;
-  /** Reads up to `length` bytes, for a file that may not fit in memory. */
+  /** Reads up to `length` bytes. `readText` decodes them. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;
   /** Deletes the temporary copy that the picker made. */
   release(): void;

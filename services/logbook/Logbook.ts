@@ -3,13 +3,16 @@ import type { Flight, FlightRecord, FlightSource } from '@/types/flight';
 import type { AnalyzedFlight, TrackPoint } from '@/types/track';
 
 import type { AviationRepository } from '../aviation-data/AviationRepository';
-import { createEmitter, type Unsubscribe } from '../createEmitter';
+import type { Unsubscribe } from '../createEmitter';
 import { createFlightRecord } from './createFlightRecord';
+import { createLogbookEvents, type LogbookChange } from './createLogbookEvents';
 import { findDuplicateIds } from './duplicateFlights';
 import {
   insertDeletedIds,
   insertFlight,
   isFlightDeleted,
+  type PreparedTrack,
+  prepareTrack,
   removeFlight,
   replaceFlight,
   selectFlight,
@@ -20,7 +23,13 @@ import { getRecentAircraft } from './logbookQueries';
 import { addSearchText } from './searchText';
 import type { SqlDatabase, SqlExecutor } from '../database/SqlDatabase';
 import type { Clock } from '../device/Clock';
+import { getStageOptions, runSteps, type TaskOptions } from '../longTask';
 import { analyzeTrack } from '../tracks/analyzeTrack';
+
+/** The share of the time of `addTrack` that the analysis takes. Storing takes the rest. */
+const ANALYSIS_SHARE = 0.85;
+
+export type { LogbookChange };
 
 export type NewTrack = { id: string; source: FlightSource; points: TrackPoint[] };
 
@@ -37,14 +46,12 @@ export type FlightChanges = Partial<
 /** `outdated`: the logbook holds later edits of the flight, and keeps them. */
 export type PutFlightResult = 'added' | 'updated' | 'unchanged' | 'outdated';
 
-export type LogbookChange = { kind: 'saved' | 'deleted'; flightIds: string[] };
-
 export type Logbook = {
   /**
    * Analyses the track and commits all its flights in one transaction. The first has the track's
    * id, and later ones `<id>-2`, `<id>-3`. Only the source `import` brings a deleted flight back.
    */
-  addTrack(track: NewTrack): Promise<AddTrackResult>;
+  addTrack(track: NewTrack, options?: TaskOptions): Promise<AddTrackResult>;
   /** Stores a track that holds no flight as an entry without takeoffs or landings. */
   addTrackWithoutFlight(track: NewTrack): Promise<AddTrackResult>;
   /** Stores a complete record, from a backup or entered by hand, even if it was deleted before. */
@@ -55,6 +62,8 @@ export type Logbook = {
   deleteFlight(id: string): Promise<void>;
   /** Takes over another phone's deletions, so that the watch cannot bring those flights back. */
   rememberDeletedIds(ids: string[]): Promise<void>;
+  /** Reports the flights that are saved during `work` as one change, when it ends or fails. */
+  runBatch<Result>(work: () => Promise<Result>): Promise<Result>;
   getFlight(id: string): Promise<Flight | null>;
   /** Returns the other recordings of the same flight. */
   getDuplicates(flight: Flight): Promise<Flight[]>;
@@ -74,18 +83,24 @@ async function selectFlights(executor: SqlExecutor, ids: string[]): Promise<Flig
 }
 
 export function createLogbook({ database, aviation, clock }: LogbookDependencies): Logbook {
-  const changeEvents = createEmitter<LogbookChange>();
+  const changeEvents = createLogbookEvents();
 
   async function addFlights(
     track: NewTrack,
-    analyzedFlights: AnalyzedFlight[]
+    analyzedFlights: AnalyzedFlight[],
+    options: TaskOptions = {}
   ): Promise<AddTrackResult> {
+    const preparedTracks: PreparedTrack[] = [];
+    for (const { points } of analyzedFlights) {
+      preparedTracks.push(await prepareTrack(points, options));
+      options.onProgress?.(preparedTracks.length / analyzedFlights.length);
+    }
     const isImport = track.source === 'import';
     const flights = await database.runTransaction(async (transaction) => {
       // An imported track may be years old, so the current aircraft says nothing about it.
       const [aircraft] = isImport ? [] : await getRecentAircraft(transaction, 1);
       const addedIds: string[] = [];
-      for (const [index, { summary, points }] of analyzedFlights.entries()) {
+      for (const [index, { summary }] of analyzedFlights.entries()) {
         const id = index === 0 ? track.id : `${track.id}-${index + 1}`;
         if (await selectFlight(transaction, id)) continue;
         if (!isImport && (await isFlightDeleted(transaction, id))) continue;
@@ -95,7 +110,7 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
           createdAt: clock.now(),
         });
         const searchableRecord = await addSearchText({ ...record, ...aircraft }, aviation);
-        await insertFlight(transaction, searchableRecord, points);
+        await insertFlight(transaction, searchableRecord, preparedTracks[index]);
         addedIds.push(id);
       }
       return selectFlights(transaction, addedIds);
@@ -122,22 +137,26 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
   }
 
   return {
-    async addTrack(track) {
-      const analyzedFlights = await analyzeTrack(track.points, aviation);
-      if (analyzedFlights.length > 0) return addFlights(track, analyzedFlights);
+    async addTrack(track, options = {}) {
+      const analysisOptions = getStageOptions(options, 0, ANALYSIS_SHARE);
+      const analyzedFlights = await analyzeTrack(track.points, aviation, analysisOptions);
+      if (analyzedFlights.length > 0) {
+        return addFlights(track, analyzedFlights, getStageOptions(options, ANALYSIS_SHARE, 1));
+      }
       const isKnown =
         (await selectFlight(database, track.id)) || (await isFlightDeleted(database, track.id));
       return { status: isKnown ? 'duplicate' : 'noFlight' };
     },
     async addTrackWithoutFlight(track) {
-      const entry = summarizeTrackWithoutFlight(track.points);
+      const entry = await runSteps(summarizeTrackWithoutFlight(track.points));
       return entry ? addFlights(track, [entry]) : { status: 'noFlight' };
     },
     async putFlight(record, points) {
+      const track = await prepareTrack(points);
       const result = await database.runTransaction<PutFlightResult>(async (transaction) => {
         const stored = await selectFlight(transaction, record.id);
         if (!stored) {
-          await insertFlight(transaction, await addSearchText(record, aviation), points);
+          await insertFlight(transaction, await addSearchText(record, aviation), track);
           return 'added';
         }
         if (getEditTime(record) === getEditTime(stored)) return 'unchanged';
@@ -165,6 +184,7 @@ export function createLogbook({ database, aviation, clock }: LogbookDependencies
       changeEvents.emit({ kind: 'deleted', flightIds: [id] });
     },
     rememberDeletedIds: (ids) => insertDeletedIds(database, ids),
+    runBatch: changeEvents.runBatch,
     getFlight: (id) => selectFlight(database, id),
     getDuplicates,
     getTrack: (flightId) => selectTrack(database, flightId),

@@ -11,13 +11,15 @@ const TOLERANCE = THUMBNAIL_SIZE / 100;
 export function createThumbnail(points: LatLon[]): string | null {
   if (points.length < 2) return null;
   const [origin] = points;
+  const lastIndex = points.length - 1;
   const step = Math.ceil(points.length / MAX_SAMPLE_COUNT);
-  const samples = points
-    .filter((_, index) => index % step === 0 || index === points.length - 1)
-    .map(({ lat, lon }) => ({
-      x: normalizeSignedAngle(lon - origin.lon) * Math.cos(toRadians(origin.lat)),
-      y: origin.lat - lat,
-    }));
+  const samples = Array.from(
+    { length: Math.ceil(lastIndex / step) + 1 },
+    (_, index) => points[Math.min(index * step, lastIndex)]
+  ).map(({ lat, lon }) => ({
+    x: normalizeSignedAngle(lon - origin.lon) * Math.cos(toRadians(origin.lat)),
+    y: origin.lat - lat,
+  }));
 
   const xValues = samples.map(({ x }) => x);
   const yValues = samples.map(({ y }) => y);

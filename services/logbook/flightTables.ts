@@ -13,6 +13,18 @@ import { getDepartureTime } from './flightTimes';
 import type { SearchableRecord } from './searchText';
 import { decodeTrack, encodeTrack } from './trackCodec';
 import { createPlaceholders, getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
+import { runSteps, type TaskOptions } from '../longTask';
+
+/** A track in the form in which it is stored. */
+export type PreparedTrack = { pointCount: number; thumbnail: string | null; bytes: Uint8Array };
+
+export async function prepareTrack(
+  points: TrackPoint[],
+  options?: TaskOptions
+): Promise<PreparedTrack> {
+  const bytes = await runSteps(encodeTrack(points), options);
+  return { pointCount: points.length, thumbnail: createThumbnail(points), bytes };
+}
 
 export async function selectFlight(executor: SqlExecutor, id: string): Promise<Flight | null> {
   const row = await getFirstRow<FlightRow>(
@@ -29,7 +41,7 @@ export async function selectTrack(executor: SqlExecutor, flightId: string): Prom
     'SELECT points FROM tracks WHERE flightId = ?',
     [flightId]
   );
-  return row ? decodeTrack(row.points) : [];
+  return row ? runSteps(decodeTrack(row.points)) : [];
 }
 
 export async function isFlightDeleted(executor: SqlExecutor, id: string): Promise<boolean> {
@@ -58,22 +70,18 @@ async function queueBackup(transaction: SqlExecutor, flightId: string): Promise<
 export async function insertFlight(
   transaction: SqlExecutor,
   record: SearchableRecord,
-  points: TrackPoint[]
+  { pointCount, thumbnail, bytes }: PreparedTrack
 ): Promise<void> {
-  const columns = {
-    ...convertRecordToColumns(record),
-    pointCount: points.length,
-    thumbnail: createThumbnail(points),
-  };
+  const columns = { ...convertRecordToColumns(record), pointCount, thumbnail };
   const names = Object.keys(columns);
   await transaction.run(
     `INSERT INTO flights (${names.join(', ')}) VALUES (${createPlaceholders(names)})`,
     Object.values(columns)
   );
-  if (points.length > 0) {
+  if (pointCount > 0) {
     await transaction.run('INSERT INTO tracks (flightId, points) VALUES (?, ?)', [
       record.id,
-      encodeTrack(points),
+      bytes,
     ]);
   }
   await transaction.run('DELETE FROM deletedFlights WHERE id = ?', [record.id]);

@@ -1,12 +1,15 @@
+import { splitIntoBatches } from '@/aviation/steps';
 import type { Flight, FuelType } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 
 import { COUNTED_FLIGHTS_SINCE, getRecentPeriodStart } from './countedFlights';
 import { convertRowToFlight, FLIGHT_COLUMNS, type FlightRow } from './flightRows';
 import { normalizeSearchText } from './searchText';
-import { getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
+import { createPlaceholders, getFirstRow, type SqlExecutor } from '../database/SqlDatabase';
 
 export const PAGE_SIZE = 30;
+/** The rows of a result become objects on the JavaScript thread, without a pause. */
+const FLIGHTS_PER_QUERY = 200;
 
 const ENTRY_COLUMNS = [
   'id',
@@ -105,8 +108,21 @@ export async function getLatestFuelType(
 
 /** Returns every entry, oldest first, without tracks. */
 export async function getAllFlights(database: SqlExecutor): Promise<Flight[]> {
-  const rows = await database.getAll<FlightRow>(
-    `SELECT ${FLIGHT_COLUMNS} FROM flights ORDER BY departedAt, id`
+  // The ids come from one query, so that an edit between two batches cannot skip or repeat a flight.
+  const idRows = await database.getAll<{ id: string }>(
+    'SELECT id FROM flights ORDER BY departedAt, id'
   );
-  return rows.map(convertRowToFlight);
+  const batches: Flight[][] = [];
+  for (const ids of splitIntoBatches(
+    idRows.map(({ id }) => id),
+    FLIGHTS_PER_QUERY
+  )) {
+    const rows = await database.getAll<FlightRow>(
+      `SELECT ${FLIGHT_COLUMNS} FROM flights WHERE id IN (${createPlaceholders(ids)})
+       ORDER BY departedAt, id`,
+      ids
+    );
+    batches.push(rows.map(convertRowToFlight));
+  }
+  return batches.flat();
 }

@@ -1,3 +1,4 @@
+import { forEachInSteps, ITEMS_PER_STEP, type Steps } from '@/aviation/steps';
 import type { TrackPoint } from '@/types/track';
 
 /**
@@ -21,12 +22,12 @@ const VARINT_BASE = 128;
 const MAX_VARINT_BYTES = 8;
 const MAX_SCALED_VALUE = 2 ** 50;
 
-export function encodeTrack(points: TrackPoint[]): Uint8Array {
+export function* encodeTrack(points: TrackPoint[]): Steps<Uint8Array> {
   const bytes = new Uint8Array(points.length * FIELDS.length * MAX_VARINT_BYTES);
   const previousValues = FIELDS.map(() => 0);
   let byteCount = 0;
 
-  for (const point of points) {
+  yield* forEachInSteps(points, (point) => {
     for (let index = 0; index < FIELDS.length; index++) {
       const { name, scale } = FIELDS[index];
       const value = Math.round((point[name] ?? NaN) * scale);
@@ -41,11 +42,11 @@ export function encodeTrack(points: TrackPoint[]): Uint8Array {
       }
       bytes[byteCount++] = code;
     }
-  }
+  });
   return bytes.slice(0, byteCount);
 }
 
-export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
+export function* decodeTrack(bytes: Uint8Array): Steps<TrackPoint[]> {
   const previousValues = FIELDS.map(() => 0);
   let offset = 0;
 
@@ -72,6 +73,7 @@ export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
       speedKt: readField(5),
       trackDeg: readField(6),
     });
+    if (points.length % ITEMS_PER_STEP === 0) yield;
   }
   return points;
 }

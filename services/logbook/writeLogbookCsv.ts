@@ -1,6 +1,7 @@
 import moment from 'moment';
 import Papa from 'papaparse';
 
+import type { Steps } from '@/aviation/steps';
 import type { Flight } from '@/types/flight';
 import type { EpochMs } from '@/types/time';
 
@@ -52,13 +53,17 @@ const COLUMNS: Record<string, (flight: Flight) => Cell> = {
   Comments: (flight) => flight.notes,
 };
 
+function formatRow(cells: Cell[]): string {
+  return Papa.unparse([cells], { escapeFormulae: FORMULA_PREFIX });
+}
+
 /** Leaves out duplicate recordings and entries without any time. */
-export function writeLogbookCsv(flights: Flight[]): string {
-  const rows = flights
-    .filter((flight) => flight.isCounted && getTotalMin(flight) !== null)
-    .map((flight) => Object.values(COLUMNS).map((getCell) => getCell(flight)));
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PREFIX })
-  );
+export function* writeLogbookCsv(flights: Flight[]): Steps<string> {
+  const rows = [formatRow(Object.keys(COLUMNS))];
+  for (const [index, flight] of flights.entries()) {
+    if (!flight.isCounted || getTotalMin(flight) === null) continue;
+    rows.push(formatRow(Object.values(COLUMNS).map((getCell) => getCell(flight))));
+    yield (index + 1) / flights.length;
+  }
+  return BYTE_ORDER_MARK + rows.join('\r\n');
 }

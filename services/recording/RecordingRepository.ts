@@ -3,6 +3,9 @@ import type { TrackPoint } from '@/types/track';
 
 import { getFirstRow, type SqlDatabase, type SqlExecutor } from '../database/SqlDatabase';
 
+/** The rows of a result become objects on the JavaScript thread, without a pause. */
+const POINTS_PER_QUERY = 1000;
+
 export type Recording = {
   id: string;
   startedAt: EpochMs;
@@ -32,6 +35,24 @@ async function appendToActive(executor: SqlExecutor, points: TrackPoint[]): Prom
      FROM recordings, json_each(?) WHERE NOT isStopped ORDER BY key`,
     [JSON.stringify(points)]
   );
+}
+
+async function selectPoints(executor: SqlExecutor, recordingId: string): Promise<TrackPoint[]> {
+  const points: TrackPoint[] = [];
+  let lastRowId = 0;
+  for (;;) {
+    // The plus sign rules out the index on recordingId, with which each query would sort all rows.
+    const rows = await executor.getAll<Omit<TrackPoint, 'groundElev'> & { rowId: number }>(
+      `SELECT rowid AS rowId, t, lat, lon, altMsl, speedKt, trackDeg FROM recordedPoints
+       WHERE +recordingId = ? AND rowid > ? ORDER BY rowid LIMIT ?`,
+      [recordingId, lastRowId, POINTS_PER_QUERY]
+    );
+    for (const { rowId, t, lat, lon, altMsl, speedKt, trackDeg } of rows) {
+      points.push({ t, lat, lon, altMsl, groundElev: null, speedKt, trackDeg });
+      lastRowId = rowId;
+    }
+    if (rows.length < POINTS_PER_QUERY) return points;
+  }
 }
 
 export function createRecordingRepository(database: SqlDatabase): RecordingRepository {
@@ -69,12 +90,7 @@ export function createRecordingRepository(database: SqlDatabase): RecordingRepos
       );
       return rows.map(({ id }) => id);
     },
-    getPoints: (id) =>
-      database.getAll<TrackPoint>(
-        `SELECT t, lat, lon, altMsl, NULL AS groundElev, speedKt, trackDeg
-         FROM recordedPoints WHERE recordingId = ? ORDER BY rowid`,
-        [id]
-      ),
+    getPoints: (id) => selectPoints(database, id),
     async delete(id) {
       await database.run('DELETE FROM recordings WHERE id = ?', [id]);
     },

@@ -7,6 +7,7 @@ import type { TrackPoint } from '@/types/track';
 
 import { findAirportsAlongTrack } from './findAirportsAlongTrack';
 import type { AviationRepository } from '../aviation-data/AviationRepository';
+import { runSteps } from '../longTask';
 
 /** Returns the takeoff that `recentPoints` end in. They are in time order, and include the taxi. */
 export async function detectTakeoff(
@@ -14,5 +15,6 @@ export async function detectTakeoff(
   aviation: AviationRepository
 ): Promise<LiveTakeoff | null> {
   if (!canEndInTakeoff(recentPoints)) return null;
-  return findLiveTakeoff(recentPoints, await findAirportsAlongTrack(recentPoints, aviation));
+  const airports = await findAirportsAlongTrack(recentPoints, aviation);
+  return runSteps(findLiveTakeoff(recentPoints, airports));
 }

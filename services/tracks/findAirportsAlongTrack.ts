@@ -1,13 +1,24 @@
 import { AIRFIELD_SEARCH_RADIUS_NM } from '@/aviation/flight-analysis/airfields';
 import { getBoundsAround, getDistanceNm } from '@/aviation/geodesy';
+import { filterInSteps, splitIntoBatches, type Steps } from '@/aviation/steps';
 import type { Airport } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 
 import type { AviationRepository } from '../aviation-data/AviationRepository';
+import { runSteps } from '../longTask';
 
 /** One query covers the track for this distance. */
 const QUERY_SPACING_NM = 5;
 const MAX_AIRPORTS_PER_QUERY = 200;
+
+function selectQueryCenters(positions: LatLon[]): Steps<LatLon[]> {
+  let center: LatLon | null = null;
+  return filterInSteps(positions, (position) => {
+    if (center && getDistanceNm(center, position) <= QUERY_SPACING_NM) return false;
+    center = position;
+    return true;
+  });
+}
 
 /** Returns at least the airports within `AIRFIELD_SEARCH_RADIUS_NM` of any position. */
 export async function findAirportsAlongTrack(
@@ -15,13 +26,14 @@ export async function findAirportsAlongTrack(
   aviation: AviationRepository
 ): Promise<Airport[]> {
   const idents = new Set<string>();
-  let center: LatLon | null = null;
-  for (const position of positions) {
-    if (center && getDistanceNm(center, position) <= QUERY_SPACING_NM) continue;
-    center = position;
+  for (const center of await runSteps(selectQueryCenters(positions))) {
     const bounds = getBoundsAround(center, QUERY_SPACING_NM + AIRFIELD_SEARCH_RADIUS_NM);
     const airports = await aviation.findAirportsInBounds(bounds, MAX_AIRPORTS_PER_QUERY);
     airports.forEach(({ ident }) => idents.add(ident));
   }
-  return aviation.getAirports([...idents]);
+  const batches: Airport[][] = [];
+  for (const batch of splitIntoBatches([...idents], MAX_AIRPORTS_PER_QUERY)) {
+    batches.push(await aviation.getAirports(batch));
+  }
+  return batches.flat();
 }

@@ -1,3 +1,4 @@
+import { forEachInSteps, type Steps } from '@/aviation/steps';
 import { MS_PER_SECOND } from '@/constants/time';
 import type { TrackPoint } from '@/types/track';
 
@@ -8,9 +9,13 @@ const COORDINATE_FRACTION_DIGITS = 3;
  * Identifies an imported track by when and where it starts and when it ends. The same recording
  * has the same id under another file name or in another format. `points` must not be empty.
  */
-export function getTrackId(points: TrackPoint[]): string {
-  const first = points.reduce((earliest, point) => (point.t < earliest.t ? point : earliest));
-  const last = points.reduce((latest, point) => (point.t > latest.t ? point : latest));
+export function* getTrackId(points: TrackPoint[]): Steps<string> {
+  let first = points[0];
+  let last = points[0];
+  yield* forEachInSteps(points, (point) => {
+    if (point.t < first.t) first = point;
+    if (point.t > last.t) last = point;
+  });
   return [
     'import',
     Math.floor(first.t / MS_PER_SECOND),

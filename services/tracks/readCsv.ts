@@ -1,14 +1,17 @@
 import Papa from 'papaparse';
 
+import type { Steps } from '@/aviation/steps';
 import type { TrackPoint } from '@/types/track';
 
 import { CSV_FORMATS, type CsvFormat, findColumn } from './csvFormats';
-import { BATCH_SIZE, type PointBatch } from './PointBatch';
 import { locateError, TrackFileError } from './TrackFileError';
+import { splitLines } from '../files/splitLines';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Loggers and people put a few lines above the header. */
 const MAX_HEADER_INDEX = 20;
+const LINES_PER_PARSE = 1000;
+const LINES_PER_STEP = 100;
 
 type Header = { format: CsvFormat; delimiter: string; lineIndex: number; columnNames: string[] };
 
@@ -40,8 +43,8 @@ function isAnnotation(row: string[], { columnNames }: Header): boolean {
 }
 
 /** Reads a Garmin log or a plain CSV track. Rows without a time or a position are skipped. */
-export function* readCsv(text: string): Generator<PointBatch> {
-  const lines = text.split(/\r\n?|\n/);
+export function* readCsv(text: string): Steps<TrackPoint[]> {
+  const lines = yield* splitLines(text);
   const header = findHeader(lines);
   const { format, delimiter, columnNames } = header;
   let lineIndex = header.lineIndex;
@@ -51,15 +54,19 @@ export function* readCsv(text: string): Generator<PointBatch> {
     parseLine(lines[lines.length - 1], delimiter).length < columnNames.length;
   if (isLastRowPartial) lines.pop();
 
+  const points: TrackPoint[] = [];
   try {
     const rowAboveHeader = parseLine(lines[lineIndex - 1] ?? '', delimiter);
     const readRow = format.createRowReader(columnNames, rowAboveHeader);
 
-    for (let start = lineIndex + 1; start < lines.length; start += BATCH_SIZE) {
-      const { data: rows, errors } = parseLines(lines.slice(start, start + BATCH_SIZE), delimiter);
-      const points: TrackPoint[] = [];
+    for (let start = lineIndex + 1; start < lines.length; start += LINES_PER_PARSE) {
+      const { data: rows, errors } = parseLines(
+        lines.slice(start, start + LINES_PER_PARSE),
+        delimiter
+      );
       for (const [rowIndex, row] of rows.entries()) {
         lineIndex = start + rowIndex;
+        if (rowIndex % LINES_PER_STEP === 0) yield lineIndex / lines.length;
         if (isAnnotation(row, header)) continue;
         // Surplus fields mean that the columns have shifted, as after an unquoted decimal comma.
         const hasSurplusField = row.slice(columnNames.length).some((field) => field.trim() !== '');
@@ -69,9 +76,9 @@ export function* readCsv(text: string): Generator<PointBatch> {
         const point = readRow(row);
         if (point) points.push(point);
       }
-      yield { points, fraction: Math.min(1, (start + BATCH_SIZE) / lines.length) };
     }
   } catch (error) {
     throw locateError(error, lineIndex + 1);
   }
+  return points;
 }

@@ -1,11 +1,12 @@
 // Scans the markup with one regular expression. Without a JIT compiler, as on Hermes, parsers that
 // visit each character in JavaScript take several times as long (saxes, fast-xml-parser).
+import type { Steps } from '@/aviation/steps';
 import { KNOTS_PER_METER_PER_SECOND, METERS_PER_FOOT } from '@/aviation/units';
 import type { TrackPoint } from '@/types/track';
 
 import { parseDecimal, parsePosition, parseTime } from './fields';
-import { BATCH_SIZE, type PointBatch } from './PointBatch';
 import { locateError, TrackFileError } from './TrackFileError';
+import { splitLines } from '../files/splitLines';
 
 const COMMENT = /!--[^]*?-->/;
 const CDATA = /!\[CDATA\[([^]*?)\]\]>/;
@@ -15,6 +16,8 @@ const TAG = /(\/?)(?:[\w.-]+:)?([^\s<>/!?:]+)((?:[\s/](?:[^<>"']|"[^"<]*"|'[^'<]
 const TOKEN_PATTERN = `([^<]*)<(?:${[TAG, CDATA, COMMENT, DECLARATION].map(({ source }) => source).join('|')})`;
 const LAT_ATTRIBUTE = /\slat\s*=\s*["']\s*([^"'\s]*)/;
 const LON_ATTRIBUTE = /\slon\s*=\s*["']\s*([^"'\s]*)/;
+/** About 300 points. */
+const STEP_LENGTH = 32 * 1024;
 
 type PartialPoint = Omit<TrackPoint, 't'> & { t: number | null };
 
@@ -43,20 +46,16 @@ function hasTime(point: PartialPoint): point is TrackPoint {
   return point.t !== null;
 }
 
-function getLineNumber(text: string, offset: number): number {
-  return text.slice(0, offset).split(/\r\n?|\n/).length;
-}
-
 /** Reads the points of all tracks in a GPX 1.0 or 1.1 document. Points without a time are skipped. */
-export function* readGpx(text: string): Generator<PointBatch> {
+export function* readGpx(text: string): Steps<TrackPoint[]> {
   const tokenPattern = new RegExp(TOKEN_PATTERN, 'y');
   const openElements: string[] = [];
-  let points: TrackPoint[] = [];
+  const points: TrackPoint[] = [];
   let point: PartialPoint | null = null;
   let content = '';
   let offset = 0;
   let pointCount = 0;
-  let timedPointCount = 0;
+  let stepEndOffset = STEP_LENGTH;
 
   function openElement(name: string, attributes: string): void {
     if (openElements.length === 0 && name !== 'gpx') throw new TrackFileError('unsupportedFormat');
@@ -87,10 +86,9 @@ export function* readGpx(text: string): Generator<PointBatch> {
       if (!isEndTag) openElement(name, token[4]);
       if (isEndTag || token[4].endsWith('/')) closeElement(name);
 
-      if (points.length === BATCH_SIZE) {
-        timedPointCount += points.length;
-        yield { points, fraction: offset / text.length };
-        points = [];
+      if (offset >= stepEndOffset) {
+        stepEndOffset = offset + STEP_LENGTH;
+        yield offset / text.length;
       }
     }
     if (openElements.length > 0 || text.includes('<', offset)) {
@@ -98,8 +96,9 @@ export function* readGpx(text: string): Generator<PointBatch> {
       throw new TrackFileError('malformedXml');
     }
   } catch (error) {
-    throw locateError(error, getLineNumber(text, offset));
+    const readLines = yield* splitLines(text.slice(0, offset));
+    throw locateError(error, readLines.length);
   }
-  if (pointCount > 0 && timedPointCount + points.length === 0) throw new TrackFileError('noTimes');
-  yield { points, fraction: 1 };
+  if (pointCount > 0 && points.length === 0) throw new TrackFileError('noTimes');
+  return points;
 }

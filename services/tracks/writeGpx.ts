@@ -1,3 +1,4 @@
+import { mapInSteps, type Steps } from '@/aviation/steps';
 import { METERS_PER_FOOT } from '@/aviation/units';
 import type { TrackPoint } from '@/types/track';
 
@@ -5,6 +6,8 @@ export const GPX_MIME_TYPE = 'application/gpx+xml';
 
 /** XML 1.0 cannot represent control characters and unpaired surrogates, even escaped. */
 const FORBIDDEN_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+
+type NamedTrack = { name: string; points: TrackPoint[] };
 
 function escapeText(text: string): string {
   return text
@@ -30,14 +33,15 @@ function formatPoint({ t, lat, lon, altMsl }: TrackPoint): string {
 }
 
 /** Returns a GPX 1.1 document with one track. */
-export function writeGpx({ name, points }: { name: string; points: TrackPoint[] }): string {
+export function* writeGpx({ name, points }: NamedTrack): Steps<string> {
+  const pointLines = yield* mapInSteps(points, formatPoint);
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Flarepath" xmlns="http://www.topografix.com/GPX/1/1">',
     '  <trk>',
     `    <name>${escapeText(name)}</name>`,
     '    <trkseg>',
-    ...points.map(formatPoint),
+    ...pointLines,
     '    </trkseg>',
     '  </trk>',
     '</gpx>',

@@ -6,6 +6,7 @@ import type { TrackPoint } from '@/types/track';
 import { MAX_FLIGHT_FILE_BYTES, readFlightFile } from './readFlightFile';
 import type { InboxFile, ReplyKind, WatchLink } from './WatchLink';
 import type { Unsubscribe } from '../createEmitter';
+import { runSteps } from '../longTask';
 
 export type WatchFlight = { id: string; points: TrackPoint[] };
 
@@ -76,7 +77,8 @@ export function openWatchInbox(link: WatchLink): WatchInbox {
   async function deliverAttempt(attempt: Attempt): Promise<TransferProblem | 'delivered'> {
     if (attempt.sizeBytes > MAX_FLIGHT_FILE_BYTES) return 'oversized';
     try {
-      const result = readFlightFile(await link.readFile(attempt.name), attempt.receivedAt);
+      const text = await link.readFile(attempt.name);
+      const result = await runSteps(readFlightFile(text, attempt.receivedAt));
       if (result.status !== 'complete') return result.status;
       if (result.id !== attempt.recordingId) return 'invalid';
       if (!flightHandler) return 'notSaved';

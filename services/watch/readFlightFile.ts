@@ -1,12 +1,16 @@
 import { z } from 'zod';
 
 import { correctWeekRollover, isAccurateFix, toTrackPoint } from '@/aviation/fixes';
+import { sortByTime } from '@/aviation/flight-analysis/sortByTime';
 import { toMslAltitudeFt } from '@/aviation/geoid';
+import { filterInSteps, mapInSteps, type Steps } from '@/aviation/steps';
 import { KNOTS_PER_METER_PER_SECOND, METERS_PER_FOOT } from '@/aviation/units';
 import type { LatLon } from '@/types/geo';
 import type { Fix } from '@/types/position';
 import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
+
+import { parseLargeJson } from '../files/parseLargeJson';
 
 export const FLIGHT_FILE_VERSION = 1;
 
@@ -81,10 +85,10 @@ function toFix(point: FilePoint, altitudeDatum: AltitudeDatum): Fix {
 }
 
 /** Reads the format of docs/watch-protocol.md, and leaves out inaccurate points. */
-export function readFlightFile(text: string, receivedAt: EpochMs): FlightFileResult {
+export function* readFlightFile(text: string, receivedAt: EpochMs): Steps<FlightFileResult> {
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = yield* parseLargeJson(text, 'points');
   } catch {
     // A truncated file is a prefix of a JSON object.
     return { status: text === '' || text.startsWith('{') ? 'partial' : 'invalid' };
@@ -98,13 +102,14 @@ export function readFlightFile(text: string, receivedAt: EpochMs): FlightFileRes
   if (!envelope) return { status: 'invalid' };
   const { id, altitudeDatum, pointCount, points } = envelope;
   if (points.length < pointCount) return { status: 'partial' };
-  if (points.length > pointCount || !points.every(isFilePoint)) return { status: 'invalid' };
+  const filePoints = yield* filterInSteps(points, isFilePoint);
+  if (points.length > pointCount || filePoints.length < points.length) return { status: 'invalid' };
 
-  const trackPoints = points
-    .map((point) => toFix(point, altitudeDatum))
-    .filter(isAccurateFix)
-    .map((fix) => toTrackPoint(correctWeekRollover(fix, receivedAt)))
-    .sort((first, second) => first.t - second.t);
-  if (trackPoints.length === 0) return { status: 'invalid' };
-  return { status: 'complete', id, points: trackPoints };
+  const fixes = yield* mapInSteps(filePoints, (point) => toFix(point, altitudeDatum));
+  const accurateFixes = yield* filterInSteps(fixes, isAccurateFix);
+  if (accurateFixes.length === 0) return { status: 'invalid' };
+  const trackPoints = yield* mapInSteps(accurateFixes, (fix) =>
+    toTrackPoint(correctWeekRollover(fix, receivedAt))
+  );
+  return { status: 'complete', id, points: yield* sortByTime(trackPoints) };
 }

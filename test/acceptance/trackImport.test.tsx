@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { toTrackPoint } from '@/aviation/fixes';
+import { runWithoutPause } from '@/aviation/steps';
 import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
 import { writeGpx } from '@/services/tracks/writeGpx';
 import { flushPendingWork, pressByTestId, renderApp } from '@/test/support/renderApp';
@@ -18,7 +19,9 @@ async function importFiles(files: { name: string; text: string }[]) {
 }
 
 test('an imported track is reported with its date, airports and landings', async () => {
-  await importFiles([{ name: 'circuits.gpx', text: writeGpx({ name: '', points: POINTS }) }]);
+  await importFiles([
+    { name: 'circuits.gpx', text: runWithoutPause(writeGpx({ name: '', points: POINTS })) },
+  ]);
   expect(await screen.findByText('1 flight imported')).toBeOnTheScreen();
   await flushPendingWork();
   expect(screen.getByTestId('track-import-added')).toHaveTextContent(
@@ -35,7 +38,7 @@ test('a broken file is reported with its cause and line', async () => {
 });
 
 test('a track without a flight says so', async () => {
-  const text = writeGpx({ name: '', points: POINTS.slice(0, 100) });
+  const text = runWithoutPause(writeGpx({ name: '', points: POINTS.slice(0, 100) }));
   await importFiles([{ name: 'taxi.gpx', text }]);
   expect(await screen.findByText('This track holds no flight.')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MAX_IMPORT_FILE_BYTES } from '@/constants/limits';
 import { createOpenAirRecord, storeAirspace } from '@/test/support/createAirspace';
@@ -68,8 +68,12 @@ test('an import reports what it read and what it skipped', async () => {
 
 test('a long import shows progress', async () => {
   const services = await openAirspaceSettings();
+  const idleCallback = jest.spyOn(globalThis, 'requestIdleCallback').mockReturnValueOnce(0);
   await importText(services, CTR.repeat(1500));
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  const [[resumeImport]] = idleCallback.mock.calls;
+  idleCallback.mockRestore();
+  await act(async () => resumeImport({ didTimeout: false, timeRemaining: () => 0 }));
   await screen.findByText('1,500 airspaces imported');
 });
 

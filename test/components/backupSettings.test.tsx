@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { writeFlightBackup } from '@/services/backup/backupFormat';
 
 import { createTestFlight } from '../support/createTestFlight';
@@ -7,7 +8,7 @@ import { renderLogbook } from '../support/logbook';
 import { createTestServices, pressByTestId, pressByText, restartApp } from '../support/renderApp';
 
 const FLIGHT = createTestFlight({ id: 'a' });
-const BACKUP_TEXT = writeFlightBackup({ record: FLIGHT, points: [] });
+const BACKUP_TEXT = runWithoutPause(writeFlightBackup({ record: FLIGHT, points: [] }));
 
 async function openBackupSettings(records = [FLIGHT], services = createTestServices()) {
   await renderLogbook(records, { services });

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { validateXML } from 'xmllint-wasm';
 
 import { sliceByTime } from '@/aviation/flight-analysis/samples';
+import { runWithoutPause } from '@/aviation/steps';
 import { openBundledRepository } from '@/scripts/sqlite/openBundledRepository';
 import { analyzeTrack } from '@/services/tracks/analyzeTrack';
 import { detectTakeoff } from '@/services/tracks/detectTakeoff';
@@ -196,7 +197,9 @@ test('an exported GPX file is valid against the GPX 1.1 schema', async () => {
   const points = await readPoints(FLIGHT_LABELS[0].file);
   const edgePoint = { ...points[0], lat: 1e-7, lon: 180, altMsl: null };
   const result = await validateXML({
-    xml: writeGpx({ name: '<Zürich> & \u0001\uD800', points: [...points, edgePoint] }),
+    xml: runWithoutPause(
+      writeGpx({ name: '<Zürich> & \u0001\uD800', points: [...points, edgePoint] })
+    ),
     schema: readFileSync(getCorpusPath('gpx', 'gpx.xsd'), 'utf8'),
   });
   expect(result).toMatchObject({ valid: true, errors: [] });

@@ -13,7 +13,6 @@ export function createPickedFile(
   return {
     name,
     sizeBytes: sizeBytes ?? bytes.length,
-    readText: async () => text,
     readBytes: async (offset, length) => Uint8Array.from(bytes.subarray(offset, offset + length)),
     release,
   };

@@ -21,6 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // By default each query result waits for a timer, which a chain of queries lets outlast `act`.
 notifyManager.setScheduler(queueMicrotask);
 
+// Long tasks yield by elapsed time. With a timer, the order of events would depend on the load.
+Object.assign(globalThis, { requestIdleCallback: queueMicrotask });
+
 // React captures a stack for every element and reads the time for every component. Jest's 100
 // frames, and the preset's mock that records each call, make both slow.
 Error.stackTraceLimit = 15;

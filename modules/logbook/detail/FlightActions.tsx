@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useServices, useStorage } from '@/providers/ServicesContext';
 import { useShowToast } from '@/providers/ToastContext';
+import { runSteps } from '@/services/longTask';
 import { GPX_MIME_TYPE, writeGpx } from '@/services/tracks/writeGpx';
 import type { Flight } from '@/types/flight';
 
@@ -34,10 +35,8 @@ export function FlightActions({ flight, onReplay }: Props): ReactElement {
 
   const gpxExport = useMutation({
     async mutationFn() {
-      const text = writeGpx({
-        name: getFlightTitle(flight, t),
-        points: await logbook.getTrack(flight.id),
-      });
+      const points = await logbook.getTrack(flight.id);
+      const text = await runSteps(writeGpx({ name: getFlightTitle(flight, t), points }));
       await files.shareFile({ name: createGpxFileName(flight), mimeType: GPX_MIME_TYPE, text });
     },
     onError: () => showToast({ tone: 'error', message: t('backup.exportFailed') }),

@@ -1,14 +1,20 @@
 import { MAX_IMPORT_FILE_BYTES } from '@/constants/limits';
 import type { PickedFile } from '@/services/files/FileStore';
+import { readText } from '@/services/files/readText';
 import type { AddTrackResult, Logbook } from '@/services/logbook/Logbook';
+import {
+  getStageOptions,
+  limitToWholePercents,
+  runSteps,
+  type TaskOptions,
+} from '@/services/longTask';
 import { getTrackId } from '@/services/tracks/getTrackId';
-import { type ProgressListener, readTrackFile } from '@/services/tracks/readTrackFile';
+import { readTrackFile } from '@/services/tracks/readTrackFile';
 import { TrackFileError } from '@/services/tracks/TrackFileError';
-import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import type { TrackPoint } from '@/types/track';
 
-/** The part of one file's progress that reading takes. Analysing and saving take the rest. */
-const READING_SHARE = 0.7;
+/** One file's progress after each stage. Analysing and saving take the rest. */
+const PROGRESS = { decoded: 0.1, read: 0.5 };
 
 export type FileOutcome =
   | AddTrackResult
@@ -29,48 +35,51 @@ type Options = { onProgress(progress: ImportProgress): void; signal: AbortSignal
 async function importTrackFile(
   file: PickedFile,
   logbook: Logbook,
-  reportProgress: ProgressListener,
-  signal: AbortSignal
+  options: TaskOptions
 ): Promise<FileOutcome> {
   if (file.sizeBytes > MAX_IMPORT_FILE_BYTES) return { status: 'tooLarge' };
 
   let points: TrackPoint[];
   try {
-    await reportProgress(0);
-    points = await readTrackFile(await file.readText(), (fraction) =>
-      reportProgress(fraction * READING_SHARE)
-    );
+    const text = await readText(file, getStageOptions(options, 0, PROGRESS.decoded));
+    points = await readTrackFile(text, getStageOptions(options, PROGRESS.decoded, PROGRESS.read));
   } catch (error) {
-    if (signal.aborted) return { status: 'cancelled' };
+    if (options.signal?.aborted) return { status: 'cancelled' };
     return error instanceof TrackFileError
       ? { status: 'invalid', error }
       : { status: 'unreadable' };
   }
 
   try {
-    return await logbook.addTrack({ id: getTrackId(points), source: 'import', points });
+    const id = await runSteps(getTrackId(points));
+    const savingOptions = getStageOptions(options, PROGRESS.read, 1);
+    return await logbook.addTrack({ id, source: 'import', points }, savingOptions);
   } catch {
-    return { status: 'saveFailed' };
+    return { status: options.signal?.aborted ? 'cancelled' : 'saveFailed' };
   }
 }
 
 /** Imports each file completely or not at all. A file that fails does not stop the others. */
-export async function importTrackFiles(
+export function importTrackFiles(
   files: PickedFile[],
   logbook: Logbook,
   { onProgress, signal }: Options
 ): Promise<FileResult[]> {
-  const results: FileResult[] = [];
-  for (const [fileIndex, file] of files.entries()) {
-    const reportProgress = async (fileFraction: number): Promise<void> => {
-      const fraction = (fileIndex + fileFraction) / files.length;
-      onProgress({ fileName: file.name, fileIndex, fileCount: files.length, fraction });
-      await yieldToEventLoop();
-      if (signal.aborted) throw new Error('The import was cancelled.');
-    };
-    const outcome = await importTrackFile(file, logbook, reportProgress, signal);
-    results.push({ fileName: file.name, outcome });
-    file.release();
-  }
-  return results;
+  const fileCount = files.length;
+  return logbook.runBatch(async () => {
+    const results: FileResult[] = [];
+    for (const [fileIndex, file] of files.entries()) {
+      const reportProgress = limitToWholePercents((fraction) =>
+        onProgress({ fileName: file.name, fileIndex, fileCount, fraction })
+      );
+      const options = getStageOptions(
+        { onProgress: reportProgress, signal },
+        fileIndex / fileCount,
+        (fileIndex + 1) / fileCount
+      );
+      results.push({ fileName: file.name, outcome: await importTrackFile(file, logbook, options) });
+      file.release();
+    }
+    return results;
+  });
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { toTrackPoint } from '@/aviation/fixes';
+import { runWithoutPause } from '@/aviation/steps';
 import { MS_PER_DAY } from '@/constants/time';
 import { generateCircuitFlight, generateCrossCountryFlight } from '@/dev/simulation/generateFlight';
 import { writeGpx } from '@/services/tracks/writeGpx';
@@ -12,7 +13,7 @@ const START_TIME = Date.parse('2026-06-13T09:00:00Z');
 const TAXI_FIX_COUNT = 100;
 
 function toGpx(fixes: Fix[]): string {
-  return writeGpx({ name: 'Sample', points: fixes.map(toTrackPoint) });
+  return runWithoutPause(writeGpx({ name: 'Sample', points: fixes.map(toTrackPoint) }));
 }
 
 async function pickFiles(page: Page, textsByName: Record<string, string>): Promise<void> {
@@ -64,7 +65,7 @@ export const scenes: Scene[] = [
         ['log_260613.csv', 'log_260614.csv', 'log_260615.csv'].map((name, index) => ({
           name,
           sizeBytes: 0,
-          readText: () => new Promise((resolve) => index === 0 && resolve('')),
+          readBytes: () => new Promise((resolve) => index === 0 && resolve(new Uint8Array())),
           release: () => undefined,
         }))`);
       await page.getByTestId('add-flight').click();

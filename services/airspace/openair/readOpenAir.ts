@@ -1,3 +1,4 @@
+import { mapInSteps, type Steps } from '@/aviation/steps';
 import { type AirspaceKind, type AltitudeUnit, ICAO_CLASSES } from '@/types/airspace';
 
 import { type AirspaceFile, AirspaceFileError, type ReadOptions } from '../AirspaceFile';
@@ -9,8 +10,9 @@ import { readBoundaries } from './readBoundaries';
 import { readHeader } from './readHeader';
 import { removeOverlayGraphics } from './removeOverlayGraphics';
 import { type OpenAirRecord, splitRecords } from './splitRecords';
+import { splitLines } from '../../files/splitLines';
+import { getStageOptions, runSteps } from '../../longTask';
 
-const BOUNDARY_LINES_PER_PROGRESS_STEP = 1000;
 /** The share of the reading time that splitting the lines into records takes. */
 const SPLITTING_SHARE = 0.25;
 
@@ -72,41 +74,38 @@ function createLimitReader(): (text?: string) => WrittenLimit | null {
   };
 }
 
-export async function readOpenAir(
-  text: string,
-  { altitudeUnit, onProgress }: ReadOptions
-): Promise<AirspaceFile> {
-  const lines = text.split(/\r\n|\r|\n/);
-  const records = await splitRecords(lines, (fraction) => onProgress?.(fraction * SPLITTING_SHARE));
-  if (records.length === 0) {
-    throw new AirspaceFileError(
-      'unknownFormat',
-      'The file is neither OpenAIR (it has no AC record) nor openAIP GeoJSON.'
-    );
-  }
-
+function* readRecords(records: OpenAirRecord[], altitudeUnit?: AltitudeUnit): Steps<ReadResult> {
   const readLimit = createLimitReader();
-  const limits = records.map(({ floor, ceiling }) => ({
+  const limits = yield* mapInSteps(records, ({ floor, ceiling }) => ({
     floor: readLimit(floor),
     ceiling: readLimit(ceiling),
   }));
   const defaultUnit = findDefaultUnit(limits, altitudeUnit);
 
   const result: ReadResult = { airspaces: [], skippedRecords: [] };
-  let unreportedLineCount = 0;
+  const lastLineNumber = records[records.length - 1].lineNumber;
   for (const record of records) {
+    yield record.lineNumber / lastLineNumber;
     addRecord(result, record.name || `Line ${record.lineNumber}`, () =>
       readFields(record, readLimit, defaultUnit)
     );
-    unreportedLineCount += record.boundaryLines.length;
-    if (unreportedLineCount >= BOUNDARY_LINES_PER_PROGRESS_STEP) {
-      unreportedLineCount = 0;
-      const fraction = record.lineNumber / lines.length;
-      await onProgress?.(SPLITTING_SHARE + fraction * (1 - SPLITTING_SHARE));
-    }
   }
-  return {
-    ...removeOverlayGraphics(result),
-    ...readHeader(lines.slice(0, records[0].lineNumber - 1)),
-  };
+  return removeOverlayGraphics(result);
+}
+
+export async function readOpenAir(text: string, options: ReadOptions): Promise<AirspaceFile> {
+  const lines = await runSteps(splitLines(text), options);
+  const records = await runSteps(splitRecords(lines), getStageOptions(options, 0, SPLITTING_SHARE));
+  if (records.length === 0) {
+    throw new AirspaceFileError(
+      'unknownFormat',
+      'The file is neither OpenAIR (it has no AC record) nor openAIP GeoJSON.'
+    );
+  }
+  const header = readHeader(lines.slice(0, records[0].lineNumber - 1));
+  const result = await runSteps(
+    readRecords(records, options.altitudeUnit),
+    getStageOptions(options, SPLITTING_SHARE, 1)
+  );
+  return { ...result, ...header };
 }

@@ -1,6 +1,5 @@
-import type { ProgressListener } from '../AirspaceFile';
+import { ITEMS_PER_STEP, type Steps } from '@/aviation/steps';
 
-const LINES_PER_PROGRESS_STEP = 5000;
 /** A command, and its argument without the inline comment. */
 const LINE_PATTERN = /^\s*(A[CYNLHF]|D[PABCY]|V|S[PB]|T[OC])(?:[\s:]+|$|(?=\d))([^*]*)/i;
 
@@ -43,14 +42,11 @@ function isStyleBlock({ style, name, floor, ceiling }: OpenAirRecord): boolean {
 }
 
 /** Groups lines into records. Comments, style blocks and unknown commands are ignored. */
-export async function splitRecords(
-  lines: string[],
-  onProgress: ProgressListener
-): Promise<OpenAirRecord[]> {
+export function* splitRecords(lines: string[]): Steps<OpenAirRecord[]> {
   const records: OpenAirRecord[] = [];
   let record: OpenAirRecord | null = null;
   for (let index = 0; index < lines.length; index++) {
-    if (index % LINES_PER_PROGRESS_STEP === 0) await onProgress(index / lines.length);
+    if (index % ITEMS_PER_STEP === 0) yield index / lines.length;
     const match = LINE_PATTERN.exec(lines[index]);
     if (!match) continue;
     const command = match[1].toUpperCase();

@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { createFileStore } from '@/adapters/files/createFileStore';
+import { readText } from '@/services/files/readText';
 
 const mockFiles = new Map<string, string>();
 const mockDirectories = new Set<string>();
@@ -37,9 +38,6 @@ jest.mock('expo-file-system', () => {
     textSync() {
       return mockFiles.get(this.uri)!;
     }
-    async bytes() {
-      return Uint8Array.from(Buffer.from(this.textSync(), 'latin1'));
-    }
     async text() {
       return this.textSync();
     }
@@ -47,7 +45,7 @@ jest.mock('expo-file-system', () => {
       mockFiles.delete(this.uri);
     }
     open() {
-      const bytes = Buffer.from(this.textSync());
+      const bytes = Buffer.from(this.textSync(), 'latin1');
       return {
         offset: 0,
         readBytes(length: number) {
@@ -83,7 +81,25 @@ jest.mock('expo-file-system', () => {
     File: MockFile,
     Directory: MockDirectory,
     FileMode: { ReadOnly: 'r' },
-    Paths: { cache: 'file:///cache', document: 'file:///documents' },
+    Paths: {
+      cache: 'file:///cache',
+      document: 'file:///documents',
+      basename: (uri: string) => new MockPath(uri).name,
+    },
+  };
+});
+jest.mock('expo-file-system/legacy', () => {
+  const listUris = (uri: string) =>
+    [...mockFiles.keys()].filter((key) => key.startsWith(`${uri}/`));
+  return {
+    readDirectoryAsync: async (uri: string) =>
+      listUris(uri).map((key) => key.slice(uri.length + 1)),
+    StorageAccessFramework: {
+      async readDirectoryAsync(uri: string) {
+        if (!uri.startsWith('content://com.android.externalstorage')) throw new Error('No SAF URI');
+        return listUris(uri);
+      },
+    },
   };
 });
 
@@ -112,11 +128,11 @@ describe('pickFiles', () => {
   test('returns the original name, with the size and text of the copy', async () => {
     const file = await pickFile();
 
-    expect([file.name, file.sizeBytes, await file.readText()]).toEqual(['track.gpx', 6, 'abcdef']);
+    expect([file.name, file.sizeBytes, await readText(file)]).toEqual(['track.gpx', 6, 'abcdef']);
   });
 
   test('replaces a byte that is not UTF-8, and reads the rest', async () => {
-    expect(await (await pickFile('Köln')).readText()).toBe('K\uFFFDln');
+    expect(await readText(await pickFile('Köln'))).toBe('K\uFFFDln');
   });
 
   test('reads a range of bytes', async () => {
@@ -222,6 +238,27 @@ describe('the backup directory on Android', () => {
 
     expect(backupDirectory.getLocation()).toEqual({ kind: 'chosen', name: 'Flights' });
     expect(new Directory(TREE_URI).list().map(({ name }) => name)).toEqual(['a.json']);
+  });
+
+  test.each([
+    [
+      'the local provider',
+      'content://com.android.externalstorage.documents/tree/primary%3AFlights',
+      0,
+    ],
+    ['another provider', TREE_URI, 1],
+  ])('lists the files of %s (%s) with %i synchronous listings', async (_, uri, listingCount) => {
+    mockDirectories.add(uri);
+    jest.mocked(Directory.pickDirectoryAsync).mockResolvedValue(new Directory(uri));
+    const { backupDirectory } = createFileStore();
+    await backupDirectory.chooseLocation();
+    await backupDirectory.createFile('a.json', '{}');
+    const list = jest.spyOn(Directory.prototype, 'list');
+
+    const [file] = await backupDirectory.listFiles();
+
+    expect([file.name, await file.readText()]).toEqual(['a.json', '{}']);
+    expect(list).toHaveBeenCalledTimes(listingCount);
   });
 
   test('fails instead of listing nothing once access is revoked', async () => {

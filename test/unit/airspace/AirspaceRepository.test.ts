@@ -127,7 +127,9 @@ describe('changing sources', () => {
     const repository = await createRepository([{ name: 'old' }]);
     const saving = repository.saveSource(createSource('second.txt', Array(120).fill({})), {
       replacedSourceId: 1,
-      onProgress: () => Promise.reject(new Error('database or disk is full')),
+      onProgress() {
+        throw new Error('database or disk is full');
+      },
     });
     await expect(saving).rejects.toThrow('disk is full');
     expect(getNames(await repository.listSources())).toEqual(['first.txt']);

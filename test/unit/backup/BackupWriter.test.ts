@@ -1,3 +1,4 @@
+import { runWithoutPause } from '@/aviation/steps';
 import { readFlightBackup } from '@/services/backup/backupFormat';
 import { restoreFromBackupDirectory } from '@/services/backup/importBackups';
 
@@ -9,16 +10,18 @@ async function openWithBackedUpFlight(id = 'a') {
   await storage.logbook.putFlight(createTestFlight({ id, notes: 'Original' }), createTestPoints(5));
   await storage.writer.writePendingBackups();
   const getBackedUpNotes = () =>
-    [...storage.files.backupFiles.values()].map((text) => readFlightBackup(text).record.notes);
+    [...storage.files.backupFiles.values()].map(
+      (text) => runWithoutPause(readFlightBackup(text)).record.notes
+    );
   return { ...storage, getBackedUpNotes };
 }
 
 test('writes a saved flight with its track', async () => {
   const { files } = await openWithBackedUpFlight();
 
-  expect(readFlightBackup(files.backupFiles.get('2027-01-09_a_0-1.json')!).points).toEqual(
-    createTestPoints(5)
-  );
+  expect(
+    runWithoutPause(readFlightBackup(files.backupFiles.get('2027-01-09_a_0-1.json')!)).points
+  ).toEqual(createTestPoints(5));
 });
 
 test.each(['a', '../watch/7_b:c.json'])(

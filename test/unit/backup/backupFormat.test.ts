@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { BackupError } from '@/services/backup/BackupError';
 import { readFlightBackup, writeFlightBackup } from '@/services/backup/backupFormat';
 import { importBackupFiles } from '@/services/backup/importBackups';
@@ -13,13 +14,13 @@ import { createTestFlight, createTestPoints } from '../../support/createTestFlig
 import { openTestStorage } from '../../support/openTestStorage';
 
 const BACKUP = { record: createTestFlight({ notes: 'Two\nlines' }), points: createTestPoints(3) };
-const TEXT = writeFlightBackup(BACKUP);
+const TEXT = runWithoutPause(writeFlightBackup(BACKUP));
 
 const replaceFields = (fields: object) => JSON.stringify({ ...JSON.parse(TEXT), ...fields });
 
 function getErrorCode(text: string) {
   try {
-    readFlightBackup(text);
+    runWithoutPause(readFlightBackup(text));
     return null;
   } catch (error) {
     if (error instanceof BackupError) return error.code;
@@ -66,13 +67,13 @@ test.each([
     JSON.stringify(JSON.parse(TEXT), null, 2).replaceAll('\n', '\r\n'),
   ],
 ])('reads a backup %s', (_, text) => {
-  expect(readFlightBackup(text)).toEqual(BACKUP);
+  expect(runWithoutPause(readFlightBackup(text))).toEqual(BACKUP);
 });
 
 test('writes no field that the format does not list', () => {
   const record = { ...BACKUP.record, healthReadings: [{ kind: 'spo2', value: 96 }] };
 
-  expect(writeFlightBackup({ ...BACKUP, record })).toBe(TEXT);
+  expect(runWithoutPause(writeFlightBackup({ ...BACKUP, record }))).toBe(TEXT);
 });
 
 test.each([

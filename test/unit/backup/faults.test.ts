@@ -1,6 +1,10 @@
 import { toTrackPoint } from '@/aviation/fixes';
+import { runWithoutPause } from '@/aviation/steps';
 import { MS_PER_DAY, MS_PER_HOUR } from '@/constants/time';
 import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
+import { importTrackFiles } from '@/modules/logbook/import/importTrackFiles';
+import { createAirspaceRepository } from '@/services/airspace/AirspaceRepository';
+import { readAirspaceFile } from '@/services/airspace/readAirspaceFile';
 import { readFlightBackup, writeFlightBackup } from '@/services/backup/backupFormat';
 import { createBackupWriter } from '@/services/backup/BackupWriter';
 import { importBackupFiles, restoreFromBackupDirectory } from '@/services/backup/importBackups';
@@ -8,14 +12,16 @@ import { USER_DATABASE_NAME } from '@/services/database/openUserDatabase';
 import { createSqlDatabase } from '@/services/database/SqlDatabase';
 import { createLogbook } from '@/services/logbook/Logbook';
 import { getLogbookTotals } from '@/services/logbook/logbookQueries';
+import { writeGpx } from '@/services/tracks/writeGpx';
 
 import { createPickedFile } from '../../fakes/createFakeFileStore';
 import { openStorageWithWriter } from '../../support/backups';
+import { createOpenAipFeature, createOpenAipText } from '../../support/createOpenAipText';
 import { createTestFlight, createTestPoints } from '../../support/createTestFlight';
 import { TEST_TIME } from '../../support/openTestStorage';
 
 type TestStorage = Awaited<ReturnType<typeof openStorageWithWriter>>;
-type Process = Pick<TestStorage, 'logbook' | 'writer'>;
+type Process = Pick<TestStorage, 'logbook' | 'writer' | 'userDatabase' | 'aviationDatabase'>;
 
 /**
  * Runs `work` in a process that dies after `stepCount` database or file operations, and returns
@@ -53,9 +59,8 @@ async function runUntilDeath(
     },
   };
 
-  await work({ logbook, writer: createBackupWriter({ database, logbook, directory }) }).catch(
-    () => undefined
-  );
+  const writer = createBackupWriter({ database, logbook, directory });
+  await work({ ...storage, userDatabase: database, logbook, writer }).catch(() => undefined);
   await connection.execute('ROLLBACK').catch(() => undefined);
   return remainingStepCount < 0;
 }
@@ -84,7 +89,9 @@ async function verifyEveryDeath({ prepare, work, verify }: Scenario) {
 
 async function expectBackupsToMatchLogbook({ writer, files, getFlights }: TestStorage) {
   await writer.writePendingBackups();
-  const records = [...files.backupFiles.values()].map((text) => readFlightBackup(text).record);
+  const records = [...files.backupFiles.values()].map(
+    (text) => runWithoutPause(readFlightBackup(text)).record
+  );
   expect(await getFlights()).toMatchObject(records.sort((a, b) => a.startedAt - b.startedAt));
 }
 
@@ -142,7 +149,7 @@ describe('when the process dies at any step', () => {
       });
       return createPickedFile({
         name: 'backup.json',
-        text: writeFlightBackup({ record, points: createTestPoints(5) }),
+        text: runWithoutPause(writeFlightBackup({ record, points: createTestPoints(5) })),
       });
     });
     await verifyEveryDeath({
@@ -155,6 +162,49 @@ describe('when the process dies at any step', () => {
         });
         expect(await logbook.getTrack('flight-1')).toHaveLength(5);
         expect(await logbook.getTrack('flight-2')).toHaveLength(5);
+      },
+    });
+  });
+
+  test('of a track import, importing again gives each flight once, with its backup', async () => {
+    const files = [1, 2].map((index) => {
+      const points = generateCircuitFlight({
+        startTime: TEST_TIME - index * MS_PER_DAY,
+        touchAndGoCount: 0,
+      })
+        .filter((_, fixIndex) => fixIndex % 3 === 0)
+        .map(toTrackPoint);
+      const text = runWithoutPause(writeGpx({ name: '', points }));
+      return createPickedFile({ name: 'track.gpx', text });
+    });
+    const importFiles = ({ logbook }: Process) =>
+      importTrackFiles(files, logbook, { onProgress() {}, signal: new AbortController().signal });
+    await verifyEveryDeath({
+      work: importFiles,
+      async verify(storage) {
+        await importFiles(storage);
+        expect(await storage.getFlights()).toHaveLength(2);
+        await expectBackupsToMatchLogbook(storage);
+      },
+    });
+  });
+
+  test('of an airspace import, the earlier file or its replacement is stored whole', async () => {
+    const importAirspaces = async (process: Process, count: number) => {
+      const file = await readAirspaceFile(
+        createOpenAipText(Array(count).fill(createOpenAipFeature()))
+      );
+      await createAirspaceRepository(process).saveSource({
+        name: 'de.json',
+        addedAt: TEST_TIME,
+        file,
+      });
+    };
+    await verifyEveryDeath({
+      prepare: (storage) => importAirspaces(storage, 3),
+      work: (process) => importAirspaces(process, 120),
+      async verify({ userDatabase }) {
+        expect([3, 120]).toContain((await userDatabase.getAll('SELECT id FROM airspaces')).length);
       },
     });
   });

@@ -1,10 +1,11 @@
 import { analyzeFlights } from '@/aviation/flight-analysis/analyzeFlights';
 import { cleanTrack } from '@/aviation/flight-analysis/cleanTrack';
+import { runWithoutPause } from '@/aviation/steps';
 import { createAirfield } from '@/test/support/buildTrack';
 import type { TrackPoint } from '@/types/track';
 
 export function analyzePoints(points: TrackPoint[], airports = [createAirfield()]) {
-  return analyzeFlights(cleanTrack(points), airports);
+  return runWithoutPause(analyzeFlights(runWithoutPause(cleanTrack(points)), airports));
 }
 
 /** Fails unless the track holds exactly one flight. */

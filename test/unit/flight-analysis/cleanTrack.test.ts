@@ -1,6 +1,9 @@
 import { cleanTrack } from '@/aviation/flight-analysis/cleanTrack';
+import { runWithoutPause } from '@/aviation/steps';
 import { buildTrack, FIELD_ELEVATION_FT, ONE_CIRCUIT } from '@/test/support/buildTrack';
 import type { TrackPoint } from '@/types/track';
+
+const cleanPoints = (points: TrackPoint[]) => runWithoutPause(cleanTrack(points));
 
 const POINTS = buildTrack(ONE_CIRCUIT);
 const PARKED_INDEX = 15;
@@ -16,15 +19,15 @@ const shiftClock = (firstIndex: number, offsetMs: number) =>
   POINTS.map((point, index) => (index < firstIndex ? point : { ...point, t: point.t + offsetMs }));
 
 test('a clean track is unchanged', () => {
-  expect(cleanTrack(POINTS)).toEqual(POINTS);
+  expect(cleanPoints(POINTS)).toEqual(POINTS);
 });
 
 test('points in reverse order are sorted', () => {
-  expect(cleanTrack([...POINTS].reverse())).toEqual(POINTS);
+  expect(cleanPoints([...POINTS].reverse())).toEqual(POINTS);
 });
 
 test('a track that was delivered twice keeps each point once', () => {
-  expect(cleanTrack([...POINTS, ...POINTS])).toEqual(POINTS);
+  expect(cleanPoints([...POINTS, ...POINTS])).toEqual(POINTS);
 });
 
 test.each([
@@ -33,15 +36,15 @@ test.each([
   ['no time', { t: NaN }],
 ])('a point with %s is removed', (_name, changes) => {
   const expectedPoints = POINTS.filter((_, index) => index !== DOWNWIND_INDEX);
-  expect(cleanTrack(changeDownwindPoint(changes))).toEqual(expectedPoints);
+  expect(cleanPoints(changeDownwindPoint(changes))).toEqual(expectedPoints);
 });
 
 test('a wrong first fix does not remove the track after it', () => {
-  expect(cleanTrack([{ ...POINTS[0], lat: 48 }, ...POINTS.slice(1)])).toEqual(POINTS.slice(1));
+  expect(cleanPoints([{ ...POINTS[0], lat: 48 }, ...POINTS.slice(1)])).toEqual(POINTS.slice(1));
 });
 
 test('an impossible altitude becomes unknown', () => {
-  expect(cleanTrack(changeDownwindPoint({ altMsl: -9999 }))[DOWNWIND_INDEX].altMsl).toBeNull();
+  expect(cleanPoints(changeDownwindPoint({ altMsl: -9999 }))[DOWNWIND_INDEX].altMsl).toBeNull();
 });
 
 test.each([
@@ -54,36 +57,38 @@ test.each([
         ? { ...point, altMsl: value }
         : point
     );
-  expect(cleanTrack(replaceAltitudes(altMsl))).toEqual(replaceAltitudes(null));
+  expect(cleanPoints(replaceAltitudes(altMsl))).toEqual(replaceAltitudes(null));
 });
 
 test('the altitude 0 of an airfield at sea level is kept', () => {
   const points = POINTS.map((point) => ({ ...point, altMsl: point.altMsl! - FIELD_ELEVATION_FT }));
-  expect(cleanTrack(points)).toEqual(points);
+  expect(cleanPoints(points)).toEqual(points);
 });
 
 test.each([null, 0, -1])('speed and track are derived when the source always gives %s', (value) => {
-  const points = cleanTrack(POINTS.map((point) => ({ ...point, speedKt: value, trackDeg: value })));
+  const points = cleanPoints(
+    POINTS.map((point) => ({ ...point, speedKt: value, trackDeg: value }))
+  );
   expect(points[DOWNWIND_INDEX].speedKt).toBeCloseTo(70, 1);
   expect(points[DOWNWIND_INDEX].trackDeg).toBeCloseTo(270, 1);
 });
 
 test.each([HOUR_MS, -HOUR_MS])('a clock jump of %i ms in flight is undone', (offsetMs) => {
-  expect(getTimes(cleanTrack(shiftClock(DOWNWIND_INDEX, offsetMs)))).toEqual(getTimes(POINTS));
+  expect(getTimes(cleanPoints(shiftClock(DOWNWIND_INDEX, offsetMs)))).toEqual(getTimes(POINTS));
 });
 
 test('a clock jump back into the flight while parked is undone', () => {
-  expect(getTimes(cleanTrack(shiftClock(POINTS.length - 10, -300_000)))).toEqual(getTimes(POINTS));
+  expect(getTimes(cleanPoints(shiftClock(POINTS.length - 10, -300_000)))).toEqual(getTimes(POINTS));
 });
 
 test('a pause in the recording after a step of position noise is kept', () => {
   const points = shiftClock(PARKED_INDEX, HOUR_MS).map((point, index) =>
     index === PARKED_INDEX - 2 ? { ...point, lat: point.lat + 0.0005 } : point
   );
-  expect(getTimes(cleanTrack(points))).toEqual(getTimes(points));
+  expect(getTimes(cleanPoints(points))).toEqual(getTimes(points));
 });
 
 test('a pause in the recording while parked is kept', () => {
   const points = shiftClock(PARKED_INDEX, HOUR_MS);
-  expect(getTimes(cleanTrack(points))).toEqual(getTimes(points));
+  expect(getTimes(cleanPoints(points))).toEqual(getTimes(points));
 });

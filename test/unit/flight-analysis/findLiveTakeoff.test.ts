@@ -1,4 +1,5 @@
 import { canEndInTakeoff, findLiveTakeoff } from '@/aviation/flight-analysis/findLiveTakeoff';
+import { runWithoutPause } from '@/aviation/steps';
 import {
   buildTrack,
   CIRCUIT,
@@ -12,33 +13,36 @@ import {
 
 import { expectWithinSeconds } from './analyzePoints';
 
+const findTakeoff = (...input: Parameters<typeof findLiveTakeoff>) =>
+  runWithoutPause(findLiveTakeoff(...input));
+
 const AIRPORTS = [createAirfield()];
 const TAKEOFF = buildTrack([...DEPARTURE, ...CLIMB]);
 
 test('a roll and a climb at an airfield are a takeoff', () => {
   const expectedLiftoffAt = TRACK_START + getDurationSeconds(DEPARTURE) * 1000;
-  expectWithinSeconds(findLiveTakeoff(TAKEOFF, AIRPORTS)!.liftoffAt, expectedLiftoffAt, 3);
+  expectWithinSeconds(findTakeoff(TAKEOFF, AIRPORTS)!.liftoffAt, expectedLiftoffAt, 3);
 });
 
 test('the takeoff states when its taxi began', () => {
-  expectWithinSeconds(findLiveTakeoff(TAKEOFF, AIRPORTS)!.taxiStartAt, TRACK_START + 30_000, 2);
+  expectWithinSeconds(findTakeoff(TAKEOFF, AIRPORTS)!.taxiStartAt, TRACK_START + 30_000, 2);
 });
 
 test('the same motion away from airfields is no takeoff', () => {
-  expect(findLiveTakeoff(TAKEOFF, [])).toBeNull();
+  expect(findTakeoff(TAKEOFF, [])).toBeNull();
 });
 
 test('speed without a climb is no takeoff', () => {
-  expect(findLiveTakeoff(buildTrack([...DEPARTURE, { seconds: 60 }]), AIRPORTS)).toBeNull();
+  expect(findTakeoff(buildTrack([...DEPARTURE, { seconds: 60 }]), AIRPORTS)).toBeNull();
 });
 
 test('a car that climbs a hill beside the airfield is no takeoff', () => {
   const drive = [...park(30), { seconds: 15, speedKt: 45 }, { seconds: 90, heightFt: 400 }];
-  expect(findLiveTakeoff(buildTrack(drive), AIRPORTS)).toBeNull();
+  expect(findTakeoff(buildTrack(drive), AIRPORTS)).toBeNull();
 });
 
 test('a takeoff several minutes ago is not reported again', () => {
-  expect(findLiveTakeoff(buildTrack([...DEPARTURE, ...CIRCUIT]), AIRPORTS)).toBeNull();
+  expect(findTakeoff(buildTrack([...DEPARTURE, ...CIRCUIT]), AIRPORTS)).toBeNull();
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { decodeTrack, encodeTrack } from '@/services/logbook/trackCodec';
 
 import { assertProperty } from '../../support/assertProperty';
@@ -21,7 +22,7 @@ const pointArbitrary = fc.record({
 test('decodes any track to the points that were encoded', () => {
   assertProperty(
     fc.property(fc.array(pointArbitrary), (points) => {
-      expect(decodeTrack(encodeTrack(points))).toEqual(points);
+      expect(runWithoutPause(decodeTrack(runWithoutPause(encodeTrack(points))))).toEqual(points);
     })
   );
 });
@@ -30,9 +31,11 @@ test('stores a non-finite value as unknown, and keeps the values after it', () =
   const points = createTestPoints(3);
   points[1].altMsl = Infinity;
 
-  expect(decodeTrack(encodeTrack(points)).map(({ altMsl }) => altMsl)).toEqual([1000, null, 1002]);
+  expect(
+    runWithoutPause(decodeTrack(runWithoutPause(encodeTrack(points)))).map(({ altMsl }) => altMsl)
+  ).toEqual([1000, null, 1002]);
 });
 
 test('stores a ten-hour track in under 400 kB', () => {
-  expect(encodeTrack(createTestPoints(36_000)).length).toBeLessThan(400_000);
+  expect(runWithoutPause(encodeTrack(createTestPoints(36_000))).length).toBeLessThan(400_000);
 });

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { writeLogbookCsv } from '@/services/logbook/writeLogbookCsv';
 import type { Flight } from '@/types/flight';
 
@@ -15,7 +16,9 @@ function writeAndParse(overrides: Partial<Flight>) {
     thumbnail: null,
     ...overrides,
   };
-  return Papa.parse<Record<string, string>>(writeLogbookCsv([flight]), { header: true }).data;
+  return Papa.parse<Record<string, string>>(runWithoutPause(writeLogbookCsv([flight])), {
+    header: true,
+  }).data;
 }
 
 test('writes a flight in the columns that MyFlightbook reads', () => {

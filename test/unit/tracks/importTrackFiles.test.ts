@@ -1,9 +1,12 @@
 import { toTrackPoint } from '@/aviation/fixes';
+import { runWithoutPause } from '@/aviation/steps';
 import { MAX_IMPORT_FILE_BYTES } from '@/constants/limits';
+import { MS_PER_DAY } from '@/constants/time';
 import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
 import { importTrackFiles } from '@/modules/logbook/import/importTrackFiles';
 import type { PickedFile } from '@/services/files/FileStore';
 import type { Logbook } from '@/services/logbook/Logbook';
+import { getTrackId } from '@/services/tracks/getTrackId';
 import { writeGpx } from '@/services/tracks/writeGpx';
 import { createPickedFile } from '@/test/fakes/createFakeFileStore';
 import { openTestStorage } from '@/test/support/openTestStorage';
@@ -12,7 +15,7 @@ const POINTS = generateCircuitFlight({
   startTime: Date.parse('2026-06-01T10:00:00Z'),
   touchAndGoCount: 0,
 }).map(toTrackPoint);
-const GPX = writeGpx({ name: 'Circuit', points: POINTS });
+const GPX = runWithoutPause(writeGpx({ name: 'Circuit', points: POINTS }));
 
 const createFile = (text: string, overrides: Partial<PickedFile> = {}) => ({
   ...createPickedFile({ name: 'track.gpx', text }),
@@ -52,14 +55,14 @@ test('a file that is broken after a whole flight saves nothing', async () => {
 });
 
 test('a file over the size limit is refused without being read', async () => {
-  const readText = jest.fn();
-  const file = createFile('', { sizeBytes: MAX_IMPORT_FILE_BYTES + 1, readText });
+  const readBytes = jest.fn();
+  const file = createFile('', { sizeBytes: MAX_IMPORT_FILE_BYTES + 1, readBytes });
   expect(await importFiles([file])).toEqual(['tooLarge']);
-  expect(readText).not.toHaveBeenCalled();
+  expect(readBytes).not.toHaveBeenCalled();
 });
 
 test('an unreadable file does not stop the next one', async () => {
-  const unreadable = createFile('', { readText: () => Promise.reject(new Error('EIO')) });
+  const unreadable = createFile('', { readBytes: () => Promise.reject(new Error('EIO')) });
   expect(await importFiles([unreadable, createFile(GPX)])).toEqual(['unreadable', 'added']);
 });
 
@@ -81,5 +84,30 @@ test('the temporary copy of every file is released', async () => {
 
 test('progress rises across the files', async () => {
   await importFiles([createFile(GPX), createFile(GPX)]);
-  expect(fractions).toEqual([0, 0.35, 0.5, 0.85]);
+  expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+  expect([fractions[0], fractions.at(-1)]).toEqual([0, 1]);
+});
+
+test('progress continues through the analysis', async () => {
+  await importFiles([createFile(GPX)]);
+  expect(fractions.filter((fraction) => fraction > 0.5 && fraction < 0.9).length).toBeGreaterThan(
+    5
+  );
+});
+
+test('cancelling during the analysis saves nothing', async () => {
+  const [{ outcome }] = await importTrackFiles([createFile(GPX)], logbook, {
+    onProgress: ({ fraction }) => fraction > 0.7 && controller.abort(),
+    signal: controller.signal,
+  });
+  expect(outcome.status).toBe('cancelled');
+  expect(await logbook.getFlight(runWithoutPause(getTrackId(POINTS)))).toBeNull();
+});
+
+test('the flights of all files are reported as one change', async () => {
+  const points = POINTS.map((point) => ({ ...point, t: point.t + MS_PER_DAY }));
+  const listener = jest.fn();
+  logbook.subscribe(listener);
+  await importFiles([createFile(GPX), createFile(runWithoutPause(writeGpx({ name: '', points })))]);
+  expect(listener.mock.calls.map(([{ flightIds }]) => flightIds.length)).toEqual([2]);
 });

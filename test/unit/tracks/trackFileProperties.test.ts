@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { getTrackId } from '@/services/tracks/getTrackId';
 import { readTrackFile } from '@/services/tracks/readTrackFile';
 import { TrackFileError } from '@/services/tracks/TrackFileError';
@@ -9,7 +10,7 @@ import { buildTrack, ONE_CIRCUIT } from '@/test/support/buildTrack';
 import type { TrackPoint } from '@/types/track';
 
 const POINTS = buildTrack(ONE_CIRCUIT).slice(200, 205);
-const GPX = writeGpx({ name: 'Flight', points: POINTS });
+const GPX = runWithoutPause(writeGpx({ name: 'Flight', points: POINTS }));
 
 function writeCsv(points: TrackPoint[]) {
   const rows = points.map(({ t, lat, lon, altMsl }) =>
@@ -34,7 +35,7 @@ test('a written GPX file reads back as the same points, whatever its name', asyn
       fc.string({ unit: 'binary' }),
       fc.array(trackPoint, { minLength: 1 }),
       async (name, points) => {
-        expect(await readTrackFile(writeGpx({ name, points }))).toEqual(
+        expect(await readTrackFile(runWithoutPause(writeGpx({ name, points })))).toEqual(
           points.map((point) => ({
             ...point,
             lat: expect.closeTo(point.lat, 6),
@@ -82,11 +83,13 @@ test('a GPX file cut off anywhere is refused', async () => {
 });
 
 test('one recording has the same id as GPX and as CSV', async () => {
-  expect(getTrackId(await readTrackFile(GPX))).toBe(
-    getTrackId(await readTrackFile(writeCsv(POINTS)))
+  expect(runWithoutPause(getTrackId(await readTrackFile(GPX)))).toBe(
+    runWithoutPause(getTrackId(await readTrackFile(writeCsv(POINTS))))
   );
 });
 
 test('recordings at the same time in different positions have different ids', () => {
-  expect(getTrackId(POINTS.map((point) => ({ ...point, lat: 48 })))).not.toBe(getTrackId(POINTS));
+  expect(runWithoutPause(getTrackId(POINTS.map((point) => ({ ...point, lat: 48 }))))).not.toBe(
+    runWithoutPause(getTrackId(POINTS))
+  );
 });

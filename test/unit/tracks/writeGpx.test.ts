@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { writeGpx } from '@/services/tracks/writeGpx';
 import type { TrackPoint } from '@/types/track';
 
@@ -14,7 +15,7 @@ const POINT: TrackPoint = {
 };
 
 const writePoint = (changes: Partial<TrackPoint>) =>
-  writeGpx({ name: 'Flight', points: [{ ...POINT, ...changes }] });
+  runWithoutPause(writeGpx({ name: 'Flight', points: [{ ...POINT, ...changes }] }));
 
 test('1,000 ft is written as 304.8 m, with the time in UTC', () => {
   expect(writePoint({})).toContain(
@@ -36,5 +37,7 @@ test('longitude 180 is written as -180', () => {
 
 test('markup in the name stays text', () => {
   const name = 'Zürich <b> & "home" ✈';
-  expect(new XMLParser().parse(writeGpx({ name, points: [] })).gpx.trk.name).toBe(name);
+  expect(new XMLParser().parse(runWithoutPause(writeGpx({ name, points: [] }))).gpx.trk.name).toBe(
+    name
+  );
 });

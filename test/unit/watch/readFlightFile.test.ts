@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
+import { runWithoutPause } from '@/aviation/steps';
 import { MS_PER_DAY } from '@/constants/time';
 import { readFlightFile } from '@/services/watch/readFlightFile';
 
@@ -13,7 +14,9 @@ const FIXTURE = readFileSync(path.join(__dirname, '../../fixtures/watch-flight-v
 const POINT = [TEST_TIME, 48.69, 9.22, 400, 50, 250, 5];
 
 function readWithOverrides(overrides: object) {
-  return readFlightFile(JSON.stringify({ ...JSON.parse(FIXTURE), ...overrides }), TEST_TIME);
+  return runWithoutPause(
+    readFlightFile(JSON.stringify({ ...JSON.parse(FIXTURE), ...overrides }), TEST_TIME)
+  );
 }
 
 function readPoints(points: unknown[], altitudeDatum = 'msl') {
@@ -23,7 +26,7 @@ function readPoints(points: unknown[], altitudeDatum = 'msl') {
 }
 
 test('the version 1 fixture is read in feet and knots, with absent values as null', () => {
-  expect(readFlightFile(FIXTURE, TEST_TIME)).toMatchObject({
+  expect(runWithoutPause(readFlightFile(FIXTURE, TEST_TIME))).toMatchObject({
     status: 'complete',
     id: '3f2b8c1e-5a47-4d09-9c63-7e1d0b4a2f58',
     points: [
@@ -60,7 +63,7 @@ test('a time from a receiver that missed the GPS week rollover is corrected', ()
 test('a file truncated at any byte is partial', () => {
   const text = FIXTURE.trimEnd();
   const statuses = [...text].map(
-    (_, length) => readFlightFile(text.slice(0, length), TEST_TIME).status
+    (_, length) => runWithoutPause(readFlightFile(text.slice(0, length), TEST_TIME)).status
   );
 
   expect(new Set(statuses)).toEqual(new Set(['partial']));
@@ -71,11 +74,11 @@ test('a file with fewer points than pointCount is partial', () => {
 });
 
 test('a newer version is recognised whatever its other fields are', () => {
-  expect(readFlightFile('{"version":2}', TEST_TIME).status).toBe('newerVersion');
+  expect(runWithoutPause(readFlightFile('{"version":2}', TEST_TIME)).status).toBe('newerVersion');
 });
 
 test('text that is not a JSON object is invalid', () => {
-  expect(readFlightFile('<gpx>', TEST_TIME).status).toBe('invalid');
+  expect(runWithoutPause(readFlightFile('<gpx>', TEST_TIME)).status).toBe('invalid');
 });
 
 test.each([
@@ -100,7 +103,7 @@ test('a file with any one character replaced does not throw', () => {
     fc.property(fc.nat(FIXTURE.length - 1), replacement, (index, character) => {
       const text = [...FIXTURE].with(index, character).join('');
 
-      expect(() => readFlightFile(text, TEST_TIME)).not.toThrow();
+      expect(() => runWithoutPause(readFlightFile(text, TEST_TIME))).not.toThrow();
     }),
     1000
   );

@@ -10,13 +10,14 @@ import {
 } from '@/services/airspace/AirspaceFile';
 import { readAirspaceFile } from '@/services/airspace/readAirspaceFile';
 import type { PickedFile } from '@/services/files/FileStore';
-import { yieldToEventLoop } from '@/services/yieldToEventLoop';
+import { readText } from '@/services/files/readText';
+import { getStageOptions, limitToWholePercents, type TaskOptions } from '@/services/longTask';
 import type { AltitudeUnit } from '@/types/airspace';
 
 import { useAirspaceRepository } from '../AirspaceRepositoryContext';
 
-/** The share of the progress bar that reading takes. Saving takes the rest. */
-const READING_SHARE = 0.7;
+/** Where the progress bar stands after each stage. Saving takes the rest. */
+const PROGRESS = { decoded: 0.15, read: 0.8 };
 
 export type ImportFailure =
   | Exclude<AirspaceFileErrorCode, 'ambiguousAltitudeUnit'>
@@ -55,26 +56,23 @@ export function useAirspaceImport(): AirspaceImport {
   const repository = useAirspaceRepository();
   const [state, setState] = useState<ImportState>({ step: 'idle' });
 
-  async function importText(request: ImportRequest, altitudeUnit?: AltitudeUnit): Promise<void> {
-    const { fileName, text, replacedSourceId } = request;
+  function startStage(fileName: string, from: number, to: number): TaskOptions {
     const showProgress = (fraction: number): void =>
       setState({ step: 'working', fileName, fraction });
+    showProgress(from);
+    return getStageOptions({ onProgress: limitToWholePercents(showProgress) }, from, to);
+  }
+
+  async function importText(request: ImportRequest, altitudeUnit?: AltitudeUnit): Promise<void> {
+    const { fileName, text, replacedSourceId } = request;
     try {
       const file = await readAirspaceFile(text, {
         altitudeUnit,
-        onProgress(fraction) {
-          showProgress(fraction * READING_SHARE);
-          return yieldToEventLoop();
-        },
+        ...startStage(fileName, PROGRESS.decoded, PROGRESS.read),
       });
-      // No timer here: Android stops timers in the background, which would hold the transaction
-      // open and block the recorder. The database calls yield by themselves.
       await repository.saveSource(
         { name: fileName, addedAt: clock.now(), file },
-        {
-          replacedSourceId,
-          onProgress: (fraction) => showProgress(READING_SHARE + fraction * (1 - READING_SHARE)),
-        }
+        { replacedSourceId, ...startStage(fileName, PROGRESS.read, 1) }
       );
       setState({ step: 'done', fileName, summary: summarizeFile(file) });
     } catch (error) {
@@ -95,8 +93,8 @@ export function useAirspaceImport(): AirspaceImport {
       if (file.sizeBytes > MAX_IMPORT_FILE_BYTES) {
         return setState({ step: 'failed', fileName, failure: 'tooLarge' });
       }
-      setState({ step: 'working', fileName, fraction: 0 });
-      await importText({ fileName, text: await file.readText(), replacedSourceId });
+      const text = await readText(file, startStage(fileName, 0, PROGRESS.decoded));
+      await importText({ fileName, text, replacedSourceId });
     } catch {
       setState({ step: 'failed', fileName, failure: 'unreadable' });
     } finally {
