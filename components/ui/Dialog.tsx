@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -20,11 +20,20 @@ type Props = PropsWithChildren<{
   message?: string;
   /** Called for Android's back button and for a press outside the dialog. */
   onDismiss(): void;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
   testID?: string;
 }>;
 
 /** A modal card. It is shown for as long as it is mounted. */
-export function Dialog({ title, message, onDismiss, children, testID }: Props): ReactElement {
+export function Dialog({
+  title,
+  message,
+  onDismiss,
+  footer,
+  children,
+  testID,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { isWide } = useWindowLayout();
   return (
@@ -44,13 +53,19 @@ export function Dialog({ title, message, onDismiss, children, testID }: Props): 
           onAccessibilityEscape={onDismiss}
           style={[styles.card, isWide && styles.wideCard, { backgroundColor: colors.surface }]}
           testID={testID}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              footer !== undefined && styles.contentAboveFooter,
+            ]}>
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
             {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
             {children}
           </ScrollView>
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -62,4 +77,6 @@ const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 420, maxHeight: '86%', borderRadius: RADIUS.panel },
   wideCard: { maxWidth: 500 },
   content: { gap: 12, padding: 20 },
+  contentAboveFooter: { paddingBottom: 4 },
+  footer: { gap: 8, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
 });

@@ -19,6 +19,7 @@ export function LanguageRow(): ReactElement {
   const chosenLanguage = useSettings((state) => state.locale);
   const updateSettings = useSettings((state) => state.updateSettings);
   const [isChoosing, setIsChoosing] = useState(false);
+  const closeDialog = (): void => setIsChoosing(false);
 
   const options = [
     { value: 'device', label: t('settings.deviceLanguage') } as const,
@@ -35,7 +36,10 @@ export function LanguageRow(): ReactElement {
         testID="language-row"
       />
       {isChoosing && (
-        <Dialog title={t('settings.language')} onDismiss={() => setIsChoosing(false)}>
+        <Dialog
+          title={t('settings.language')}
+          onDismiss={closeDialog}
+          footer={<Button label={t('common.cancel')} variant="plain" onPress={closeDialog} />}>
           <View role="radiogroup" accessibilityLabel={t('settings.language')} style={styles.grid}>
             <OptionPills
               variant="chip"
@@ -44,12 +48,11 @@ export function LanguageRow(): ReactElement {
               value={chosenLanguage ?? 'device'}
               onChange={(value) => {
                 updateSettings({ locale: value === 'device' ? null : value });
-                setIsChoosing(false);
+                closeDialog();
               }}
               testID="language"
             />
           </View>
-          <Button label={t('common.cancel')} variant="plain" onPress={() => setIsChoosing(false)} />
         </Dialog>
       )}
     </>
