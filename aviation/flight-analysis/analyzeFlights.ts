@@ -42,7 +42,8 @@ function addGroundElevation(points: TrackPoint[], airfields: AirfieldIndex): Ste
       lookupTime = point.t;
       elevationFt = airfields.getGroundElevationFt(point);
     }
-    return { ...point, groundElev: point.groundElev ?? elevationFt };
+    const isUnchanged = point.groundElev !== null || elevationFt === null;
+    return isUnchanged ? point : { ...point, groundElev: elevationFt };
   });
 }
 
@@ -111,7 +112,7 @@ function* summarizeFlight(
     fromIdent: legs[0].departure?.airport?.ident ?? null,
     toIdent: finalLanding?.airport?.ident ?? null,
     events: events.map(toFlightEvent),
-    speedBandSeconds: yield* measureSpeedBands(legSamples),
+    speedBandSeconds: yield* measureSpeedBands(legSamples, rollSamples),
   };
 }
 

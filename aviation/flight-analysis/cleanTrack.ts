@@ -52,13 +52,13 @@ function* removeImpossibleValues(points: TrackPoint[]): Steps<TrackPoint[]> {
   const lacksSpeed = yield* everyInSteps(points, ({ speedKt }) => !speedKt);
   const lacksTrack = yield* everyInSteps(points, ({ trackDeg }) => !trackDeg);
   return yield* mapInSteps(points, (point) => {
-    const trackDeg = lacksTrack ? null : keepWithin(point.trackDeg, 0, 360);
-    return {
-      ...point,
-      altMsl: keepWithin(point.altMsl, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT),
-      speedKt: lacksSpeed ? null : keepWithin(point.speedKt, 0, MAX_SPEED_KT),
-      trackDeg: trackDeg === 360 ? 0 : trackDeg,
-    };
+    const altMsl = keepWithin(point.altMsl, MIN_ALTITUDE_FT, MAX_ALTITUDE_FT);
+    const speedKt = lacksSpeed ? null : keepWithin(point.speedKt, 0, MAX_SPEED_KT);
+    const sourceTrackDeg = lacksTrack ? null : keepWithin(point.trackDeg, 0, 360);
+    const trackDeg = sourceTrackDeg === 360 ? 0 : sourceTrackDeg;
+    const isUnchanged =
+      altMsl === point.altMsl && speedKt === point.speedKt && trackDeg === point.trackDeg;
+    return isUnchanged ? point : { ...point, altMsl, speedKt, trackDeg };
   });
 }
 

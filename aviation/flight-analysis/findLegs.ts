@@ -87,7 +87,7 @@ function* findRecordingLegs(samples: Sample[], airfields: AirfieldIndex): Steps<
       departure: lastGroundStop?.end ?? null,
       arrival: stop?.start ?? null,
     };
-    if (isAirborne || isFlightSegment(segment)) {
+    if (isAirborne || (yield* isFlightSegment(segment))) {
       isAirborne = stop !== null && !isLanding(stop, samples);
       if (isAirborne) continue;
       legs.push(createLeg(segment));

@@ -43,7 +43,8 @@ export function* findLiveTakeoff(
 
   const climb = samples.slice(stop.lastIndex);
   if (getDurationMs(climb.slice(1)) > MAX_TAKEOFF_AGE_MS) return null;
-  if (!isFlightSegment({ samples: climb, departure: stop.end, arrival: null })) return null;
+  if (!(yield* isFlightSegment({ samples: climb, departure: stop.end, arrival: null })))
+    return null;
 
   const liftoff = findRunwayTransition({ site: stop.end, samples: climb });
   const groundSamples = sliceByTime(samples, -Infinity, liftoff.t).reverse();

@@ -13,6 +13,7 @@ import {
 import { getMaximum, getMedian } from './series';
 import { isSameAirfield, type StopSite } from './stops';
 import { FULL_STOP_SPEED_KT, MIN_CLIMB_FT } from './thresholds';
+import type { Steps } from '../steps';
 
 /** At 60 kt this is an 8% gradient, which roads and railways built for that speed do not have. */
 const MIN_AIRCRAFT_VERTICAL_SPEED_FPM = 500;
@@ -91,18 +92,20 @@ export function hasAltitudeProfile(samples: Sample[]): boolean {
   return getAltitudes(samples).length > samples.length / 2;
 }
 
-export function isFlightSegment({ samples, departure, arrival }: Segment): boolean {
+export function* isFlightSegment({ samples, departure, arrival }: Segment): Steps<boolean> {
   if (!findTakeoffSpeedSample(samples)) return false;
   const ends = [
     departure && { site: departure, samples },
     arrival && getArrivalEnd(arrival, samples),
   ].filter((end) => end !== null);
   const hasCruiseSpeed = (getMedian(getSpeeds(samples)) ?? 0) >= MIN_CRUISE_SPEED_KT;
+  yield;
 
   // Circuits show in the ground track alone, even where the altitude is unusable.
   const isAtRunway = ends.some(usesRunway);
   if (hasCruiseSpeed && isAtRunway && getTurnRangeDeg(samples) >= MIN_CIRCUITS_TURN_DEG)
     return true;
+  yield;
 
   if (!hasAltitudeProfile(samples)) {
     const isBetweenRunways = ends.filter(usesRunway).length === 2;

@@ -61,12 +61,12 @@ export function* measureExtremes(samples: Sample[]): Steps<Extremes> {
   };
 }
 
-/** Gaps count for no band. */
-export function* measureSpeedBands(legs: Sample[][]): Steps<number[]> {
+/** Gaps and `rollSamples` count for no band. */
+export function* measureSpeedBands(legs: Sample[][], rollSamples: Set<Sample>): Steps<number[]> {
   const bandSeconds: number[] = [];
   yield* forEachPair(legs, (from, to) => {
     const stepMs = to.t - from.t;
-    if (stepMs > MAX_STEP_MS) return;
+    if (stepMs > MAX_STEP_MS || rollSamples.has(to)) return;
     const bandIndex = Math.floor(to.speedKt / SPEED_BAND_WIDTH_KT);
     while (bandSeconds.length <= bandIndex) bandSeconds.push(0);
     bandSeconds[bandIndex] += stepMs / MS_PER_SECOND;

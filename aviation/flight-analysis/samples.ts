@@ -87,13 +87,10 @@ export function* createSamples(points: TrackPoint[]): Steps<Sample[]> {
   }
   const altitudesFt = yield* smoothField('altMsl');
   const speedsKt = yield* smoothField('speedKt');
-  return yield* mapInSteps(spacedPoints, ({ t, lat, lon, groundElev, trackDeg }, index) => ({
-    t,
-    lat,
-    lon,
-    altMsl: altitudesFt[index],
-    groundElev,
-    speedKt: speedsKt[index] ?? 0,
-    trackDeg,
-  }));
+  let speedKt = 0;
+  return yield* mapInSteps(spacedPoints, ({ t, lat, lon, groundElev, trackDeg }, index) => {
+    // Across a position jump no speed can be derived. Taken as 0, it would be a standstill.
+    speedKt = speedsKt[index] ?? speedKt;
+    return { t, lat, lon, altMsl: altitudesFt[index], groundElev, speedKt, trackDeg };
+  });
 }

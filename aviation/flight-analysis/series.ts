@@ -5,7 +5,7 @@ export type IndexRange = { firstIndex: number; lastIndex: number };
 
 export function getMedian(values: number[]): number | null {
   if (values.length === 0) return null;
-  const sortedValues = Float64Array.from(values).sort();
+  const sortedValues = new Float64Array(values).sort();
   return sortedValues[sortedValues.length >> 1];
 }
 

@@ -135,6 +135,22 @@ describe('measurements', () => {
     const { speedBandSeconds } = summarizeFlight(buildTrack(ONE_CIRCUIT));
     expect(speedBandSeconds).toEqual([0, 0, 0, 0, 0, 0, 118, 231]);
   });
+
+  test('the speed bands leave out the ground roll of a touch-and-go', () => {
+    const phases = [...DEPARTURE, ...CIRCUIT, ...TOUCH_AND_GO, ...CIRCUIT, ...ARRIVAL];
+    const { speedBandSeconds, minSpeedKt } = summarizeFlight(buildTrack(phases));
+    expect(speedBandSeconds.findIndex((seconds) => seconds > 0)).toBe(Math.floor(minSpeedKt! / 10));
+  });
+
+  test('a position jump in a track without speeds is no standstill', () => {
+    const jumpTime = getTimeAfter([...DEPARTURE, ...CLIMB, { seconds: 100 }]);
+    const points = buildTrack(ONE_CIRCUIT).map((point) => ({
+      ...point,
+      lat: point.t > jumpTime && point.t < jumpTime + 30_000 ? point.lat + 0.05 : point.lat,
+      speedKt: null,
+    }));
+    expect(summarizeFlight(points).minSpeedKt).toBeGreaterThan(50);
+  });
 });
 
 describe('night', () => {
