@@ -11,6 +11,7 @@ import {
   toCameraSpace,
   tracePolygon,
   traceSegment,
+  type WorldPoint,
 } from './projection';
 import { type RunwayPaths, traceRunways } from './runways';
 import { INFINITE_DISTANCE_FT, type Scenery } from './scenery';
@@ -35,6 +36,7 @@ const MAX_ALTITUDE_ERROR_FT = 100;
 const GRID_HALF_LINE_COUNT = 10;
 const FINE_CELLS_PER_CELL = 5;
 const HEADING_TICK_PT = 8;
+const HEADING_LABEL_WIDTH = 20;
 
 export type FramePaths = HighwayPaths &
   RunwayPaths & {
@@ -94,6 +96,15 @@ function traceOwnship(camera: Camera, aircraft: Axis, sizeFt: number): string {
   );
 }
 
+/** Returns `null` for a label that a side of the view would cut. */
+function projectLabel(camera: Camera, point: WorldPoint, width: number): ScreenPoint | null {
+  'worklet';
+  const screenPoint = projectPoint(camera, point);
+  if (screenPoint === null) return null;
+  const { x } = screenPoint;
+  return x >= width / 2 && x <= camera.lens.width - width / 2 ? screenPoint : null;
+}
+
 function projectLabels(
   camera: Camera,
   scenery: Scenery
@@ -103,13 +114,13 @@ function projectLabels(
   const placePoints: ScreenPoint[] = [];
   let labelTicks = '';
   for (const { id, point } of scenery.headingLabels) {
-    const screenPoint = projectPoint(camera, point);
+    const screenPoint = projectLabel(camera, point, HEADING_LABEL_WIDTH);
     if (screenPoint === null) continue;
     labelPoints[id] = screenPoint;
     labelTicks += `M${screenPoint.x} ${screenPoint.y}v${-HEADING_TICK_PT}`;
   }
   for (const { id, point } of scenery.placeLabels) {
-    const screenPoint = projectPoint(camera, point);
+    const screenPoint = projectLabel(camera, point, PLACE_LABEL_SIZE.width);
     if (screenPoint === null) continue;
     const overlapsAnother = placePoints.some(
       ({ x, y }) =>

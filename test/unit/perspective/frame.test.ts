@@ -161,6 +161,18 @@ test('the headings on the horizon are magnetic', () => {
   expect(labelPoints['heading-01']!.x).toBeCloseTo(200, 0);
 });
 
+test('a heading label that the edge of the view would cut is left out', () => {
+  // 010° magnetic is 21.5° left of the track, 3 pt inside the view.
+  const { labelPoints } = buildFrameAt(createFix({ trackTrueDeg: 36.4 }), { kind: 'none' });
+
+  expect(Object.keys(labelPoints).sort()).toEqual([
+    'heading-02',
+    'heading-03',
+    'heading-04',
+    'heading-05',
+  ]);
+});
+
 test('an unsurveyed runway is not drawn, but its airport has a label', async () => {
   const airports = await getAirports('LSZQ');
   const fix = createFix({ ...getDestination(airports[0], 195, 2), altMslFt: 3000 });
