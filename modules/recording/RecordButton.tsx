@@ -15,14 +15,15 @@ import { StopRecordingDialog } from './StopRecordingDialog';
 
 export function RecordButton(): ReactElement {
   const startedAt = useRecording((state) => state.recording?.startedAt);
+  return startedAt === undefined ? <StartButton /> : <StopControl startedAt={startedAt} />;
+}
+
+/** Its dialog closes with it when the recording stops automatically. */
+function StopControl({ startedAt }: { startedAt: EpochMs }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      {startedAt === undefined ? (
-        <StartButton />
-      ) : (
-        <StopButton startedAt={startedAt} onPress={() => setIsConfirming(true)} />
-      )}
+      <StopButton startedAt={startedAt} onPress={() => setIsConfirming(true)} />
       {isConfirming && <StopRecordingDialog onClose={() => setIsConfirming(false)} />}
     </>
   );

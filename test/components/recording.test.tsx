@@ -176,6 +176,19 @@ test('a recording that cannot be written is reported on the map', async () => {
   expect(screen.getByText('The recording cannot be written')).toBeOnTheScreen();
 });
 
+test('the question whether to stop closes when the recording stops automatically', async () => {
+  const services = await renderApp();
+  const parkedFix = fixes.at(-1)!;
+  await flyTakeoff(services);
+  await sendFixes(services, fixes.slice(CLIMB_FIX_COUNT));
+  await pressByTestId('stop-recording');
+
+  await sendFixes(services, [{ ...parkedFix, t: parkedFix.t + AUTOMATIC_STOP_DELAY_MS }]);
+  await screen.findByText('Flight saved to your logbook.');
+
+  expect(screen.queryByText('Stop recording?')).toBeNull();
+});
+
 test('an automatic recording is saved after the aircraft has been parked for 30 minutes', async () => {
   const services = await renderApp();
   const parkedFix = fixes.at(-1)!;
