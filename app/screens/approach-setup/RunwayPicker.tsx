@@ -148,20 +148,10 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
         </ScrollContent>
       ) : (
         <ScrollContent>
-          <Card style={[styles.fieldCard, isSideBySide && styles.row]}>
-            <View style={isSideBySide && styles.column}>
+          <View style={[styles.sections, isSideBySide && styles.row]}>
+            <Card style={[styles.card, isSideBySide && styles.column]}>
               <FieldDiagram ends={ends} {...selection} />
-            </View>
-            <View style={[styles.values, isSideBySide && styles.column]}>
               <RunwayValues end={selectedEnd} declinationDeg={declinationDeg} />
-              <NumberField
-                label={t('approach.setup.tch')}
-                unit={UNIT_SYMBOLS[formatter.units.altitude]}
-                value={crossingHeight.field.value}
-                onChangeText={crossingHeight.field.onChange}
-                error={crossingHeight.fieldState.error?.message}
-                testID="crossing-height"
-              />
               {selectedEnd?.source === 'confirmed' && (
                 <Button
                   label={t('approach.setup.adjust')}
@@ -171,10 +161,22 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
                   testID="adjust-threshold"
                 />
               )}
+            </Card>
+            <View style={[styles.sections, isSideBySide && styles.column]}>
+              <RunwayEndList field={field} declinationDeg={declinationDeg} {...selection} />
+              {airport.runways.length === 0 && addButton}
+              <Card style={styles.card}>
+                <NumberField
+                  label={t('approach.setup.tch')}
+                  unit={UNIT_SYMBOLS[formatter.units.altitude]}
+                  value={crossingHeight.field.value}
+                  onChangeText={crossingHeight.field.onChange}
+                  error={crossingHeight.fieldState.error?.message}
+                  testID="crossing-height"
+                />
+              </Card>
             </View>
-          </Card>
-          <RunwayEndList field={field} declinationDeg={declinationDeg} {...selection} />
-          {airport.runways.length === 0 && addButton}
+          </View>
         </ScrollContent>
       )}
     </Screen>
@@ -182,9 +184,9 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
 }
 
 const styles = StyleSheet.create({
-  fieldCard: { padding: 12 },
-  row: { flexDirection: 'row' },
+  sections: { gap: 12 },
+  card: { padding: 12 },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
-  values: { gap: 12 },
   advisory: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });
