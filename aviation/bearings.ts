@@ -1,3 +1,4 @@
+import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
 import type { Navaid } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 
@@ -14,6 +15,11 @@ export function computeLeg(from: LatLon, to: LatLon, declinationDeg: number | nu
     distanceNm: getDistanceNm(from, to),
     courseMagneticDeg: toMagneticBearing(getBearingTrueDeg(from, to), declinationDeg),
   };
+}
+
+/** Assumes the present ground speed. Returns `null` while the aircraft stands still. */
+export function computeEteMin(distanceNm: number, speedKt: number | null): number | null {
+  return speedKt === null || speedKt < MIN_TRACK_SPEED_KT ? null : (distanceNm / speedKt) * 60;
 }
 
 export type Radial = {

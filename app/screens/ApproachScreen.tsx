@@ -29,12 +29,12 @@ export function ApproachScreen({ navigation }: StackScreenProps<'Approach'>): Re
   }, [approach, navigation]);
 
   if (approach === null) return <View style={styles.closing} />;
-  return <ApproachGuidance approach={approach} onBack={navigation.goBack} />;
+  return <ApproachGuidance approach={approach} />;
 }
 
-type Props = { approach: Approach; onBack(): void };
+type Props = { approach: Approach };
 
-function ApproachGuidance({ approach, onBack }: Props): ReactElement {
+function ApproachGuidance({ approach }: Props): ReactElement {
   const { t } = useTranslation();
   const cancelNavigation = useActiveNav((state) => state.cancelNavigation);
   const titles = useApproachTitles(approach);
@@ -46,9 +46,8 @@ function ApproachGuidance({ approach, onBack }: Props): ReactElement {
       route={route}
       pitchDeg={MAX_PITCH_DEG}
       zoom={ZOOM}
-      notices={<GuidanceFlag />}
+      flag={<GuidanceFlag />}
       instruments={<DeviationBars />}
-      onBack={onBack}
       testID="approach-screen">
       <GuidanceReadouts />
       <Button

@@ -19,7 +19,6 @@ import { useActiveNav } from '@/modules/guidance/activeNavStore';
 import { GuidanceFlag } from '@/modules/guidance/approach/GuidanceFlag';
 import { useApproachRoute } from '@/modules/guidance/approach/useApproachRoute';
 import { useApproachTitles } from '@/modules/guidance/approach/useApproachTitles';
-import { AirspaceWarningBanner } from '@/modules/map/airspace/AirspaceWarningBanner';
 import { useFirstKnownValue } from '@/modules/position/useFirstKnownValue';
 import type { Approach, NavTarget } from '@/types/navigation';
 
@@ -39,15 +38,14 @@ export function CockpitScreen({ navigation }: StackScreenProps<'Cockpit'>): Reac
     return <ApproachCockpit approach={activeNav.approach} navigation={navigation} />;
   }
   if (activeNav.mode === 'direct') {
-    return <DirectToCockpit target={activeNav.target} navigation={navigation} />;
+    return <DirectToCockpit target={activeNav.target} />;
   }
   return (
     <Cockpit
       title={t('cockpit.title')}
       subtitle={t('cockpit.noTarget')}
       route={NO_ROUTE}
-      flag={<CockpitFlag />}
-      navigation={navigation}>
+      flag={<CockpitFlag />}>
       <Button
         label={t('cockpit.chooseTarget')}
         icon="navigate"
@@ -65,7 +63,7 @@ function ApproachCockpit({ approach, navigation }: ApproachProps): ReactElement 
   const titles = useApproachTitles(approach);
   const route = useApproachRoute(approach);
   return (
-    <Cockpit {...titles} route={route} flag={<GuidanceFlag />} navigation={navigation}>
+    <Cockpit {...titles} route={route} flag={<GuidanceFlag />}>
       <Button
         label={t('approach.openGuidance')}
         variant="tinted"
@@ -77,9 +75,9 @@ function ApproachCockpit({ approach, navigation }: ApproachProps): ReactElement 
   );
 }
 
-type DirectToProps = { target: NavTarget; navigation: Navigation };
+type DirectToProps = { target: NavTarget };
 
-function DirectToCockpit({ target, navigation }: DirectToProps): ReactElement {
+function DirectToCockpit({ target }: DirectToProps): ReactElement {
   const { t } = useTranslation();
   const [altitudeFt, setAltitudeFt] = useFirstKnownValue(
     (state) => state.guidanceFix?.altMslFt ?? null
@@ -96,8 +94,7 @@ function DirectToCockpit({ target, navigation }: DirectToProps): ReactElement {
       title={title}
       subtitle={<LegSummary target={target} />}
       route={route}
-      flag={<CockpitFlag />}
-      navigation={navigation}>
+      flag={<CockpitFlag />}>
       <BoxAltitudeControl altitudeFt={altitudeFt} onChange={setAltitudeFt} />
     </Cockpit>
   );
@@ -108,24 +105,12 @@ type CockpitProps = PropsWithChildren<{
   subtitle: ReactNode;
   route: Route;
   flag: ReactNode;
-  navigation: Navigation;
 }>;
 
-function Cockpit({ flag, navigation, children, ...displayProps }: CockpitProps): ReactElement {
+function Cockpit({ children, ...displayProps }: CockpitProps): ReactElement {
   const [pitchDeg, setPitchDeg] = useState(MAX_PITCH_DEG);
   return (
-    <FlightDisplay
-      {...displayProps}
-      pitchDeg={pitchDeg}
-      zoom={ZOOM}
-      notices={
-        <>
-          <AirspaceWarningBanner />
-          {flag}
-        </>
-      }
-      onBack={navigation.goBack}
-      testID="cockpit-screen">
+    <FlightDisplay {...displayProps} pitchDeg={pitchDeg} zoom={ZOOM} testID="cockpit-screen">
       <CockpitReadouts />
       <PitchControl pitchDeg={pitchDeg} onChange={setPitchDeg} />
       {children}

@@ -10,14 +10,16 @@ import { useTheme } from '@/providers/ThemeContext';
 import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 
-import { DIRECT_TO_SEARCH_MODE, FLIGHT_MODE } from './map/mapMode';
+import { DIRECT_TO_SEARCH_MODE, FLIGHT_MODE, NEAREST_MODE } from './map/mapMode';
 import { MapOverlays } from './map/MapOverlays';
 import { MapScreenProviders } from './map/MapScreenProviders';
 import { MovingMap } from './map/MovingMap';
+import type { OverlayGeometry } from './map/overlayGeometry';
 import { useMapMode } from './map/useMapMode';
 import type { TabScreenProps } from '../navigation/routes';
 
 const UNMEASURED_AREA: LayoutRectangle = { x: 0, y: 0, width: 0, height: 0 };
+const UNMEASURED_GEOMETRY: OverlayGeometry = { clearArea: UNMEASURED_AREA, coveredAreas: [] };
 
 type Props = TabScreenProps<'Map'>;
 
@@ -36,15 +38,15 @@ function MapScreenContent({ navigation, route }: Props): ReactElement {
   const hasAirspaceAt = useHasAirspaceAt();
   const [mode, changeMode] = useMapMode();
   const [{ width, height }, setScreenArea] = useState(UNMEASURED_AREA);
-  const [clearArea, setClearArea] = useState(UNMEASURED_AREA);
-  const frame = useMemo(() => ({ width, height, clearArea }), [width, height, clearArea]);
-  const opensSearch = route.params?.opensSearch;
+  const [geometry, setGeometry] = useState(UNMEASURED_GEOMETRY);
+  const frame = useMemo(() => ({ width, height, ...geometry }), [width, height, geometry]);
+  const { opensSearch, opensNearest } = route.params ?? {};
 
   useEffect(() => {
-    if (!opensSearch) return;
-    changeMode(DIRECT_TO_SEARCH_MODE);
-    navigation.setParams({ opensSearch: false });
-  }, [opensSearch, changeMode, navigation]);
+    if (!opensSearch && !opensNearest) return;
+    changeMode(opensNearest ? NEAREST_MODE : DIRECT_TO_SEARCH_MODE);
+    navigation.setParams({ opensSearch: false, opensNearest: false });
+  }, [opensSearch, opensNearest, changeMode, navigation]);
 
   // A press beside the symbols closes an open panel, or else lists the airspace there, if any.
   async function handleMapPress(position: LatLon, waypoint: Waypoint | null): Promise<void> {
@@ -65,7 +67,12 @@ function MapScreenContent({ navigation, route }: Props): ReactElement {
         onLongPress={(position) => changeMode({ kind: 'point', position })}
       />
       <StatusBarScrim />
-      <MapOverlays mode={mode} onChangeMode={changeMode} onClearAreaChange={setClearArea} />
+      <MapOverlays
+        mode={mode}
+        screenHeight={height}
+        onChangeMode={changeMode}
+        onGeometryChange={setGeometry}
+      />
     </View>
   );
 }

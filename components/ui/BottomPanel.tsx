@@ -1,7 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type DimensionValue,
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIDE_PANEL_WIDTH } from '@/constants/theme';
@@ -11,11 +17,15 @@ import { useTheme } from '@/providers/ThemeContext';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
+export const MAX_PANEL_HEIGHT_PERCENT = 62;
+
 type Props = PropsWithChildren<{
   title?: string;
   subtitle?: ReactNode;
   /** Shown beside the title. */
   badge?: ReactNode;
+  /** Applies to a panel at the bottom. */
+  maxHeight?: DimensionValue;
   onClose?(): void;
   onLayout?(event: LayoutChangeEvent): void;
   testID?: string;
@@ -26,6 +36,7 @@ export function BottomPanel({
   title,
   subtitle,
   badge,
+  maxHeight = `${MAX_PANEL_HEIGHT_PERCENT}%`,
   onClose,
   onLayout,
   children,
@@ -42,7 +53,7 @@ export function BottomPanel({
       onLayout={onLayout}
       style={[
         styles.panel,
-        isWide ? [styles.side, { left: insets.left + 12 }] : styles.bottom,
+        isWide ? [styles.side, { left: insets.left + 12 }] : [styles.bottom, { maxHeight }],
         { backgroundColor: colors.surface },
       ]}
       testID={testID}>
@@ -87,7 +98,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.panel,
     boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.18)',
   },
-  bottom: { left: 0, right: 0, maxHeight: '62%' },
+  bottom: { left: 0, right: 0 },
   side: { width: SIDE_PANEL_WIDTH, maxWidth: '55%', maxHeight: '92%' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 20 },
   texts: { flex: 1 },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorToken, CONTROL_SIZE, FLOATING_SHADOW, RADIUS } from '@/constants/theme';
+import { type ColorToken, CONTROL_SIZE, FLOATING_SHADOW, FONTS, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeContext';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -15,8 +16,11 @@ const VARIANTS = {
   instrument: { background: 'instrument', foreground: 'onInstrument' },
 } satisfies Record<string, { background: ColorToken; foreground: ColorToken }>;
 
-type Props = {
-  icon: IconName;
+type Content =
+  | { icon: IconName; abbreviation?: never }
+  | { /** Up to four capitals. */ abbreviation: string; icon?: never };
+
+type Props = Content & {
   /** What a screen reader says. */
   label: string;
   onPress(): void;
@@ -29,6 +33,7 @@ type Props = {
 
 export function RoundButton({
   icon,
+  abbreviation,
   label,
   onPress,
   variant = 'surface',
@@ -49,7 +54,13 @@ export function RoundButton({
         isFloating && styles.floating,
       ]}
       testID={testID}>
-      <Icon name={icon} size={23} color={foreground} />
+      {icon ? (
+        <Icon name={icon} size={23} color={foreground} />
+      ) : (
+        <AppText allowFontScaling={false} color={foreground} style={styles.abbreviation}>
+          {abbreviation}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -62,5 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
+  abbreviation: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 16, letterSpacing: -0.2 },
   floating: { boxShadow: FLOATING_SHADOW },
 });

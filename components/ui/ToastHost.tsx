@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_SIZE, PAGE_MARGIN } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ShowToastProvider, type Toast, ToastOutletContext } from '@/providers/ToastContext';
 
@@ -32,6 +33,7 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
     () => ({ toast, dismissToast, registerOutlet }),
     [toast, dismissToast, registerOutlet]
   );
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;

@@ -1,23 +1,33 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useServices } from '@/providers/ServicesContext';
 import { useTheme } from '@/providers/ThemeContext';
 import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
-import type { EdgeInsets, MapCamera, MapLayer, ViewSize } from '@/types/mapScene';
+import type { EdgeInsets, MapCamera, MapLayer, MapMarker, ViewSize } from '@/types/mapScene';
 
-import { FOOTER_HEIGHT, MapFooter } from './MapFooter';
+import { FOOTER_HEIGHT, getFooterAreas, MapFooter } from './MapFooter';
+import { getOwnshipObstacles, type OwnshipFootprint } from './ownship/ownshipObstacles';
 import { findWaypointAt } from './symbols/layoutSymbols';
-import { ChartGapMessage } from './tiles/ChartGapMessage';
+import { createBoxObstacle } from './symbols/obstacles';
 import { useMapBackground } from './tiles/useMapBackground';
 import { useAviationLayers } from './useAviationLayers';
-import { useSettledViewport } from './useSettledViewport';
+
+const NO_LABELS: MapMarker[] = [];
 
 type Props = {
   camera: MapCamera;
   /** Drawn above the tiles, the airspace and the symbols. */
   layers: MapLayer[];
+  /** Decluttered with the map's own labels, so some may be left out. */
+  labels?: MapMarker[];
   /** Relates the airspace to the aircraft's present position and altitude. */
   isLive?: boolean;
   /** Gets the highlight ring. A waypoint there is shown at every zoom. */
@@ -28,6 +38,10 @@ type Props = {
   pinnedAirportIdents?: string[];
   /** The edges that overlays cover. The scale and the credits stay inside them. */
   insets?: Partial<EdgeInsets>;
+  /** The frames of controls over the map. Labels keep clear of them. */
+  coveredAreas?: LayoutRectangle[];
+  /** Labels keep clear of it. The caller draws it. */
+  ownship?: OwnshipFootprint | null;
   /** `waypoint` is the symbol under the press, if there is one. */
   onPress?(position: LatLon, waypoint: Waypoint | null): void;
   onLongPress?(position: LatLon): void;
@@ -41,11 +55,14 @@ type Props = {
 export function AviationMap({
   camera,
   layers,
+  labels = NO_LABELS,
   isLive = false,
   selectedPosition = null,
   targetPosition = null,
   pinnedAirportIdents = [],
   insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
+  coveredAreas = [],
+  ownship = null,
   onPress,
   onLongPress,
   onGestureStart,
@@ -56,12 +73,18 @@ export function AviationMap({
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const [size, setSize] = useState<ViewSize>({ width: window.width, height: window.height });
-  const viewport = useSettledViewport({ ...size, camera });
+  const viewport = { ...size, camera };
   const insets = { top, right, bottom, left };
   const logoInset = bottom + FOOTER_HEIGHT;
   const { background, credits, chartGap } = useMapBackground(camera);
+  const footerAreas = getFooterAreas(size, insets, credits.length + (chartGap ? 1 : 0));
+  const obstacles = [
+    ...[...coveredAreas, ...footerAreas].map(createBoxObstacle),
+    ...(ownship ? getOwnshipObstacles(ownship, viewport) : []),
+  ];
   const aviation = useAviationLayers({
-    viewport,
+    view: { viewport, obstacles },
+    labels,
     insets: { ...insets, bottom: logoInset },
     isLive,
     selectedPosition,
@@ -80,7 +103,8 @@ export function AviationMap({
   return (
     <View
       onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapGround }]}>
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapGround }]}
+      testID="aviation-map">
       <MapRenderer
         scene={{ camera, background, logoInset, layers: [...aviation.layers, ...layers] }}
         onPress={(position) => onPress?.(position, findWaypointAt(position, aviation.layout))}
@@ -88,8 +112,7 @@ export function AviationMap({
         onGestureStart={onGestureStart}
         onCameraChange={onCameraChange}
       />
-      <MapFooter camera={camera} insets={insets} credits={credits} />
-      {chartGap && <ChartGapMessage gap={chartGap} insets={insets} />}
+      <MapFooter camera={camera} insets={insets} credits={credits} chartGap={chartGap} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BottomPanel } from '@/components/ui/BottomPanel';
 import { DividedList } from '@/components/ui/DividedList';
@@ -9,18 +9,13 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { AirspaceLayerOptions } from './airspace/AirspaceLayerOptions';
 import { useMapLayers } from './mapLayersStore';
 import { ChartOptions } from './tiles/ChartOptions';
+import type { PanelProps } from './waypoints/PanelProps';
 
-type Props = { onClose(): void; onLayout?(event: LayoutChangeEvent): void };
-
-export function LayersPanel({ onClose, onLayout }: Props): ReactElement {
+export function LayersPanel(panelProps: PanelProps): ReactElement {
   const { t } = useTranslation();
   const { showsAirports, showsNavaids, showsChart, updateOptions } = useMapLayers((state) => state);
   return (
-    <BottomPanel
-      title={t('basemap.layers.title')}
-      onClose={onClose}
-      onLayout={onLayout}
-      testID="layers-panel">
+    <BottomPanel title={t('basemap.layers.title')} testID="layers-panel" {...panelProps}>
       <DividedList>
         <SwitchRow
           icon="airplane-outline"

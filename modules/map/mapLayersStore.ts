@@ -13,6 +13,8 @@ type MapOptions = {
   showsChart: boolean;
   chartOpacity: number;
   cacheLimitMb: number;
+  /** Nearest leaves out airports that are known to have no runway this long. */
+  minRunwayM: number;
 };
 
 export type MapLayersState = MapOptions & { updateOptions(changes: Partial<MapOptions>): void };
@@ -26,6 +28,7 @@ export function createMapLayersStore(preferences: Preferences): StoreApi<MapLaye
         showsChart: false,
         chartOpacity: 1,
         cacheLimitMb: 250,
+        minRunwayM: 0,
         updateOptions: (changes) => set(changes),
       }),
       { name: 'mapLayers', storage: createJSONStorage(() => preferences) }

@@ -4,11 +4,11 @@ import { getAngleDifference } from '@/aviation/angles';
 import { getPointOffset } from '@/aviation/mercator';
 import type { MapViewport } from '@/types/mapScene';
 
-const MAX_DRIFT_PT = 48;
+export const MAX_DRIFT_PT = 48;
 const MAX_ZOOM_DRIFT = 0.1;
 const MAX_HEADING_DRIFT_DEG = 10;
 
-function hasDrifted(settled: MapViewport, current: MapViewport): boolean {
+export function hasDrifted(settled: MapViewport, current: MapViewport): boolean {
   const from = settled.camera;
   const to = current.camera;
   const { x, y } = getPointOffset(from.center, to.center, to.zoom);

@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Fix } from '@/types/position';
+
+const WHEEL_PIXELS_PER_ZOOM = 300;
 
 /** 11 NM south of Stuttgart, heading for the airport. */
 const CRUISE_FIX: Omit<Fix, 't'> = {
@@ -21,9 +23,30 @@ export async function holdFix(page: Page, changes: Partial<Fix> = {}): Promise<v
   await page.getByTestId('compass-rose').waitFor({ state: 'attached' });
 }
 
+function locateWarning(page: Page): Locator {
+  return page.getByTestId('airspace-warning').filter({ visible: true }).last();
+}
+
+export async function acknowledgeShownWarnings(page: Page): Promise<void> {
+  while (await locateWarning(page).isVisible()) await locateWarning(page).click();
+}
+
 /** Waits for an airspace warning, then acknowledges it and any that are queued behind it. */
 export async function acknowledgeWarnings(page: Page): Promise<void> {
-  const warning = page.getByTestId('airspace-warning').filter({ visible: true }).last();
-  await warning.waitFor();
-  while (await warning.isVisible()) await warning.click();
+  await locateWarning(page).waitFor();
+  await acknowledgeShownWarnings(page);
+}
+
+export async function startDirectTo(page: Page, ident: string): Promise<void> {
+  await page.getByTestId('open-direct-to').click();
+  await page.getByTestId('search-input').fill(ident);
+  await page.getByTestId(`direct-to-${ident}`).click();
+}
+
+export async function zoomBy(page: Page, zoomChange: number): Promise<void> {
+  await page.getByTestId('marker-ownship').hover({ force: true });
+  // Chromium divides a synthetic wheel delta by the pixel ratio.
+  const pixelRatio = await page.evaluate(() => window.devicePixelRatio);
+  await page.mouse.wheel(0, -zoomChange * WHEEL_PIXELS_PER_ZOOM * pixelRatio);
+  await page.waitForTimeout(1000);
 }

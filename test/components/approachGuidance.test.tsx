@@ -129,23 +129,31 @@ test('the terrain notice stays on the map beside a flag', async () => {
   expect(screen.getByTestId('approach-bar')).toHaveTextContent(/Terrain not checked/);
 });
 
-test('the map shows the extended centreline with distance marks', async () => {
+test('the map shows the extended centreline', async () => {
   await renderApproach();
   await pressByTestId('back');
 
   expect(getMapLayer('approach')!.polylines![0].points).toHaveLength(16);
-  expect(screen.getByTestId('marker-approach-mark-5')).toHaveTextContent('5 NM');
 });
 
-test('the map omits a distance mark that the ownship would cover', async () => {
+test('the map marks distances along the centreline', async () => {
   const services = await renderApproach();
   await pressByTestId('back');
 
-  await sendFinalFix(services, { distanceNm: 5 });
+  await sendFinalFix(services, { distanceNm: 8 });
 
-  const markIds = getMapLayer('approach')!.markers!.map(({ id }) => id);
-  expect(markIds).not.toContain('approach-mark-5');
-  expect(markIds).toContain('approach-mark-15');
+  expect(await screen.findByTestId('marker-approach-mark-10')).toHaveTextContent('10 NM');
+});
+
+test('the map omits a distance mark once the ownship reaches it', async () => {
+  const services = await renderApproach();
+  await pressByTestId('back');
+  await sendFinalFix(services, { distanceNm: 12 });
+  await screen.findByTestId('marker-approach-mark-10');
+
+  await sendFinalFix(services, { distanceNm: 10.5 });
+
+  expect(screen.queryByTestId('marker-approach-mark-10')).toBeNull();
 });
 
 test('ending the approach returns to the map and stops the callouts', async () => {

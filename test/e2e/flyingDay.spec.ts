@@ -86,10 +86,8 @@ test('a fuel stop and a diversion with a guided approach are logged as two fligh
   });
 
   await test.step('diversion', async () => {
-    // Opened on the ground, since an airspace warning can cover the button in flight.
-    await clickVisible(page, 'open-nearest');
     await playFixes(page, secondLeg, secondLeg.length - ARRIVAL_SECONDS);
-    await clickVisible(page, 'direct-to-EDDS');
+    await clickVisible(page, 'open-nearest', 'direct-to-EDDS');
     await expect(page.getByTestId('direct-to-target')).toHaveText('EDDS');
   });
 

@@ -29,6 +29,8 @@ export async function reportLayout(testId: string, layout: Record<string, number
 /** Jest has no layout engine, so this reports the layout of a 390 × 750 pt portrait screen. */
 export async function reportMapLayout() {
   await reportLayout('map-screen', { x: 0, y: 0, width: 390, height: 750 });
+  await reportLayout('aviation-map', { x: 0, y: 0, width: 390, height: 750 });
   await reportLayout('map-overlay-column', { x: 12, y: 50, width: 366, height: 700 });
   await reportLayout('map-overlay-body', { x: 0, y: 130, width: 366, height: 450 });
+  await reportLayout('map-overlay-buttons', { x: 316, y: 0, width: 50, height: 166 });
 }

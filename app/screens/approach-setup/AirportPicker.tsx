@@ -1,25 +1,41 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { LoadErrorView, LoadingView, StateView } from '@/components/ui/StateView';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAirport } from '@/hooks/useAirport';
 import { selectDirectToTarget, useActiveNav } from '@/modules/guidance/activeNavStore';
-import { useLeg } from '@/modules/map/waypoints/useLeg';
+import { AirportDetails } from '@/modules/map/waypoints/AirportDetails';
 import { useNearestCaption } from '@/modules/map/waypoints/useNearestCaption';
+import { WaypointSummary } from '@/modules/map/waypoints/WaypointSummary';
 import { useFirstKnownValue } from '@/modules/position/useFirstKnownValue';
 import { useStorage } from '@/providers/ServicesContext';
+import type { AviationRepository } from '@/services/aviation-data/AviationRepository';
+import type { Airport, AirportSummary } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
 
 const NEAREST_COUNT = 10;
 const SEARCH_LIMIT = 25;
 
 type Props = { onSelect(airportIdent: string): void; onBack(): void };
+
+async function findAirports(
+  aviation: AviationRepository,
+  query: string,
+  origin: LatLon | null
+): Promise<AirportSummary[]> {
+  if (query === '') return origin ? aviation.findNearestAirports(origin, NEAREST_COUNT) : [];
+  const waypoints = await aviation.searchWaypoints(query, origin, SEARCH_LIMIT);
+  return waypoints.flatMap((waypoint) => (waypoint.kind === 'airport' ? waypoint.airport : []));
+}
 
 /** Offers the Direct-To target and the nearest airports until the pilot types. */
 export function AirportPicker({ onSelect, onBack }: Props): ReactElement {
@@ -34,9 +50,8 @@ export function AirportPicker({ onSelect, onBack }: Props): ReactElement {
   const airports = useQuery({
     queryKey: ['approachAirports', query, origin?.lat, origin?.lon],
     async queryFn() {
-      if (query === '') return origin ? aviation.findNearestAirports(origin, NEAREST_COUNT) : [];
-      const waypoints = await aviation.searchWaypoints(query, origin, SEARCH_LIMIT);
-      return waypoints.flatMap((waypoint) => (waypoint.kind === 'airport' ? waypoint.airport : []));
+      const summaries = await findAirports(aviation, query, origin);
+      return aviation.getAirports(summaries.map(({ ident }) => ident));
     },
     placeholderData: keepPreviousData,
   });
@@ -61,13 +76,7 @@ export function AirportPicker({ onSelect, onBack }: Props): ReactElement {
     <Screen header={header} testID="approach-airport-picker">
       <ScrollContent keyboardDismissMode="on-drag">
         {query === '' && target?.kind === 'airport' && target.ident !== null && (
-          <ListSection title={t('approach.setup.directToTarget')}>
-            <AirportRow
-              airport={{ ...target, ident: target.ident }}
-              onSelect={onSelect}
-              testID="approach-target"
-            />
-          </ListSection>
+          <TargetSection ident={target.ident} onSelect={onSelect} />
         )}
         {airports.isPending && <LoadingView />}
         {airports.isError && <LoadErrorView onRetry={airports.refetch} />}
@@ -95,22 +104,32 @@ export function AirportPicker({ onSelect, onBack }: Props): ReactElement {
   );
 }
 
-type RowProps = {
-  airport: LatLon & { ident: string; name: string | null };
-  onSelect(airportIdent: string): void;
-  testID: string;
-};
+type TargetProps = Pick<Props, 'onSelect'> & { ident: string };
 
-function AirportRow({ airport, onSelect, testID }: RowProps): ReactElement {
-  const { distance } = useLeg(airport);
+function TargetSection({ ident, onSelect }: TargetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: airport } = useAirport(ident);
+  if (!airport) return null;
   return (
-    <ListRow
-      icon="airplane"
-      title={airport.ident}
-      subtitle={airport.name ?? undefined}
-      value={distance.text}
-      onPress={() => onSelect(airport.ident)}
-      testID={testID}
-    />
+    <ListSection title={t('approach.setup.directToTarget')}>
+      <AirportRow airport={airport} onSelect={onSelect} testID="approach-target" />
+    </ListSection>
   );
 }
+
+type RowProps = Pick<Props, 'onSelect'> & { airport: Airport; testID: string };
+
+function AirportRow({ airport, onSelect, testID }: RowProps): ReactElement {
+  return (
+    <Touchable onPress={() => onSelect(airport.ident)} style={styles.row} testID={testID}>
+      <WaypointSummary station={airport}>
+        <AirportDetails airport={airport} />
+      </WaypointSummary>
+      <Icon name="chevron-forward" size={18} color="secondaryText" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import {
   type PropsWithChildren,
@@ -25,7 +25,11 @@ import { CONTROL_SIZE, MAX_CONTENT_WIDTH, NIGHT_THEME, RADIUS } from '@/constant
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SyntheticView } from '@/modules/cockpit/SyntheticView';
+import { NearestButton } from '@/modules/map/waypoints/NearestButton';
 import { ThemeProvider } from '@/providers/ThemeContext';
+
+import { DisplayNotices } from './DisplayNotices';
+import type { StackScreenProps } from '../../navigation/routes';
 
 const EDGE_MARGIN = 12;
 const SIDE_PANEL_WIDTH = 296;
@@ -39,19 +43,23 @@ type Props = PropsWithChildren<{
   pitchDeg: number;
   /** The focal length, in units of the shorter side of the uncovered area. */
   zoom: number;
-  /** Stacked under the title. */
-  notices: ReactNode;
+  /** Stacked under the title and any airspace warning. */
+  flag: ReactNode;
   /** Positioned within the uncovered area. */
   instruments?: ReactNode;
-  onBack(): void;
   testID: string;
 }>;
 
 /** Aims the camera at the middle of `uncovered`, and draws on behind the panel's round corners. */
-function createLens(view: LayoutRectangle, uncovered: LayoutRectangle, zoom: number): Lens {
+function createLens(
+  view: LayoutRectangle,
+  uncovered: LayoutRectangle,
+  zoom: number,
+  isLandscape: boolean
+): Lens {
   return {
-    width: view.width + RADIUS.panel,
-    height: view.height + RADIUS.panel,
+    width: view.width + (isLandscape ? RADIUS.panel : 0),
+    height: view.height + (isLandscape ? 0 : RADIUS.panel),
     centerX: uncovered.x + uncovered.width / 2,
     centerY: uncovered.y + uncovered.height / 2,
     focalLength: zoom * Math.min(uncovered.width, uncovered.height),
@@ -60,18 +68,19 @@ function createLens(view: LayoutRectangle, uncovered: LayoutRectangle, zoom: num
 
 /** The 3D view under a title, with `children` in an instrument panel below or beside it. */
 export function FlightDisplay(props: Props): ReactElement {
-  const { title, subtitle, action, route, pitchDeg, zoom, notices, instruments } = props;
+  const { title, subtitle, action, route, pitchDeg, zoom, flag, instruments } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
   const { isNarrow } = useWindowLayout();
+  const navigation = useNavigation<StackScreenProps<'Approach' | 'Cockpit'>['navigation']>();
   const isFocused = useIsFocused();
   const [view, setView] = useState<LayoutRectangle | null>(null);
   const [uncovered, setUncovered] = useState<LayoutRectangle | null>(null);
   const lens = useMemo(
-    () => view && uncovered && createLens(view, uncovered, zoom),
-    [view, uncovered, zoom]
+    () => view && uncovered && createLens(view, uncovered, zoom, isLandscape),
+    [view, uncovered, zoom, isLandscape]
   );
   useScreenAwake(isFocused);
 
@@ -111,7 +120,7 @@ export function FlightDisplay(props: Props): ReactElement {
             icon="chevron-back"
             variant="instrument"
             label={t('common.back')}
-            onPress={props.onBack}
+            onPress={navigation.goBack}
             testID="back"
           />
           <View style={styles.fill}>
@@ -138,8 +147,17 @@ export function FlightDisplay(props: Props): ReactElement {
           onLayout={(event) => setUncovered(event.nativeEvent.layout)}
           style={styles.fill}
           testID="flight-display-uncovered">
-          <View style={styles.notices}>{notices}</View>
+          <DisplayNotices flag={flag} hasDeviationBar={instruments !== undefined} />
           {instruments}
+          <View style={styles.nearest}>
+            <NearestButton
+              variant="instrument"
+              onPress={() =>
+                navigation.popTo('Tabs', { screen: 'Map', params: { opensNearest: true } })
+              }
+              testID="display-nearest"
+            />
+          </View>
         </View>
       </View>
       <ThemeProvider value={NIGHT_THEME}>
@@ -162,7 +180,7 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   subtitle: { fontSize: 13, lineHeight: 17, textAlign: 'center' },
   action: { width: CONTROL_SIZE },
-  notices: { gap: 8, paddingTop: 8 },
+  nearest: { position: 'absolute', left: 0, bottom: 6 },
   panel: { backgroundColor: NIGHT_THEME.colors.instrument, borderTopLeftRadius: RADIUS.panel },
   bottomPanel: { maxHeight: '50%', borderTopRightRadius: RADIUS.panel },
   sidePanel: { maxWidth: '52%', borderBottomLeftRadius: RADIUS.panel },

@@ -1,44 +1,48 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { CONTROL_SIZE } from '@/constants/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { AirspaceCoverageNotice } from '@/modules/map/airspace/AirspaceCoverageNotice';
+import { selectHasWarning, useAirspaceStatus } from '@/modules/map/airspace/airspaceStatusStore';
 import { AirspaceWarningBanner } from '@/modules/map/airspace/AirspaceWarningBanner';
-import { useCamera } from '@/modules/map/ownship/cameraStore';
+import { NearestButton } from '@/modules/map/waypoints/NearestButton';
 import { SearchPill } from '@/modules/map/waypoints/SearchPill';
 import { GpsStatusNotice } from '@/modules/position/GpsStatusNotice';
 import { RecordingProblemNotice } from '@/modules/recording/RecordingProblemNotice';
 
-import type { MapMode } from './mapMode';
-import { OVERLAY_GAP } from './MapOverlayLayout';
+import { type MapMode, NEAREST_MODE } from './mapMode';
+import { OVERLAY_GAP } from './overlayGeometry';
 import { useMapNavigation } from './useMapNavigation';
 
 type Props = { mode: MapMode; onChangeMode(mode: MapMode): void };
 
 /**
  * An airspace warning shows in every mode, and replaces the search pill. In a short window a notice
- * does too. Direct-To in the toolbar still leads to the search and the nearest airports.
+ * does too. The Nearest button then stands where the pill had its chip.
  */
 export function MapBanners({ mode, onChangeMode }: Props): ReactElement {
+  const navigation = useMapNavigation();
   const { isShort } = useWindowLayout();
-  const [warningHeight, setWarningHeight] = useState(0);
+  const hasWarning = useAirspaceStatus(selectHasWarning);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const isFlightMode = mode.kind === 'flight';
-  const hasWarning = warningHeight > 0;
-  const hasNotice = noticesHeight > 0;
+  const hasNotice = isFlightMode && noticesHeight > 0;
+  const isPillReplaced = hasWarning || (isShort && hasNotice);
+  const hasNearestButton = isPillReplaced && mode.kind !== 'nearest';
+  const openNearest = (): void => onChangeMode(NEAREST_MODE);
   return (
-    <>
-      <View
-        onLayout={({ nativeEvent }) => setWarningHeight(nativeEvent.layout.height)}
-        style={hasWarning && styles.spaced}
-        testID="map-warning-slot">
-        <AirspaceWarningBanner />
-      </View>
-      {isFlightMode && !hasWarning && !(isShort && hasNotice) && (
+    <View style={[styles.banners, hasNearestButton && styles.bannersWithButton]}>
+      {hasWarning && (
+        <View style={styles.spaced}>
+          <AirspaceWarningBanner />
+        </View>
+      )}
+      {isFlightMode && !isPillReplaced && (
         <View style={styles.spaced}>
           <SearchPill
             onOpenSearch={() => onChangeMode({ kind: 'search', rowAction: 'showDetails' })}
-            onOpenNearest={() => onChangeMode({ kind: 'nearest' })}
+            onOpenNearest={openNearest}
           />
         </View>
       )}
@@ -46,29 +50,30 @@ export function MapBanners({ mode, onChangeMode }: Props): ReactElement {
         <ScrollView alwaysBounceVertical={false} style={styles.scrollArea}>
           <View
             onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}
-            style={[styles.notices, hasNotice && styles.spaced]}>
+            style={[styles.notices, hasNotice && styles.spaced]}
+            testID="map-notices">
             <GpsStatusNotice />
             <RecordingProblemNotice />
-            <CoverageNotice />
+            <AirspaceCoverageNotice onImport={() => navigation.navigate('AirspaceSettings')} />
           </View>
         </ScrollView>
       )}
-    </>
-  );
-}
-
-function CoverageNotice(): ReactElement {
-  const navigation = useMapNavigation();
-  const center = useCamera((state) => state.camera.center);
-  return (
-    <AirspaceCoverageNotice
-      center={center}
-      onImport={() => navigation.navigate('AirspaceSettings')}
-    />
+      {hasNearestButton && (
+        <View style={styles.nearest}>
+          <NearestButton onPress={openNearest} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  banners: { flexShrink: 1, pointerEvents: 'box-none' },
+  bannersWithButton: {
+    minHeight: CONTROL_SIZE + OVERLAY_GAP,
+    paddingRight: CONTROL_SIZE + OVERLAY_GAP,
+  },
+  nearest: { position: 'absolute', top: 0, right: 0 },
   spaced: { marginBottom: OVERLAY_GAP },
   // The opposite margins keep the scroll area from clipping the shadows of the notices.
   scrollArea: { flexGrow: 0, flexShrink: 1, marginHorizontal: -OVERLAY_GAP },

@@ -1,55 +1,65 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_SIZE, SIDE_PANEL_WIDTH } from '@/constants/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { FOOTER_HEIGHT } from '@/modules/map/MapFooter';
+import type { PanelProps } from '@/modules/map/waypoints/PanelProps';
+
+import {
+  getButtonGroupWidth,
+  getOverlayGeometry,
+  getPanelMaxHeight,
+  MAX_STACK_WIDTH,
+  OVERLAY_GAP,
+  type OverlayFrames,
+  type OverlayGeometry,
+  type OverlayName,
+} from './overlayGeometry';
 
 const MARGIN = 12;
-export const OVERLAY_GAP = 8;
-const MAX_STACK_WIDTH = 460;
-/** Three buttons, above the map's scale and credits. */
-const BUTTON_COLUMN_HEIGHT = 3 * CONTROL_SIZE + 2 * OVERLAY_GAP + FOOTER_HEIGHT;
 
 type Props = {
+  screenHeight: number;
   instruments: ReactNode;
   /** The search pill, warnings and notices. */
   banners: ReactNode;
+  /** Lie over the map beside the buttons, so that they move nothing when they appear. */
+  messages: ReactNode;
   buttons: ReactNode;
   /** The guidance bar and the toolbar. */
   bars: ReactNode;
   /** Fills the space below the banners. */
   search: ReactNode;
-  /** The frame of the open panel, which the other overlays keep clear of. */
-  panelFrame: LayoutRectangle | null;
-  onClearAreaChange(clearArea: LayoutRectangle): void;
+  /** `null` while no panel is open. */
+  renderPanel: ((props: Omit<PanelProps, 'onClose'>) => ReactNode) | null;
+  onGeometryChange(geometry: OverlayGeometry): void;
 };
 
 /**
  * Stacks the overlays, so that none can cover another. A phone in landscape has the instruments
  * and the bars in a side column, which an open panel replaces.
  */
-export function MapOverlayLayout({
-  instruments,
-  banners,
-  buttons,
-  bars,
-  search,
-  panelFrame,
-  onClearAreaChange,
-}: Props): ReactElement {
+export function MapOverlayLayout(props: Props): ReactElement {
+  const { instruments, banners, messages, buttons, bars, search } = props;
+  const { screenHeight, renderPanel, onGeometryChange } = props;
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useWindowLayout();
-  const [column, setColumn] = useState<LayoutRectangle | null>(null);
-  const [body, setBody] = useState<LayoutRectangle | null>(null);
-  const hasPanel = panelFrame !== null;
+  const [frames, setFrames] = useState<OverlayFrames>({});
+  const [lastPanelFrame, setPanelFrame] = useState<LayoutRectangle | null>(null);
+  const hasPanel = renderPanel !== null;
+  const panelFrame = hasPanel ? lastPanelFrame : null;
   const hasSideColumn = isWide && isShort && !hasPanel;
-  const fitsButtonColumn = body === null || body.height >= BUTTON_COLUMN_HEIGHT;
 
   useEffect(() => {
-    if (column && body) onClearAreaChange({ ...column, y: column.y + body.y, height: body.height });
-  }, [column, body, onClearAreaChange]);
+    const geometry = getOverlayGeometry(frames, hasSideColumn);
+    if (geometry) onGeometryChange(geometry);
+  }, [frames, hasSideColumn, onGeometryChange]);
+
+  function recordFrame(name: OverlayName): (event: LayoutChangeEvent) => void {
+    return ({ nativeEvent: { layout } }) => setFrames((others) => ({ ...others, [name]: layout }));
+  }
 
   const padding = {
     paddingTop: Math.max(insets.top + 4, OVERLAY_GAP),
@@ -57,33 +67,56 @@ export function MapOverlayLayout({
     paddingLeft: (isWide && panelFrame ? panelFrame.x + panelFrame.width : insets.left) + MARGIN,
     paddingBottom: !isWide && panelFrame ? panelFrame.height : 0,
   };
+  const buttonsWidth = getButtonGroupWidth(hasPanel ? Infinity : (frames.body?.height ?? Infinity));
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, padding]}>
-      {hasSideColumn && (
-        <View style={styles.sideColumn}>
-          {instruments}
-          <View style={styles.bars}>{bars}</View>
+    <>
+      <View style={[StyleSheet.absoluteFill, styles.overlay, padding]}>
+        {hasSideColumn && (
+          <View onLayout={recordFrame('sideColumn')} style={styles.sideColumn}>
+            <View onLayout={recordFrame('sideInstruments')}>{instruments}</View>
+            <View onLayout={recordFrame('sideBars')} style={styles.bars}>
+              {bars}
+            </View>
+          </View>
+        )}
+        <View onLayout={recordFrame('column')} style={styles.column} testID="map-overlay-column">
+          <View style={[styles.stack, !hasPanel && styles.shrinking]}>
+            {!hasSideColumn && <View style={styles.instruments}>{instruments}</View>}
+            {banners}
+          </View>
+          <View onLayout={recordFrame('body')} style={styles.body} testID="map-overlay-body">
+            <View style={styles.bodyRow}>
+              <View style={styles.column}>
+                <View
+                  onLayout={recordFrame('messages')}
+                  style={styles.messages}
+                  testID="map-overlay-messages">
+                  {!search && messages}
+                </View>
+              </View>
+              <View
+                onLayout={recordFrame('buttons')}
+                style={[styles.buttons, { width: buttonsWidth }]}
+                testID="map-overlay-buttons">
+                {buttons}
+              </View>
+            </View>
+            {search && (
+              <View style={[styles.stack, styles.search]}>
+                {search}
+                {messages}
+              </View>
+            )}
+          </View>
+          {!hasSideColumn && !hasPanel && <View style={[styles.stack, styles.bars]}>{bars}</View>}
         </View>
-      )}
-      <View
-        onLayout={({ nativeEvent }) => setColumn(nativeEvent.layout)}
-        style={styles.column}
-        testID="map-overlay-column">
-        <View style={[styles.stack, styles.header]}>
-          {!hasSideColumn && <View style={styles.instruments}>{instruments}</View>}
-          {banners}
-        </View>
-        <View
-          onLayout={({ nativeEvent }) => setBody(nativeEvent.layout)}
-          style={[styles.body, !hasPanel && styles.bodyWithButtons]}
-          testID="map-overlay-body">
-          <View style={[styles.buttons, !fitsButtonColumn && styles.buttonRow]}>{buttons}</View>
-          {search && <View style={[styles.stack, styles.search]}>{search}</View>}
-        </View>
-        {!hasSideColumn && !hasPanel && <View style={[styles.stack, styles.bars]}>{bars}</View>}
       </View>
-    </View>
+      {renderPanel?.({
+        maxHeight: getPanelMaxHeight(frames, screenHeight),
+        onLayout: ({ nativeEvent }) => setPanelFrame(nativeEvent.layout),
+      })}
+    </>
   );
 }
 
@@ -102,12 +135,23 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     pointerEvents: 'box-none',
   },
-  header: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   instruments: { marginBottom: OVERLAY_GAP },
-  body: { flex: 1, pointerEvents: 'box-none' },
-  bodyWithButtons: { minHeight: CONTROL_SIZE + FOOTER_HEIGHT },
-  buttons: { position: 'absolute', right: 0, gap: OVERLAY_GAP, pointerEvents: 'box-none' },
-  buttonRow: { flexDirection: 'row' },
-  search: { flex: 1, paddingBottom: FOOTER_HEIGHT },
+  body: { flex: 1, minHeight: CONTROL_SIZE + FOOTER_HEIGHT, pointerEvents: 'box-none' },
+  bodyRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: OVERLAY_GAP,
+    pointerEvents: 'box-none',
+  },
+  messages: { maxWidth: SIDE_PANEL_WIDTH, gap: OVERLAY_GAP, pointerEvents: 'box-none' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: OVERLAY_GAP,
+    pointerEvents: 'box-none',
+  },
+  search: { flex: 1, gap: OVERLAY_GAP, paddingBottom: FOOTER_HEIGHT },
   bars: { gap: OVERLAY_GAP, paddingBottom: MARGIN, pointerEvents: 'box-none' },
 });

@@ -1,39 +1,45 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutRectangle } from 'react-native';
 
 import { RoundButton } from '@/components/ui/RoundButton';
+import { ToastOutlet } from '@/components/ui/ToastOutlet';
 import { ApproachBar } from '@/modules/guidance/approach/ApproachBar';
 import { DirectToBar } from '@/modules/guidance/direct-to/DirectToBar';
 import { useDirectToRequest } from '@/modules/guidance/direct-to/useDirectToRequest';
+import { AirspaceCoverageChip } from '@/modules/map/airspace/AirspaceCoverageNotice';
+import { selectHasWarning, useAirspaceStatus } from '@/modules/map/airspace/airspaceStatusStore';
 import { CameraButtons } from '@/modules/map/ownship/CameraButtons';
 import { useCamera } from '@/modules/map/ownship/cameraStore';
 import { InstrumentStrip } from '@/modules/map/ownship/InstrumentStrip';
 import { findTargetSelection } from '@/modules/map/waypoints/findTargetSelection';
+import { NearestButton } from '@/modules/map/waypoints/NearestButton';
+import type { PanelProps } from '@/modules/map/waypoints/PanelProps';
 import { type MapSelection, toNavTarget } from '@/modules/map/waypoints/toNavTarget';
 import { WaypointSearch } from '@/modules/map/waypoints/WaypointSearch';
 import { useStorage } from '@/providers/ServicesContext';
 import type { NavTarget } from '@/types/navigation';
 
 import { MapBanners } from './MapBanners';
-import { DIRECT_TO_SEARCH_MODE, FLIGHT_MODE, type MapMode } from './mapMode';
+import { DIRECT_TO_SEARCH_MODE, FLIGHT_MODE, type MapMode, NEAREST_MODE } from './mapMode';
 import { MapOverlayLayout } from './MapOverlayLayout';
 import { MapPanel } from './MapPanel';
 import { MapToolbar } from './MapToolbar';
+import type { OverlayGeometry } from './overlayGeometry';
 import { useMapNavigation } from './useMapNavigation';
 
 type Props = {
   mode: MapMode;
+  screenHeight: number;
   onChangeMode(mode: MapMode): void;
-  onClearAreaChange(clearArea: LayoutRectangle): void;
+  onGeometryChange(geometry: OverlayGeometry): void;
 };
 
-export function MapOverlays({ mode, onChangeMode, onClearAreaChange }: Props): ReactElement {
+export function MapOverlays({ mode, onChangeMode, ...layoutProps }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useMapNavigation();
   const { aviation } = useStorage();
   const followOwnship = useCamera((state) => state.followOwnship);
-  const [panelFrame, setPanelFrame] = useState<LayoutRectangle | null>(null);
+  const hasWarning = useAirspaceStatus(selectHasWarning);
   const isFlightMode = mode.kind === 'flight';
   const hasPanel = !isFlightMode && mode.kind !== 'search';
 
@@ -48,25 +54,50 @@ export function MapOverlays({ mode, onChangeMode, onClearAreaChange }: Props): R
     onChangeMode(await findTargetSelection(aviation, target));
   }
 
+  function renderButtons(): ReactElement | null {
+    if (isFlightMode) {
+      return (
+        <>
+          <RoundButton
+            isFloating
+            icon="layers"
+            label={t('navigation.controls.layers')}
+            onPress={() => onChangeMode({ kind: 'layers' })}
+            testID="open-layers"
+          />
+          <CameraButtons />
+        </>
+      );
+    }
+    // A warning has the Nearest button beside it, and the search lists the nearest airports.
+    const needsNearestButton = hasPanel && mode.kind !== 'nearest' && !hasWarning;
+    return needsNearestButton ? <NearestButton onPress={() => onChangeMode(NEAREST_MODE)} /> : null;
+  }
+
+  function renderPanel(panelProps: Omit<PanelProps, 'onClose'>): ReactElement {
+    return (
+      <MapPanel
+        mode={mode}
+        onSelect={onChangeMode}
+        onDirectTo={flyDirectTo}
+        onClose={closeOverlay}
+        {...panelProps}
+      />
+    );
+  }
+
   return (
     <>
       <MapOverlayLayout
         instruments={<InstrumentStrip />}
         banners={<MapBanners mode={mode} onChangeMode={onChangeMode} />}
-        buttons={
-          isFlightMode && (
-            <>
-              <RoundButton
-                isFloating
-                icon="layers"
-                label={t('navigation.controls.layers')}
-                onPress={() => onChangeMode({ kind: 'layers' })}
-                testID="open-layers"
-              />
-              <CameraButtons />
-            </>
-          )
+        messages={
+          <>
+            {!isFlightMode && <AirspaceCoverageChip />}
+            <ToastOutlet />
+          </>
         }
+        buttons={renderButtons()}
         bars={
           isFlightMode && (
             <>
@@ -86,15 +117,8 @@ export function MapOverlays({ mode, onChangeMode, onClearAreaChange }: Props): R
             />
           )
         }
-        panelFrame={hasPanel ? panelFrame : null}
-        onClearAreaChange={onClearAreaChange}
-      />
-      <MapPanel
-        mode={mode}
-        onSelect={onChangeMode}
-        onDirectTo={flyDirectTo}
-        onClose={closeOverlay}
-        onLayout={({ nativeEvent }) => setPanelFrame(nativeEvent.layout)}
+        renderPanel={hasPanel ? renderPanel : null}
+        {...layoutProps}
       />
       {confirmDialog}
     </>

@@ -8,7 +8,7 @@ import { getCoveredInsets, type MapFrame } from '@/modules/map/ownship/cameraAnc
 import { useCamera } from '@/modules/map/ownship/cameraStore';
 import { CompassRose } from '@/modules/map/ownship/CompassRose';
 import { useDisplayedCamera } from '@/modules/map/ownship/useDisplayedCamera';
-import { useLayerClearOfOwnship } from '@/modules/map/ownship/useLayerClearOfOwnship';
+import { useOwnshipFootprint } from '@/modules/map/ownship/useOwnshipFootprint';
 import { useOwnshipLayer } from '@/modules/map/ownship/useOwnshipLayer';
 import type { Waypoint } from '@/types/airport';
 import type { LatLon } from '@/types/geo';
@@ -28,7 +28,8 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
   const beginGesture = useCamera((state) => state.beginGesture);
   const endGesture = useCamera((state) => state.endGesture);
 
-  const approachLayer = useLayerClearOfOwnship(useApproachLayer(), frame, camera.zoom);
+  const ownship = useOwnshipFootprint(frame, mode.kind === 'flight');
+  const approach = useApproachLayer();
   const directToLayer = useDirectToLayer();
   const ownshipLayer = useOwnshipLayer();
   const targetPosition = useActiveNav(selectDirectToTarget);
@@ -40,17 +41,24 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
       <AviationMap
         isLive
         camera={camera}
-        layers={[approachLayer, ownshipLayer, directToLayer]}
+        layers={[approach.layer, ownshipLayer, directToLayer]}
+        labels={approach.distanceMarks}
         selectedPosition={selectedPosition}
         targetPosition={targetPosition}
         insets={insets}
+        coveredAreas={frame.coveredAreas}
+        ownship={ownship}
         onPress={onPress}
         onLongPress={onLongPress}
         onGestureStart={() => beginGesture(camera)}
         onCameraChange={endGesture}
       />
-      {mode.kind === 'flight' && (
-        <CompassRose frame={frame} mapHeadingTrueDeg={camera.headingTrueDeg} />
+      {ownship?.roseRadius != null && (
+        <CompassRose
+          frame={frame}
+          radius={ownship.roseRadius}
+          mapHeadingTrueDeg={camera.headingTrueDeg}
+        />
       )}
     </>
   );

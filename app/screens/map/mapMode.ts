@@ -12,6 +12,7 @@ export type MapMode =
   | MapSelection;
 
 export const FLIGHT_MODE: MapMode = { kind: 'flight' };
+export const NEAREST_MODE: MapMode = { kind: 'nearest' };
 export const DIRECT_TO_SEARCH_MODE: MapMode = { kind: 'search', rowAction: 'directTo' };
 
 export function getSelectedPosition(mode: MapMode): LatLon | null {

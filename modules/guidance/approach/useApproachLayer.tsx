@@ -42,24 +42,24 @@ function createDistanceMark(
   };
 }
 
-/** The extended centreline of the active approach, with distance marks. */
-export function useApproachLayer(): MapLayer {
+/** The extended centreline of the active approach, and marks along it for the map to declutter. */
+export function useApproachLayer(): { layer: MapLayer; distanceMarks: MapMarker[] } {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const approach = useActiveNav(selectApproach);
   return useMemo(() => {
-    if (approach === null) return { id: LAYER_ID };
+    if (approach === null) return { layer: { id: LAYER_ID }, distanceMarks: [] };
     // One point a mile keeps the line on the great circle in the map's projection.
     const points = Array.from({ length: FINAL_LENGTH_NM + 1 }, (_, distanceNm) =>
       getCentrelinePoint(approach, distanceNm)
     );
+    const polylines = [
+      { id: 'approach-casing', points, color: colors.surface, width: 7 },
+      { id: 'approach-centreline', points, color: colors.course, width: 4 },
+    ];
     return {
-      id: LAYER_ID,
-      polylines: [
-        { id: 'approach-casing', points, color: colors.surface, width: 7 },
-        { id: 'approach-centreline', points, color: colors.course, width: 4 },
-      ],
-      markers: MARK_DISTANCES.map((distance) =>
+      layer: { id: LAYER_ID, polylines },
+      distanceMarks: MARK_DISTANCES.map((distance) =>
         createDistanceMark(approach, distance, formatter, colors)
       ),
     };

@@ -1,6 +1,5 @@
-import { computeLeg, type Leg } from '@/aviation/bearings';
-import { MIN_TRACK_SPEED_KT } from '@/constants/limits';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/constants/time';
+import { computeEteMin, computeLeg, type Leg } from '@/aviation/bearings';
+import { MS_PER_MINUTE } from '@/constants/time';
 import type { LatLon } from '@/types/geo';
 import type { Fix } from '@/types/position';
 import type { EpochMs } from '@/types/time';
@@ -14,9 +13,6 @@ export function computeDirectToGuidance(
   declinationDeg: number | null
 ): DirectToGuidance {
   const leg = computeLeg(fix, target, declinationDeg);
-  if (fix.speedKt === null || fix.speedKt < MIN_TRACK_SPEED_KT) {
-    return { ...leg, eteMin: null, eta: null };
-  }
-  const eteMs = (leg.distanceNm / fix.speedKt) * MS_PER_HOUR;
-  return { ...leg, eteMin: eteMs / MS_PER_MINUTE, eta: fix.t + eteMs };
+  const eteMin = computeEteMin(leg.distanceNm, fix.speedKt);
+  return { ...leg, eteMin, eta: eteMin === null ? null : fix.t + eteMin * MS_PER_MINUTE };
 }

@@ -1,89 +1,59 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
+import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import type { LatLon } from '@/types/geo';
+import type { Tone } from '@/components/ui/tones';
+import { FLOATING_SHADOW, RADIUS } from '@/constants/theme';
 
-import { AIRSPACE_QUERY_KEY, useAirspaceRepository } from './AirspaceRepositoryContext';
-import { useAirspaceStatus } from './airspaceStatusStore';
+import { type CoverageGap, useCoverageGap } from './useCoverageGap';
 
-const COVERAGE_STEP_DEG = 0.05;
+const APPEARANCES: Record<CoverageGap, { tone: Tone; icon: IconName; testID: string }> = {
+  failed: { tone: 'warning', icon: 'alert-circle', testID: 'airspace-load-failed' },
+  none: { tone: 'caution', icon: 'warning', testID: 'airspace-coverage' },
+  loading: { tone: 'info', icon: 'hourglass', testID: 'airspace-loading' },
+  hidden: { tone: 'info', icon: 'eye-off', testID: 'airspace-hidden' },
+  zoomIn: { tone: 'info', icon: 'search', testID: 'airspace-zoom-in' },
+};
 
-type Props = { center: LatLon; onImport(): void };
-
-function roundToStep(degrees: number): number {
-  return Math.round(degrees / COVERAGE_STEP_DEG) * COVERAGE_STEP_DEG;
-}
+type Props = { onImport(): void };
 
 /** Says why the map may lack airspace, so that an empty map never reads as free airspace. */
-export function AirspaceCoverageNotice({ center, onImport }: Props): ReactElement | null {
+export function AirspaceCoverageNotice({ onImport }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const repository = useAirspaceRepository();
-  const drawingStatus = useAirspaceStatus((state) => state.drawingStatus);
-  const hasLoadError = useAirspaceStatus((state) => state.hasLoadError);
-  const position = { lat: roundToStep(center.lat), lon: roundToStep(center.lon) };
-  const coverage = useQuery({
-    queryKey: [AIRSPACE_QUERY_KEY, 'coverage', position],
-    queryFn: () => repository.isCovered(position),
-    placeholderData: keepPreviousData,
-  });
-
-  if (coverage.isError || hasLoadError || drawingStatus === 'failed') {
-    return (
-      <Notice
-        isFloating
-        tone="warning"
-        icon="alert-circle"
-        title={t('airspace.coverage.failed')}
-        testID="airspace-load-failed"
-      />
-    );
-  }
-  if (coverage.data === false) {
-    return (
-      <Notice
-        isFloating
-        tone="caution"
-        icon="warning"
-        title={t('airspace.coverage.none')}
-        action={{ label: t('airspace.coverage.import'), onPress: onImport }}
-        testID="airspace-coverage"
-      />
-    );
-  }
-  if (coverage.isPending || drawingStatus === 'loading') {
-    return (
-      <Notice
-        isFloating
-        tone="info"
-        icon="hourglass"
-        title={t('airspace.coverage.loading')}
-        testID="airspace-loading"
-      />
-    );
-  }
-  if (drawingStatus === 'hidden') {
-    return (
-      <Notice
-        isFloating
-        tone="info"
-        icon="eye-off"
-        title={t('airspace.coverage.hidden')}
-        testID="airspace-hidden"
-      />
-    );
-  }
-  if (drawingStatus === 'partial') {
-    return (
-      <Notice
-        isFloating
-        tone="info"
-        icon="search"
-        title={t('airspace.coverage.zoomIn')}
-        testID="airspace-zoom-in"
-      />
-    );
-  }
-  return null;
+  const gap = useCoverageGap();
+  if (gap === null) return null;
+  const importAction = { label: t('airspace.coverage.import'), onPress: onImport };
+  return (
+    <Notice
+      isFloating
+      {...APPEARANCES[gap]}
+      title={t(`airspace.coverage.${gap}`)}
+      action={gap === 'none' ? importAction : undefined}
+    />
+  );
 }
+
+/** The notice in one line, for the part of the map that a panel or the search leaves visible. */
+export function AirspaceCoverageChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const gap = useCoverageGap();
+  if (gap === null) return null;
+  return (
+    <View aria-live="polite" style={styles.chip}>
+      <Badge {...APPEARANCES[gap]} label={t(`airspace.coverage.${gap}`)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    borderRadius: RADIUS.pill,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
+  },
+});

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomPanel } from '@/components/ui/BottomPanel';
@@ -11,8 +10,9 @@ import type { LatLon } from '@/types/geo';
 
 import { AIRSPACE_QUERY_KEY, useAirspaceRepository } from './AirspaceRepositoryContext';
 import { AirspaceStackRow } from './AirspaceStackRow';
+import type { PanelProps } from '../waypoints/PanelProps';
 
-type Props = { position: LatLon; onClose(): void; onLayout?(event: LayoutChangeEvent): void };
+type Props = PanelProps & { position: LatLon };
 
 /** Lists every airspace above `position`, lowest first, including kinds that the map hides. */
 export function AirspaceStackPanel({ position, ...panelProps }: Props): ReactElement {

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
@@ -21,6 +22,8 @@ export function AirspaceWarningBanner(): ReactElement | null {
   const formatter = useFormatter();
   const warning = useAirspaceStatus((state) => state.warning);
   const acknowledgeWarning = useAirspaceStatus((state) => state.acknowledgeWarning);
+  const name = warning && (warning.airspace.name || t(`airspace.kinds.${warning.airspace.kind}`));
+  useAnnouncement(name ?? undefined);
   if (!warning) return null;
 
   const { airspace, minutesToEntry, isUncertain } = warning;
@@ -42,11 +45,11 @@ export function AirspaceWarningBanner(): ReactElement | null {
         { backgroundColor: hasEntered ? colors.warning : colors.caution },
       ]}
       testID="airspace-warning">
-      <Icon name="warning" size={isNarrow ? 20 : 24} color={foreground} />
+      {!isNarrow && <Icon name="warning" color={foreground} />}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <AppText variant={titleVariant} color={foreground} numberOfLines={2} style={styles.name}>
-            {airspace.name || t(`airspace.kinds.${airspace.kind}`)}
+            {name}
           </AppText>
           <AppText variant={titleVariant} color={foreground}>
             {time}
@@ -67,14 +70,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 8,
     minHeight: 56,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 7,
     borderRadius: RADIUS.card,
     boxShadow: FLOATING_SHADOW,
   },
-  narrowBanner: { gap: 8, paddingHorizontal: 10 },
+  narrowBanner: { gap: 2, paddingLeft: 10, paddingRight: 8 },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   name: { flexShrink: 1 },

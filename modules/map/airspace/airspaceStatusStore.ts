@@ -132,5 +132,9 @@ export function createAirspaceStatusStore({
   });
 }
 
+export function selectHasWarning({ warning }: AirspaceStatusState): boolean {
+  return warning !== null;
+}
+
 export const { StoreProvider: AirspaceStatusProvider, useSelector: useAirspaceStatus } =
   createStoreContext<AirspaceStatusState>('AirspaceStatus');

@@ -1,36 +1,37 @@
 import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { toRadians } from '@/aviation/angles';
-import { FONTS } from '@/constants/theme';
 import { usePosition } from '@/modules/position/positionStore';
 import { useTheme } from '@/providers/ThemeContext';
 
-import { getOwnshipAnchor, getRoseRadius, type MapFrame } from './cameraAnchor';
+import {
+  getOwnshipAnchor,
+  type MapFrame,
+  ROSE_BAND_WIDTH,
+  ROSE_INDEX_HEIGHT,
+} from './cameraAnchor';
 import { useCamera } from './cameraStore';
 import { selectOwnshipTrueDeg } from './ownshipGeometry';
+import { HaloText } from '../symbols/HaloText';
 
 const LABELS = ['N', '3', '6', 'E', '12', '15', 'S', '21', '24', 'W', '30', '33'];
-/** The space outside the ring that the heading index occupies. */
-const INDEX_HEIGHT = 12;
 
-type Props = { frame: MapFrame; mapHeadingTrueDeg: number };
+type Props = { frame: MapFrame; radius: number; mapHeadingTrueDeg: number };
 
 /**
  * A magnetic rose around the followed ownship. It is a view over the map, because a native marker
  * of this size would intercept the presses on the symbols beneath it.
  */
-export function CompassRose({ frame, mapHeadingTrueDeg }: Props): ReactElement | null {
+export function CompassRose({ frame, radius, mapHeadingTrueDeg }: Props): ReactElement | null {
   const orientation = useCamera((state) => state.orientation);
-  const isOwnshipAnchored = useCamera((state) => state.isFollowing && !state.focusPosition);
-  const declinationDeg = usePosition((state) => (state.fix ? state.declinationDeg : null));
+  const declinationDeg = usePosition((state) => state.declinationDeg);
   const ownshipTrueDeg = usePosition(selectOwnshipTrueDeg);
-  const radius = getRoseRadius(frame.clearArea);
-  if (!isOwnshipAnchored || declinationDeg === null || radius === null) return null;
+  if (declinationDeg === null) return null;
 
   const { x, y } = getOwnshipAnchor(frame.clearArea, orientation);
-  const extent = radius + INDEX_HEIGHT;
+  const extent = radius + ROSE_INDEX_HEIGHT;
   const getRotatedStyle = (bearingTrueDeg: number): StyleProp<ViewStyle> => [
     styles.layer,
     { left: x - extent, top: y - extent },
@@ -51,7 +52,7 @@ export function CompassRose({ frame, mapHeadingTrueDeg }: Props): ReactElement |
 }
 
 function getSvgFrame(radius: number): { width: number; height: number; viewBox: string } {
-  const extent = radius + INDEX_HEIGHT;
+  const extent = radius + ROSE_INDEX_HEIGHT;
   const size = 2 * extent;
   return { width: size, height: size, viewBox: `${-extent} ${-extent} ${size} ${size}` };
 }
@@ -66,31 +67,25 @@ function buildTickPath(radius: number, stepDeg: number, length: number): string 
 
 const CompassCard = memo(function CompassCard({ radius }: { radius: number }): ReactElement {
   const { colors } = useTheme();
-  const bandWidth = 28;
   return (
     <Svg {...getSvgFrame(radius)}>
       <Circle
-        r={radius - bandWidth / 2}
+        r={radius - ROSE_BAND_WIDTH / 2}
         fill="none"
         stroke={colors.surface}
-        strokeOpacity={0.7}
-        strokeWidth={bandWidth}
+        strokeOpacity={0.45}
+        strokeWidth={ROSE_BAND_WIDTH}
       />
       <Circle r={radius} fill="none" stroke={colors.text} strokeOpacity={0.6} />
-      <Path d={buildTickPath(radius, 5, 4)} stroke={colors.text} strokeOpacity={0.7} />
-      <Path d={buildTickPath(radius, 10, 7)} stroke={colors.text} strokeOpacity={0.7} />
-      <Path d={buildTickPath(radius, 30, 10)} stroke={colors.text} strokeWidth={1.6} />
+      <Path d={buildTickPath(radius, 5, 3)} stroke={colors.text} strokeOpacity={0.7} />
+      <Path d={buildTickPath(radius, 10, 6)} stroke={colors.text} strokeOpacity={0.7} />
+      <Path d={buildTickPath(radius, 30, 7.5)} stroke={colors.text} strokeWidth={1.6} />
       {LABELS.map((label, index) => (
-        <Text
-          key={label}
-          y={23 - radius}
-          transform={`rotate(${index * 30})`}
-          fill={colors.text}
-          fontFamily={FONTS.bold}
-          fontSize={12}
-          textAnchor="middle">
-          {label}
-        </Text>
+        <G key={label} transform={`rotate(${index * 30})`}>
+          <HaloText x={0} y={ROSE_BAND_WIDTH - 1 - radius} fontSize={12} color={colors.text}>
+            {label}
+          </HaloText>
+        </G>
       ))}
     </Svg>
   );
@@ -100,7 +95,7 @@ const HeadingIndex = memo(function HeadingIndex({ radius }: { radius: number }):
   const { colors } = useTheme();
   return (
     <Svg {...getSvgFrame(radius)}>
-      <Path d={`M0 ${-radius}l-7 ${-INDEX_HEIGHT}h14z`} fill={colors.text} />
+      <Path d={`M0 ${-radius}l-7 ${-ROSE_INDEX_HEIGHT}h14z`} fill={colors.text} />
     </Svg>
   );
 });

@@ -5,14 +5,25 @@ import type { EdgeInsets, ScreenPoint, ViewSize } from '@/types/mapScene';
 
 import type { MapOrientation } from './cameraStore';
 
-/** A smaller rose is hard to read, and the round buttons then form a row that would cover it. */
+/** Encloses the ownship's arrow in every direction. */
+export const OWNSHIP_RADIUS = 21;
+/** The width of the rose's ticks and numerals. */
+export const ROSE_BAND_WIDTH = 20;
+/** The space outside the rose that the heading index occupies. */
+export const ROSE_INDEX_HEIGHT = 12;
+
+/** A smaller rose is hard to read, and the round buttons then wrap and would cover it. */
 const MIN_ROSE_RADIUS = 72;
 const MAX_ROSE_RADIUS = 130;
 /** Leaves room for the scale and the credit below the rose. */
 const ROSE_BOTTOM_MARGIN = 28;
 
-/** The size of the map, and the part of it that no control covers, in points. */
-export type MapFrame = ViewSize & { clearArea: LayoutRectangle };
+/** The size of the map and the layout of the controls over it, in points. */
+export type MapFrame = ViewSize & {
+  /** Between the banners and the bars or the panel. */
+  clearArea: LayoutRectangle;
+  coveredAreas: LayoutRectangle[];
+};
 
 export function getCoveredInsets({ width, height, clearArea }: MapFrame): EdgeInsets {
   return {
@@ -40,7 +51,7 @@ export function getOwnshipAnchor(
 ): ScreenPoint {
   const center = getCenterAnchor(clearArea);
   if (orientation === 'northUp') return center;
-  const roseClearance = (getRoseRadius(clearArea) ?? 0) + ROSE_BOTTOM_MARGIN;
+  const roseClearance = (getRoseRadius(clearArea) ?? OWNSHIP_RADIUS) + ROSE_BOTTOM_MARGIN;
   const bottomDistance = clamp(roseClearance, clearArea.height / 4, clearArea.height / 2);
   return { x: center.x, y: clearArea.y + clearArea.height - bottomDistance };
 }

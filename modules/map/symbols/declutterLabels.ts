@@ -3,19 +3,20 @@ import type { EdgeInsets, MapMarker } from '@/types/mapScene';
 
 import { createCollisionIndex } from './CollisionIndex';
 import { getOccupiedBoxes, type SymbolLayout } from './layoutSymbols';
+import { isObstructed, LABEL_CLEARANCE_PT } from './obstacles';
 
 export const MAX_LABEL_COUNT = 14;
 
 /**
- * Keeps the `candidates` that are wholly in view and clear of the symbols and of each other.
- * Candidates that share an id are alternative positions, of which the first that fits is kept.
+ * Keeps the `candidates` that are wholly in view and clear of the symbols, the obstacles and each
+ * other. Candidates that share an id are alternative positions, of which the first that fits is kept.
  */
 export function declutterLabels(
   candidates: MapMarker[],
   layout: SymbolLayout,
   insets: EdgeInsets
 ): MapMarker[] {
-  const { viewport } = layout;
+  const { viewport, obstacles } = layout;
   const index = createCollisionIndex(getOccupiedBoxes(layout));
   const labels = new Map<string, MapMarker>();
   for (const candidate of candidates) {
@@ -28,7 +29,10 @@ export function declutterLabels(
       x + width / 2 <= viewport.width - insets.right &&
       y - height / 2 >= insets.top &&
       y + height / 2 <= viewport.height - insets.bottom;
-    if (isInView && index.tryInsert({ x, y, width, height })) labels.set(candidate.id, candidate);
+    const box = { x, y, width, height };
+    if (isInView && !isObstructed(box, obstacles, LABEL_CLEARANCE_PT) && index.tryInsert(box)) {
+      labels.set(candidate.id, candidate);
+    }
   }
   return [...labels.values()];
 }

@@ -11,6 +11,7 @@ import {
 } from './CollisionIndex';
 import { estimateTextWidth } from './estimateTextWidth';
 import type { MapSymbol } from './mapSymbols';
+import { isObstructed, LABEL_CLEARANCE_PT, type Obstacle } from './obstacles';
 
 /** Each symbol is up to two native markers, and a few hundred markers make the map stutter. */
 export const MAX_SYMBOL_COUNT = 50;
@@ -38,14 +39,30 @@ const LABEL_DIRECTIONS: ScreenPoint[] = [
   { x: -1, y: 0 },
 ];
 
+/** Tried only around an obstacle: further out, and at the corners too. */
+const DETOUR_DISTANCES_PT = [0, 8, 16, 24, 32];
+const DETOUR_DIRECTIONS: ScreenPoint[] = [
+  ...LABEL_DIRECTIONS,
+  ...[-1, 1].flatMap((x) =>
+    [-1, 1].flatMap((y) => [
+      { x: x / 3, y },
+      { x: (2 * x) / 3, y },
+      { x, y: y / 2 },
+    ])
+  ),
+];
+
+/** A viewport, and what is drawn over the map in it. */
+export type LabelView = { viewport: MapViewport; obstacles: Obstacle[] };
+
 export type PlacedSymbol = {
   symbol: MapSymbol;
   box: ScreenBox;
-  /** `null` when no side of the symbol has room. */
+  /** `null` when the symbol is under a control, or no side of it has room. */
   labelBox: ScreenBox | null;
 };
 
-export type SymbolLayout = { viewport: MapViewport; symbols: PlacedSymbol[] };
+export type SymbolLayout = LabelView & { symbols: PlacedSymbol[] };
 
 export type SymbolCandidates = {
   /** Shown at every zoom, before all others. */
@@ -62,22 +79,46 @@ function isNearView({ x, y }: ScreenPoint, { width, height }: MapViewport): bool
   );
 }
 
-function placeLabel(text: string, symbolBox: ScreenBox, index: CollisionIndex): ScreenBox | null {
+function isInView({ x, y, width, height }: ScreenBox, viewport: MapViewport): boolean {
+  return (
+    Math.abs(x - viewport.width / 2) <= (viewport.width - width) / 2 &&
+    Math.abs(y - viewport.height / 2) <= (viewport.height - height) / 2
+  );
+}
+
+function placeLabel(
+  text: string,
+  symbolBox: ScreenBox,
+  index: CollisionIndex,
+  { viewport, obstacles }: LabelView
+): ScreenBox | null {
   const width = estimateTextWidth(text, LABEL_FONT_SIZE);
-  const boxes = LABEL_DIRECTIONS.map(({ x, y }) => ({
-    x: symbolBox.x + x * ((symbolBox.width + width) / 2 + LABEL_GAP_PT),
-    y: symbolBox.y + y * ((symbolBox.height + LABEL_HEIGHT) / 2 + LABEL_GAP_PT),
+  const isClear = (box: ScreenBox): boolean => !isObstructed(box, obstacles, LABEL_CLEARANCE_PT);
+  const createBox = ({ x, y }: ScreenPoint, distancePt: number): ScreenBox => ({
+    x: symbolBox.x + x * ((symbolBox.width + width) / 2 + LABEL_GAP_PT + distancePt),
+    y: symbolBox.y + y * ((symbolBox.height + LABEL_HEIGHT) / 2 + LABEL_GAP_PT + distancePt),
     width,
     height: LABEL_HEIGHT,
-  }));
-  return boxes.find(index.tryInsert) ?? null;
+  });
+  const tryPlace = (box: ScreenBox): boolean => isClear(box) && index.tryInsert(box);
+
+  const adjacentBoxes = LABEL_DIRECTIONS.map((direction) => createBox(direction, 0));
+  const adjacentBox =
+    adjacentBoxes.find((box) => isInView(box, viewport) && tryPlace(box)) ??
+    adjacentBoxes.find((box) => !isInView(box, viewport) && tryPlace(box));
+  if (adjacentBox || adjacentBoxes.every(isClear)) return adjacentBox ?? null;
+  const detourBoxes = DETOUR_DISTANCES_PT.flatMap((distancePt) =>
+    DETOUR_DIRECTIONS.map((direction) => createBox(direction, distancePt))
+  );
+  return detourBoxes.find(tryPlace) ?? null;
 }
 
 /** Places all symbols before any label, so that a label never hides an airfield. */
 export function layoutSymbols(
   { pinned, others, selectedId }: SymbolCandidates,
-  viewport: MapViewport
+  view: LabelView
 ): SymbolLayout {
+  const { viewport, obstacles } = view;
   const { zoom } = viewport.camera;
   const ranked = others
     .filter(({ minZoom }) => zoom >= minZoom)
@@ -98,12 +139,14 @@ export function layoutSymbols(
   }
 
   const labelIndex = createCollisionIndex(placed.map(({ box }) => box));
-  const symbols = placed.map(({ symbol, box }) => ({
-    symbol,
-    box,
-    labelBox: placeLabel(symbol.label, box, labelIndex),
-  }));
-  return { viewport, symbols };
+  // A label whose symbol is under a control would seem to belong to another symbol.
+  const controls = obstacles.filter(({ shape }) => shape === 'box');
+  const symbols = placed.map(({ symbol, box }) => {
+    const isHidden = isObstructed({ ...box, width: 0, height: 0 }, controls, 0);
+    const labelBox = isHidden ? null : placeLabel(symbol.label, box, labelIndex, view);
+    return { symbol, box, labelBox };
+  });
+  return { viewport, obstacles, symbols };
 }
 
 export function getOccupiedBoxes({ symbols }: SymbolLayout): ScreenBox[] {

@@ -6,7 +6,12 @@ import { useStorage } from '@/providers/ServicesContext';
 import type { LatLon } from '@/types/geo';
 import type { MapViewport } from '@/types/mapScene';
 
-import { layoutSymbols, SYMBOL_MARGIN_PT, type SymbolLayout } from './layoutSymbols';
+import {
+  type LabelView,
+  layoutSymbols,
+  SYMBOL_MARGIN_PT,
+  type SymbolLayout,
+} from './layoutSymbols';
 import { loadSymbolAt, loadSymbols } from './loadSymbols';
 import { createAirportSymbol, type MapSymbol, MIN_SYMBOL_ZOOM } from './mapSymbols';
 import { useMapLayers } from '../mapLayersStore';
@@ -31,9 +36,10 @@ function useAirportSymbols(idents: string[]): MapSymbol[] | undefined {
   return data;
 }
 
-/** Loads and declutters the airports and navaids around `viewport`. */
+/** Loads the airports and navaids around `viewport`, and declutters them for `labelView`. */
 export function useSymbolLayout(
   viewport: MapViewport,
+  labelView: LabelView,
   selectedPosition: LatLon | null,
   targetPosition: LatLon | null,
   pinnedAirportIdents: string[]
@@ -59,6 +65,6 @@ export function useSymbolLayout(
     const others = (symbols ?? []).filter(({ waypoint }) =>
       waypoint.kind === 'airport' ? showsAirports : showsNavaids
     );
-    return layoutSymbols({ pinned, others, selectedId: selected?.id ?? null }, viewport);
-  }, [symbols, selected, target, pinnedAirports, showsAirports, showsNavaids, viewport]);
+    return layoutSymbols({ pinned, others, selectedId: selected?.id ?? null }, labelView);
+  }, [symbols, selected, target, pinnedAirports, showsAirports, showsNavaids, labelView]);
 }

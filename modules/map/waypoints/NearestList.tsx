@@ -1,57 +1,54 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { DividedList } from '@/components/ui/DividedList';
 import { LoadErrorView, LoadingView } from '@/components/ui/StateView';
 import { useStorage } from '@/providers/ServicesContext';
-import type { Airport } from '@/types/airport';
 
-import { useRunwayText } from './useRunwayText';
+import { AirportDetails } from './AirportDetails';
+import { RunwayFilter } from './RunwayFilter';
+import { NEAREST_COUNT, selectNearest } from './runwayMinimum';
 import { useSearchOrigin } from './useSearchOrigin';
 import { type RowAction, type WaypointActions, WaypointRow } from './WaypointRow';
-import { formatComFrequency, joinDetails } from './waypointText';
+import { useMapLayers } from '../mapLayersStore';
 
-const AIRPORT_COUNT = 20;
+/** Fills the list even where four of five airports are too short. */
+const CANDIDATE_COUNT = 5 * NEAREST_COUNT;
 
 type Props = WaypointActions & { rowAction: RowAction };
 
 export function NearestList(rowProps: Props): ReactElement {
   const { aviation } = useStorage();
-  const { t } = useTranslation();
-  const formatRunway = useRunwayText();
   const origin = useSearchOrigin();
-  const airports = useQuery({
+  const minRunwayM = useMapLayers((state) => state.minRunwayM);
+  const [includesShorter, setIncludesShorter] = useState(false);
+  const candidates = useQuery({
     queryKey: ['nearestAirports', origin.lat, origin.lon],
     async queryFn() {
-      const summaries = await aviation.findNearestAirports(origin, AIRPORT_COUNT);
+      const summaries = await aviation.findNearestAirports(origin, CANDIDATE_COUNT);
       return aviation.getAirports(summaries.map(({ ident }) => ident));
     },
     placeholderData: keepPreviousData,
   });
 
-  function describeAirport({ runways, freqs }: Airport): string {
-    // The repository lists the longest runway and the frequency to call first.
-    const runway = runways.at(0);
-    const frequency = freqs.at(0);
-    return joinDetails([
-      runway ? formatRunway(runway) : t('navigation.nearest.noRunway'),
-      frequency ? `${frequency.type}\u00A0${formatComFrequency(frequency)}` : null,
-    ]);
-  }
-
-  if (airports.isPending) return <LoadingView />;
-  if (airports.isError) return <LoadErrorView onRetry={airports.refetch} />;
+  if (candidates.isPending) return <LoadingView />;
+  if (candidates.isError) return <LoadErrorView onRetry={candidates.refetch} />;
+  const { airports, shorterCount } = selectNearest(candidates.data, minRunwayM, includesShorter);
   return (
-    <DividedList>
-      {airports.data.map((airport) => (
-        <WaypointRow
-          key={airport.ident}
-          waypoint={{ kind: 'airport', airport }}
-          details={describeAirport(airport)}
-          {...rowProps}
-        />
-      ))}
-    </DividedList>
+    <View>
+      <RunwayFilter
+        shorterCount={shorterCount}
+        includesShorter={includesShorter}
+        onToggleShorter={() => setIncludesShorter(!includesShorter)}
+      />
+      <DividedList>
+        {airports.map((airport) => (
+          <WaypointRow key={airport.ident} waypoint={{ kind: 'airport', airport }} {...rowProps}>
+            <AirportDetails airport={airport} />
+          </WaypointRow>
+        ))}
+      </DividedList>
+    </View>
   );
 }

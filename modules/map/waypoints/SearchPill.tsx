@@ -18,7 +18,7 @@ export function SearchPill({ onOpenSearch, onOpenNearest }: Props): ReactElement
     <Card isFloating style={styles.pill}>
       <Touchable onPress={() => onOpenSearch()} style={styles.prompt} testID="open-search">
         <Icon name="search" size={20} color="secondaryText" />
-        <AppText color="secondaryText" numberOfLines={1} style={styles.placeholder}>
+        <AppText color="secondaryText" style={styles.placeholder}>
           {t('navigation.search.placeholder')}
         </AppText>
       </Touchable>
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingLeft: 16,
   },
-  placeholder: { flex: 1 },
+  placeholder: { flex: 1, lineHeight: 19 },
   chipTarget: { padding: 6 },
   chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 14, borderRadius: RADIUS.pill },
 });

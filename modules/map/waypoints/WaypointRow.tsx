@@ -1,14 +1,12 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Waypoint } from '@/types/airport';
-import type { LatLon } from '@/types/geo';
 
-import { useLeg } from './useLeg';
+import { WaypointSummary } from './WaypointSummary';
 
 export type WaypointActions = {
   onDirectTo(waypoint: Waypoint): void;
@@ -18,18 +16,19 @@ export type WaypointActions = {
 /** What a press on a row does. The row's button has the other action. */
 export type RowAction = 'directTo' | 'showDetails';
 
-type Props = WaypointActions & { waypoint: Waypoint; details: string; rowAction: RowAction };
+type Props = PropsWithChildren<WaypointActions & { waypoint: Waypoint; rowAction: RowAction }>;
 
+/** `children` are the details below the name. */
 export function WaypointRow({
   waypoint,
-  details,
+  children,
   rowAction,
   onDirectTo,
   onShowDetails,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const station = waypoint.kind === 'airport' ? waypoint.airport : waypoint.navaid;
-  const { ident, name } = station;
+  const { ident } = station;
   const directTo = {
     icon: 'navigate',
     label: t('navigation.directTo.start', { name: ident }),
@@ -52,38 +51,14 @@ export function WaypointRow({
         onPress={row.onPress}
         style={styles.summary}
         testID={row.testID}>
-        <View style={styles.texts}>
-          <AppText numberOfLines={1}>
-            <AppText variant="bodyStrong">{ident}</AppText> {name}
-          </AppText>
-          <AppText variant="caption" numberOfLines={2}>
-            {details}
-          </AppText>
-        </View>
-        <LegColumn destination={station} />
+        <WaypointSummary station={station}>{children}</WaypointSummary>
       </Touchable>
       <RoundButton variant="tinted" {...button} />
     </View>
   );
 }
 
-function LegColumn({ destination }: { destination: LatLon }): ReactElement {
-  const { distance, bearing } = useLeg(destination);
-  return (
-    <View>
-      <AppText variant="bodyStrong" style={styles.figure}>
-        {distance.text}
-      </AppText>
-      <AppText variant="caption" style={styles.figure}>
-        {bearing.text}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 11 },
-  texts: { flex: 1 },
-  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  summary: { flex: 1, flexDirection: 'row' },
 });

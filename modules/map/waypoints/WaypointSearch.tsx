@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -43,7 +43,8 @@ export function WaypointSearch({ onClose, ...rowProps }: Props): ReactElement {
       <Card isFloating style={styles.card}>
         <ScrollView
           automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="on-drag"
+          // Unlike `keyboardDismissMode`, this also works for a list too short to scroll.
+          onTouchMove={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}>
           {query === '' ? (
@@ -63,7 +64,7 @@ export function WaypointSearch({ onClose, ...rowProps }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { flex: 1, gap: 8, pointerEvents: 'box-none' },
+  search: { flexShrink: 1, gap: 8, pointerEvents: 'box-none' },
   fieldRow: { flexDirection: 'row', gap: 8 },
   field: { flex: 1 },
   card: { flexShrink: 1, padding: 0 },

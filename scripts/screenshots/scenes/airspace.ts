@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { CLEAR_OF_AIRSPACE, holdFix } from '../mapSteps';
+import { CLEAR_OF_AIRSPACE, holdFix, zoomBy } from '../mapSteps';
 import type { Scene } from '../Scene';
 
 const SQUARE = 'DP 48:00:00 N 009:00:00 E\nDP 48:10:00 N 009:00:00 E\nDP 48:10:00 N 009:10:00 E';
@@ -39,12 +39,25 @@ export const scenes: Scene[] = [
       await page.getByTestId('open-layers').click();
       await page.getByTestId('airspace-hide-far-above').scrollIntoViewIfNeeded();
       await capture('layer-options');
-      for (const kind of ['CTR', 'TMA', 'restricted', 'danger', 'RMZ']) {
+      for (const kind of ['CTR', 'TMA', 'restricted', 'danger', 'reserved', 'RMZ']) {
         await page.getByTestId(`airspace-kind-${kind}`).click();
       }
       await page.getByTestId('close-panel').click();
       await page.getByTestId('airspace-hidden').waitFor();
       await capture('hidden');
+    },
+  },
+  {
+    name: 'airspace-reserved',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await holdFix(page, { lat: 48.27, lon: 8.62, trackTrueDeg: 270 });
+      await page.getByTestId('airspace-warning').waitFor();
+      await capture('warning');
+      await page.getByTestId('airspace-warning').click();
+      await zoomBy(page, -4);
+      await page.getByTestId('airspace-zoom-in').waitFor();
+      await capture('zoomed-out');
     },
   },
   {

@@ -1,7 +1,7 @@
 import type { FinalPosition } from '@/dev/simulation/approachFixes';
 
 import { flyFinal, loseGps, openRunwayPicker, startStuttgartApproach } from '../approachSteps';
-import { acknowledgeWarnings } from '../mapSteps';
+import { acknowledgeShownWarnings, acknowledgeWarnings } from '../mapSteps';
 import type { Scene } from '../Scene';
 
 const POSITIONS: Record<string, FinalPosition> = {
@@ -52,6 +52,7 @@ export const scenes: Scene[] = [
       await capture('confirmation');
       await page.getByTestId('confirm-threshold').click();
       await page.getByTestId('crossing-height').fill('500');
+      await page.getByTestId('crossing-height').evaluate((field) => field.scrollIntoView());
       await capture('confirmed-invalid-height');
 
       await page.getByTestId('change-airport').click();
@@ -66,8 +67,11 @@ export const scenes: Scene[] = [
     name: 'approach-guidance',
     async run(page, capture) {
       await startStuttgartApproach(page);
+      await flyFinal(page, POSITIONS.low);
+      await capture('warning');
       for (const [name, position] of Object.entries(POSITIONS)) {
         await flyFinal(page, position);
+        await acknowledgeShownWarnings(page);
         await capture(name);
       }
       await loseGps(page);

@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { LatLon } from '@/types/geo';
 
+import { zoomBy } from '../mapSteps';
 import type { Scene } from '../Scene';
-
-const WHEEL_PIXELS_PER_ZOOM = 300;
 
 async function parkAt(page: Page, position: LatLon): Promise<void> {
   await page.evaluate(
@@ -20,14 +19,6 @@ async function parkAt(page: Page, position: LatLon): Promise<void> {
     position
   );
   await page.getByTestId('compass-rose').waitFor({ state: 'attached' });
-}
-
-async function zoomBy(page: Page, zoomChange: number): Promise<void> {
-  await page.getByTestId('marker-ownship').hover({ force: true });
-  // Chromium divides a synthetic wheel delta by the pixel ratio.
-  const pixelRatio = await page.evaluate(() => window.devicePixelRatio);
-  await page.mouse.wheel(0, -zoomChange * WHEEL_PIXELS_PER_ZOOM * pixelRatio);
-  await page.waitForTimeout(1000);
 }
 
 export const scenes: Scene[] = [

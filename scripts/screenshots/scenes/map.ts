@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { acknowledgeWarnings, CLEAR_OF_AIRSPACE, holdFix } from '../mapSteps';
+import { acknowledgeWarnings, CLEAR_OF_AIRSPACE, holdFix, startDirectTo } from '../mapSteps';
 import type { Scene } from '../Scene';
-
-async function startDirectTo(page: Page, ident: string): Promise<void> {
-  await page.getByTestId('open-direct-to').click();
-  await page.getByTestId('search-input').fill(ident);
-  await page.getByTestId(`direct-to-${ident}`).click();
-}
 
 async function showDetails(page: Page, ident: string): Promise<void> {
   await page.getByTestId('open-direct-to').click();
@@ -77,9 +71,47 @@ export const scenes: Scene[] = [
       await page.getByTestId('navaid-panel').waitFor();
       await capture('navaid');
       await page.getByTestId('close-panel').click();
+      await showDetails(page, 'DE-0686');
+      await capture('airstrip');
+      await page.getByTestId('close-panel').click();
       const rose = page.getByTestId('compass-rose');
       await rose.click({ force: true, delay: 900, position: { x: 60, y: 60 } });
       await capture('point');
+    },
+  },
+  {
+    name: 'map-nearest',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await holdFix(page);
+      await page.getByTestId('airspace-warning').waitFor();
+      await page.getByTestId('open-nearest').click();
+      await waitForRows(page);
+      await capture('warning');
+      await acknowledgeWarnings(page);
+      await page.getByTestId('runway-filter').click();
+      await capture('options');
+      await page.getByTestId('min-runway-800').click();
+      await capture('minimum');
+      await page.getByTestId('toggle-shorter').click();
+      await capture('shorter');
+    },
+  },
+  {
+    name: 'map-long-names',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await holdFix(page, { lat: -5.9, lon: -35.4 });
+      await page.getByTestId('airspace-coverage').waitFor();
+      await page.getByTestId('open-direct-to').click();
+      await page.getByTestId('search-input').fill('goncalo amarante');
+      await page.getByTestId('details-SBSG').waitFor();
+      await capture('search');
+      await page.getByTestId('details-SBSG').click();
+      await page.getByTestId('runway-12').waitFor();
+      await capture('panel');
+      await page.getByTestId('panel-direct-to').click();
+      await capture('direct-to');
     },
   },
   {
@@ -97,6 +129,19 @@ export const scenes: Scene[] = [
       await page.getByTestId('search-input').fill('qqqqq');
       await page.getByTestId('search-empty').waitFor();
       await capture('empty');
+    },
+  },
+  {
+    name: 'map-before-fix',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
+      await capture('searching');
+      await page.getByTestId('open-nearest').click();
+      await waitForRows(page);
+      await capture('nearest');
+      await page.getByTestId('close-panel').click();
+      await page.getByTestId('open-approach').click();
+      await capture('approach-airports');
     },
   },
   {

@@ -185,13 +185,13 @@ describe('Nearest', () => {
     expect(getTarget()).toHaveTextContent('EDDS');
   });
 
-  test('a row gives longest runway, frequency, distance and bearing', async () => {
+  test('a row gives longest runway, frequency, distance, bearing and time', async () => {
     await sendFix(await renderApp(), NEAR_STUTTGART);
 
     await pressByTestId('open-nearest');
 
     expect(await getFirstRow()).toHaveTextContent(
-      /EDDS.*3,345 m · concrete · TWR 118\.8050\.6 NM\d{3}°M/
+      /EDDS.*3,345 m · concrete07\/25 · TWR 118\.805.*0\.6 NM\d{3}°M · 0 min/
     );
   });
 

@@ -1,7 +1,26 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { openRunwayPicker, startStuttgartApproach } from '../../support/approachSteps';
+import { createOpenAirRecord, storeAirspace } from '../../support/createAirspace';
 import { reportLayout } from '../../support/mapScreen';
 import { createTestServices, pressByTestId, renderApp, sendFix } from '../../support/renderApp';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, width, height } });
+}
+
+beforeEach(() => setWindowSize(DEFAULT_WINDOW.width, DEFAULT_WINDOW.height));
+
+async function renderWithWarning() {
+  const services = createTestServices();
+  await storeAirspace(services, createOpenAirRecord());
+  await renderApp(services);
+  await sendFix(services);
+  await screen.findByTestId('airspace-warning');
+}
 
 test.each(['denied', 'approximate'] as const)(
   'with %s location access the notice opens the system settings',
@@ -24,11 +43,128 @@ test('the searching notice disappears with the first fix', async () => {
 });
 
 test('an airspace warning replaces the search pill', async () => {
-  await renderApp();
-
-  await reportLayout('map-warning-slot', { x: 0, y: 0, width: 366, height: 56 });
+  await renderWithWarning();
 
   expect(screen.queryByTestId('open-search')).toBeNull();
+});
+
+describe('Nearest is one tap away', () => {
+  async function expectOneTap(testId = 'open-nearest') {
+    await pressByTestId(testId);
+    expect(await screen.findByTestId('nearest-panel')).toBeOnTheScreen();
+  }
+
+  test('during an airspace warning', async () => {
+    await renderWithWarning();
+
+    await expectOneTap();
+  });
+
+  test('while a panel is open', async () => {
+    await renderApp();
+    await pressByTestId('open-layers');
+
+    await expectOneTap();
+  });
+
+  test('during an airspace warning while a panel is open', async () => {
+    await renderWithWarning();
+    await pressByTestId('open-layers');
+
+    await expectOneTap();
+  });
+
+  test('while a notice replaces the search pill in a short window', async () => {
+    setWindowSize(844, 390);
+    await renderApp();
+    await reportLayout('map-notices', { x: 0, y: 0, width: 346, height: 56 });
+
+    await expectOneTap();
+  });
+
+  test('from the 3D view', async () => {
+    await renderApp();
+    await pressByTestId('open-cockpit');
+
+    await expectOneTap('display-nearest');
+  });
+
+  test('from the approach screen', async () => {
+    await renderApp();
+    await startStuttgartApproach();
+
+    await expectOneTap('display-nearest');
+  });
+});
+
+test('the approach screen shows an airspace warning', async () => {
+  await renderWithWarning();
+
+  await startStuttgartApproach();
+
+  const approachScreen = within(screen.getByTestId('approach-screen'));
+  expect(approachScreen.getByTestId('airspace-warning')).toBeOnTheScreen();
+});
+
+test.each(['open-layers', 'open-nearest', 'open-direct-to'])(
+  'missing airspace data is still stated after %s',
+  async (testId) => {
+    await renderApp();
+
+    await pressByTestId(testId);
+
+    expect(await screen.findByText('No airspace data here')).toBeOnTheScreen();
+  }
+);
+
+describe('a toast', () => {
+  async function renderWithToast() {
+    await renderApp(createTestServices({ locationAccess: 'denied' }));
+    await pressByTestId('start-recording');
+  }
+
+  function getToastIn(testId: string) {
+    return within(screen.getByTestId(testId)).getByTestId('toast');
+  }
+
+  test('appears beside the map buttons', async () => {
+    await renderWithToast();
+
+    expect(getToastIn('map-overlay-messages')).toBeOnTheScreen();
+  });
+
+  test('appears above the 3D view, not over its panel', async () => {
+    await renderWithToast();
+
+    await pressByTestId('open-cockpit');
+
+    expect(getToastIn('flight-display-uncovered')).toBeOnTheScreen();
+  });
+
+  test('appears within a page', async () => {
+    await renderWithToast();
+
+    await pressByTestId('open-approach');
+
+    expect(getToastIn('approach-airport-picker')).toBeOnTheScreen();
+  });
+
+  test('appears once, although covered screens stay mounted', async () => {
+    await renderWithToast();
+
+    await pressByTestId('tab-settings');
+
+    expect(screen.getAllByTestId('toast', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test('appears on a screen that has no outlet', async () => {
+    await renderWithToast();
+    await openRunwayPicker('EDSD');
+
+    await pressByTestId('add-runway-end');
+
+    expect(screen.getByTestId('toast')).toBeOnTheScreen();
+  });
 });
 
 test('the instruments stay visible while the layers panel is open', async () => {

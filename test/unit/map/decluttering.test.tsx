@@ -1,9 +1,13 @@
+import { render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { View } from 'react-native';
 
 import { toPosition } from '@/aviation/mercator';
+import { DAY_THEME } from '@/constants/theme';
+import { getOwnshipObstacles } from '@/modules/map/ownship/ownshipObstacles';
 import { areBoxesOverlapping } from '@/modules/map/symbols/CollisionIndex';
 import { declutterLabels, MAX_LABEL_COUNT } from '@/modules/map/symbols/declutterLabels';
+import { areLabelsStale, listPlacedLabels } from '@/modules/map/symbols/labelView';
 import {
   findWaypointAt,
   getOccupiedBoxes,
@@ -12,6 +16,9 @@ import {
   type SymbolLayout,
 } from '@/modules/map/symbols/layoutSymbols';
 import { createAirportSymbol, type MapSymbol } from '@/modules/map/symbols/mapSymbols';
+import { createBoxObstacle, isObstructed, type Obstacle } from '@/modules/map/symbols/obstacles';
+import { createSymbolMarkers } from '@/modules/map/symbols/symbolMarkers';
+import { ThemeProvider } from '@/providers/ThemeContext';
 import { assertProperty } from '@/test/support/assertProperty';
 import type { AirportSummary } from '@/types/airport';
 
@@ -38,9 +45,12 @@ function createSymbol(ident: string, x: number, y: number, changes: Partial<Airp
   });
 }
 
-function createLayout(others: MapSymbol[], { pinned = [] as MapSymbol[], zoom = 10 } = {}) {
+function createLayout(
+  others: MapSymbol[],
+  { pinned = [] as MapSymbol[], zoom = 10, obstacles = [] as Obstacle[] } = {}
+) {
   const viewport = { ...VIEWPORT, camera: { ...CAMERA, zoom } };
-  return layoutSymbols({ pinned, others, selectedId: null }, viewport);
+  return layoutSymbols({ pinned, others, selectedId: null }, { viewport, obstacles });
 }
 
 function createLabel(id: string, x: number, y: number) {
@@ -97,6 +107,11 @@ describe('layoutSymbols', () => {
     expect(layout.symbols[0].labelBox?.y).toBeLessThan(400);
   });
 
+  it('keeps the label of a symbol at the edge in view', () => {
+    const layout = createLayout([createSymbol('EDXA', 392, 400)]);
+    expect(layout.symbols[0].labelBox?.x).toBeLessThan(375);
+  });
+
   it('labels an airstrip that has no code with its shortened municipality', () => {
     const symbol = createSymbol('DE-0114', 200, 400, { municipality: 'Kirchheim unter Teck' });
     expect(symbol.label).toBe('Kirchheim un…');
@@ -151,5 +166,84 @@ describe('declutterLabels', () => {
       createLabel(`tma-${index}`, 60, 20 + index * 38)
     );
     expect(declutterLabels(candidates, layout, NO_INSETS)).toHaveLength(MAX_LABEL_COUNT);
+  });
+});
+
+describe('obstacles', () => {
+  const BUTTONS = createBoxObstacle({ x: 338, y: 180, width: 50, height: 166 });
+  const OWNSHIP = { position: getPositionAt(200, 400), directionTrueDeg: 30, roseRadius: 95 };
+  const obstacles = [BUTTONS, ...getOwnshipObstacles(OWNSHIP, VIEWPORT)];
+
+  function getLabelBox(x: number, y: number) {
+    return createLayout([createSymbol('EDXA', x, y)], { obstacles }).symbols[0].labelBox;
+  }
+
+  it.each([
+    ['the ownship', 200, 400, true],
+    ['the band of the rose', 200, 485, true],
+    ['the heading index', 200, 295, true],
+    ['the buttons', 330, 250, true],
+    ['the inside of the rose', 200, 450, false],
+    ['open map', 60, 200, false],
+  ])('a label on %s at %i, %i is obstructed: %s', (_description, x, y, expected) => {
+    expect(isObstructed({ x, y, width: 36, height: 14 }, obstacles, 0)).toBe(expected);
+  });
+
+  it('never have a label under them', () => {
+    assertProperty(
+      fc.property(fc.nat(400), fc.nat(800), (x, y) => {
+        const labelBox = getLabelBox(x, y);
+        return labelBox === null || !isObstructed(labelBox, obstacles, 0);
+      })
+    );
+  });
+
+  it('leave a label to an airport anywhere in or near the rose', () => {
+    const anyOffset = fc.integer({ min: -115, max: 115 });
+    assertProperty(
+      fc.property(anyOffset, anyOffset, (x, y) => getLabelBox(200 + x, 400 + y) !== null)
+    );
+  });
+
+  it.each([
+    ['a label that had to move away from its symbol has a leader', 400, 1],
+    ['a label next to its symbol has no leader', 600, 0],
+  ])('%s', (_description, y, leaderCount) => {
+    const [placed] = createLayout([createSymbol('EDXA', 200, y)], { obstacles }).symbols;
+    const [, label] = createSymbolMarkers(placed, DAY_THEME.colors);
+    render(<ThemeProvider value={DAY_THEME}>{label.content}</ThemeProvider>);
+    expect(screen.queryAllByTestId('label-leader')).toHaveLength(leaderCount);
+  });
+
+  it('leave no label to a symbol under a control', () => {
+    expect(getLabelBox(345, 250)).toBeNull();
+  });
+
+  it('send an airspace label to its next position', () => {
+    const candidates = [400, 600].map((y) => createLabel('ctr', 200, y));
+    const layout = createLayout([], { obstacles });
+    expect(declutterLabels(candidates, layout, NO_INSETS)).toEqual([candidates[1]]);
+  });
+
+  describe('as the map moves', () => {
+    const layout = createLayout([createSymbol('EDXA', 363, 140)], { obstacles });
+    const labels = listPlacedLabels(layout, []);
+
+    function createViewAhead(distancePt: number) {
+      const camera = { ...CAMERA, center: getPositionAt(200, 400 - distancePt) };
+      return { viewport: { ...VIEWPORT, camera }, obstacles };
+    }
+
+    it('labels stay while they are clear', () => {
+      expect(areLabelsStale(labels, layout, createViewAhead(8))).toBe(false);
+    });
+
+    it('labels are stale once one reaches an obstacle', () => {
+      expect(areLabelsStale(labels, layout, createViewAhead(14))).toBe(true);
+    });
+
+    it('labels are stale once an obstacle is gone', () => {
+      expect(areLabelsStale(labels, layout, { viewport: VIEWPORT, obstacles: [] })).toBe(true);
+    });
   });
 });
