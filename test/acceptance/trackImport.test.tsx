@@ -25,7 +25,7 @@ test('an imported track is reported with its date, airports and landings', async
   expect(await screen.findByText('1 flight imported')).toBeOnTheScreen();
   await flushPendingWork();
   expect(screen.getByTestId('track-import-added')).toHaveTextContent(
-    /EDTY → EDTY\s*1 Jun 2026 · 4 landings/
+    /EDTY circuits\s*1 Jun 2026 · 4 landings/
   );
 });
 
@@ -46,4 +46,16 @@ test('a track without a flight says so', async () => {
 test('cancelling the picker shows no dialog', async () => {
   await importFiles([]);
   expect(screen.queryByTestId(/^track-import-/)).toBeNull();
+});
+
+test('a file that failed is listed first', async () => {
+  await importFiles([
+    { name: 'taxi.csv', text: 'time,lat,lon,altMslFt\n2026-06-01T10:00:00Z,49,9,1000' },
+    { name: 'track.kml', text: '<kml></kml>' },
+  ]);
+  const rows = await screen.findAllByTestId(/track-import-(invalid|noFlight)/);
+  expect(rows.map(({ props }) => props.testID)).toEqual([
+    'track-import-invalid',
+    'track-import-noFlight',
+  ]);
 });

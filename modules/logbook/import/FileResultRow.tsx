@@ -10,10 +10,10 @@ import { MAX_IMPORT_FILE_MB } from '@/constants/limits';
 import { RADIUS } from '@/constants/theme';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useTheme } from '@/providers/ThemeContext';
-import { UNKNOWN_TEXT } from '@/services/formatting/quantity';
 import type { Flight } from '@/types/flight';
 
 import type { FileOutcome, FileResult } from './importTrackFiles';
+import { getFlightTitle } from '../flightLabels';
 
 type Props = { result: FileResult };
 type SkippedOutcome = Exclude<FileOutcome, { status: 'added' }>;
@@ -32,6 +32,10 @@ const APPEARANCES: Record<FileOutcome['status'], Appearance> = {
   saveFailed: FAILED,
 };
 
+export function hasFailed({ outcome }: FileResult): boolean {
+  return APPEARANCES[outcome.status] === FAILED;
+}
+
 function describeSkippedFile(outcome: SkippedOutcome, t: TFunction): string {
   if (outcome.status !== 'invalid') {
     return t(`trackImport.skipped.${outcome.status}`, { limit: MAX_IMPORT_FILE_MB });
@@ -43,14 +47,11 @@ function describeSkippedFile(outcome: SkippedOutcome, t: TFunction): string {
 function ImportedFlight({ flight }: { flight: Flight }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const route = [flight.fromIdent, flight.toIdent]
-    .map((ident) => ident ?? UNKNOWN_TEXT)
-    .join(' → ');
   const date = formatter.formatDate(flight.takeoffAt ?? flight.startedAt, 'date');
   return (
     <View>
       <AppText variant="caption" color="text">
-        {route}
+        {getFlightTitle(flight, t)}
       </AppText>
       <AppText variant="caption" color="secondaryText">
         {t('trackImport.flight', { date, count: flight.landings })}
@@ -70,9 +71,7 @@ export function FileResultRow({ result: { fileName, outcome } }: Props): ReactEl
         <Icon name={icon} size={18} color={TONES[tone].foreground} />
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-          {fileName}
-        </AppText>
+        <AppText variant="bodyStrong">{fileName}</AppText>
         {outcome.status === 'added' ? (
           outcome.flights.map((flight) => <ImportedFlight key={flight.id} flight={flight} />)
         ) : (

@@ -60,18 +60,27 @@ export const scenes: Scene[] = [
       await capture('skipped');
       await page.getByTestId('track-import-done').click();
 
-      // The second file never finishes loading, which holds the progress on screen.
+      // The second file's read waits, which holds the progress on screen.
       await page.evaluate(`window.preview.services.files.pickFiles = async () =>
-        ['log_260613.csv', 'log_260614.csv', 'log_260615.csv'].map((name, index) => ({
-          name,
-          sizeBytes: 0,
-          readBytes: () => new Promise((resolve) => index === 0 && resolve(new Uint8Array())),
-          release: () => undefined,
-        }))`);
+        ['log_260613_090112_EDTY.csv', 'log_260614_101530_EDFM.csv', 'log_260615_083001_EDDS.csv']
+          .map((name, index) => ({
+            name,
+            sizeBytes: 0,
+            readBytes: () => new Promise((resolve) => {
+              window.finishRead = () => resolve(new Uint8Array());
+              if (index !== 1) window.finishRead();
+            }),
+            release: () => undefined,
+          }))`);
       await page.getByTestId('add-flight').click();
       await page.getByTestId('logbook-import').click();
-      await page.getByText('log_260614.csv').waitFor();
+      await page.getByText('log_260614_101530_EDFM.csv').waitFor();
       await capture('progress');
+
+      await page.getByTestId('track-import-cancel').click();
+      await page.evaluate('window.finishRead()');
+      await page.getByTestId('track-import-results').waitFor();
+      await capture('cancelled');
     },
   },
 ];
