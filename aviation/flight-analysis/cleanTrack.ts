@@ -9,8 +9,16 @@ import { removeAltitudeDropouts } from './removeAltitudeDropouts';
 import { repairClockJumps } from './repairClockJumps';
 import { splitBetweenInSteps } from './series';
 import { sortByTime } from './sortByTime';
-import { everyInSteps, filterInSteps, flattenInSteps, mapInSteps, type Steps } from '../steps';
+import {
+  everyInSteps,
+  filterInSteps,
+  flattenInSteps,
+  ITEMS_PER_STEP,
+  mapInSteps,
+  type Steps,
+} from '../steps';
 import { MAX_OUTLIER_COUNT, MAX_STEP_MS } from './thresholds';
+import { interpolate } from '../math';
 
 const MAX_SPEED_KT = 700;
 const MIN_ALTITUDE_FT = -2_000;
@@ -96,10 +104,6 @@ function deriveMotion(points: TrackPoint[], index: number): TrackPoint {
   return { ...point, speedKt, trackDeg: point.trackDeg ?? derivedTrackDeg };
 }
 
-function deriveMotions(points: TrackPoint[]): Steps<TrackPoint[]> {
-  return mapInSteps(points, (_, index) => deriveMotion(points, index));
-}
-
 const CLEANING_PASSES: ((points: TrackPoint[]) => Steps<TrackPoint[]>)[] = [
   (points) => filterInSteps(points, hasTimeAndPosition),
   repairClockJumps,
@@ -108,8 +112,9 @@ const CLEANING_PASSES: ((points: TrackPoint[]) => Steps<TrackPoint[]>)[] = [
   removeOutliers,
   removeAltitudeDropouts,
   removeImpossibleValues,
-  deriveMotions,
 ];
+/** The share of the time that the passes take. Deriving the motion takes the rest. */
+const PASSES_SHARE = 0.35;
 
 /**
  * Returns the points in time order, without repeated timestamps, position outliers and impossible
@@ -119,7 +124,12 @@ export function* cleanTrack(sourcePoints: TrackPoint[]): Steps<TrackPoint[]> {
   let points = sourcePoints;
   for (const [index, runPass] of CLEANING_PASSES.entries()) {
     points = yield* runPass(points);
-    yield (index + 1) / CLEANING_PASSES.length;
+    yield (PASSES_SHARE * (index + 1)) / CLEANING_PASSES.length;
   }
-  return points;
+  const cleanPoints: TrackPoint[] = [];
+  for (let index = 0; index < points.length; index++) {
+    if (index % ITEMS_PER_STEP === 0) yield interpolate(PASSES_SHARE, 1, index / points.length);
+    cleanPoints.push(deriveMotion(points, index));
+  }
+  return cleanPoints;
 }

@@ -1,6 +1,6 @@
 // `JSON.parse` cannot pause, and streaming parsers take 30 times as long without a JIT compiler
 // (@streamparser/json). So this file only finds where to cut, and `JSON.parse` reads every piece.
-import type { Steps } from '@/aviation/steps';
+import { ITEMS_PER_STEP, type Steps } from '@/aviation/steps';
 
 const PIECE_LENGTH = 64 * 1024;
 /** The share of the time that finding the cuts takes. */
@@ -24,7 +24,9 @@ function* findCutOffsets(text: string, arrayKey: string): Steps<number[] | null>
   const offsets: number[] = [];
   let depth = 0;
   let previousToken = '';
+  let tokenCount = 0;
   for (let match = tokenPattern.exec(text); match; match = tokenPattern.exec(text)) {
+    if (++tokenCount % ITEMS_PER_STEP === 0) yield (SCANNING_SHARE * match.index) / text.length;
     const token = match[0];
     if (token === '[' || token === '{') depth++;
     else if (token === ']' || token === '}') depth--;
@@ -37,9 +39,7 @@ function* findCutOffsets(text: string, arrayKey: string): Steps<number[] | null>
     } else if (depth < ITEM_DEPTH) {
       return [...offsets, match.index];
     } else if (token === ',' && depth === ITEM_DEPTH) {
-      if (match.index - offsets[offsets.length - 1] < PIECE_LENGTH) continue;
-      offsets.push(match.index);
-      yield (SCANNING_SHARE * match.index) / text.length;
+      if (match.index - offsets[offsets.length - 1] >= PIECE_LENGTH) offsets.push(match.index);
     }
   }
   if (offsets.length > 0) throw new SyntaxError(`The array "${arrayKey}" has no closing bracket`);

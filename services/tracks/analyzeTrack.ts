@@ -7,7 +7,7 @@ import type { AviationRepository } from '../aviation-data/AviationRepository';
 import { getStageOptions, runSteps, type TaskOptions } from '../longTask';
 
 /** The share of the time that cleaning the points takes. */
-const CLEANING_SHARE = 0.35;
+const CLEANING_SHARE = 0.45;
 
 /** Returns the flights in a track, in time order, each with its own points. */
 export async function analyzeTrack(

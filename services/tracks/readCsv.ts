@@ -10,6 +10,8 @@ import { splitLines } from '../files/splitLines';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Loggers and people put a few lines above the header. */
 const MAX_HEADER_INDEX = 20;
+/** A file of another kind can be one line of megabytes, which would take a minute to search. */
+const MAX_HEADER_LENGTH = 20_000;
 const LINES_PER_PARSE = 1000;
 const LINES_PER_STEP = 100;
 
@@ -23,9 +25,11 @@ function parseLine(line: string, delimiter: string): string[] {
   return parseLines([line], delimiter).data[0] ?? [];
 }
 
-function findHeader(lines: string[]): Header {
+function* findHeader(lines: string[]): Steps<Header> {
   for (const [lineIndex, line] of lines.slice(0, MAX_HEADER_INDEX + 1).entries()) {
+    if (line.length > MAX_HEADER_LENGTH) continue;
     for (const delimiter of DELIMITERS) {
+      yield;
       const columnNames = parseLine(line, delimiter);
       const format = CSV_FORMATS.find(
         ({ keyColumns }) =>
@@ -45,7 +49,7 @@ function isAnnotation(row: string[], { columnNames }: Header): boolean {
 /** Reads a Garmin log or a plain CSV track. Rows without a time or a position are skipped. */
 export function* readCsv(text: string): Steps<TrackPoint[]> {
   const lines = yield* splitLines(text);
-  const header = findHeader(lines);
+  const header = yield* findHeader(lines);
   const { format, delimiter, columnNames } = header;
   let lineIndex = header.lineIndex;
 

@@ -14,7 +14,7 @@ import { TrackFileError } from '@/services/tracks/TrackFileError';
 import type { TrackPoint } from '@/types/track';
 
 /** One file's progress after each stage. Analysing and saving take the rest. */
-const PROGRESS = { decoded: 0.1, read: 0.5 };
+const PROGRESS = { decoded: 0.1, read: 0.4 };
 
 export type FileOutcome =
   | AddTrackResult

@@ -105,3 +105,8 @@ describe('Garmin logs', () => {
     });
   });
 });
+
+test('a line too long for a header is not searched for column names', async () => {
+  const text = `time,lat,lon,altMslFt${',value'.repeat(10_000)}`;
+  await expect(readTrackFile(text)).rejects.toMatchObject({ code: 'unsupportedFormat' });
+});
