@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 
 import type { FillSource } from './Calculation';
 import type { FieldName, FieldValues } from './fields';
 import { useFields } from './useFields';
 
-const ICONS = { leg: 'navigate', metar: 'partly-sunny', result: 'calculator' } as const;
 
 type Props = { names: FieldName[]; sources: FillSource[] };
 
@@ -21,13 +18,11 @@ type Props = { names: FieldName[]; sources: FillSource[] };
 export function FillButtons({ names, sources }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useWindowLayout();
   const { getCodec, setText } = useFields();
   const usefulSources = sources.filter((source) =>
     names.some((name) => name in source.getValues())
   );
   if (usefulSources.length === 0) return null;
-  const hasIcons = usefulSources.length <= (isNarrow ? 1 : 2);
 
   function fillFields(values: FieldValues): void {
     for (const name of names) {
@@ -46,7 +41,6 @@ export function FillButtons({ names, sources }: Props): ReactElement | null {
             onPress={() => fillFields(getValues())}
             style={[styles.button, { backgroundColor: colors.accentTint }]}
             testID={`fill-${kind}`}>
-            {hasIcons && <Icon name={ICONS[kind]} size={16} />}
             <AppText variant="captionStrong" color="accent" style={styles.label}>
               {label}
             </AppText>
@@ -61,14 +55,13 @@ const styles = StyleSheet.create({
   container: { gap: 6 },
   buttons: { flexDirection: 'row', gap: 6 },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: 6,
     borderRadius: RADIUS.field,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { textAlign: 'center' },
 });

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { WindDial } from '@/components/WindDial';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { useDiagramSize } from './useDiagramSize';
 
 type Props = { runwayDeg: number | null; windFromDeg: number | null };
 
 export function RunwayDiagram({ runwayDeg, windFromDeg }: Props): ReactElement {
-  const { isNarrow, isShort } = useWindowLayout();
+  const size = useDiagramSize();
   return (
     <WindDial
-      size={isNarrow || isShort ? 96 : 140}
+      size={size}
       runwayHeadingsDeg={runwayDeg === null ? [] : [runwayDeg]}
       windFromDeg={windFromDeg}
     />

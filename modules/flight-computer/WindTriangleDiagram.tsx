@@ -7,8 +7,9 @@ import { toDegrees, toRadians } from '@/aviation/angles';
 import type { WindTriangle } from '@/aviation/flight-computer/wind';
 import { CompassFace } from '@/components/CompassFace';
 import { AppText } from '@/components/ui/AppText';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
+
+import { useDiagramSize } from './useDiagramSize';
 
 const SIDE_COLORS = { heading: 'text', track: 'accent', wind: 'airspace' } as const;
 const SIDES = ['heading', 'track', 'wind'] as const;
@@ -51,8 +52,7 @@ function Arrow({ from, to, color }: { from: Point; to: Point; color: string }): 
 export function WindTriangleDiagram({ triangle }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow, isShort } = useWindowLayout();
-  const size = isNarrow || isShort ? 120 : 160;
+  const size = useDiagramSize();
   const [origin, airEnd, groundEnd] = triangle ? layOutCorners(triangle) : [];
   return (
     <View style={{ width: size }} aria-hidden>

@@ -15,11 +15,11 @@ import type { EpochMs } from '@/types/time';
 import { getCategoryColors } from './categoryColors';
 
 const CHARACTER_WIDTH = 8.5;
-const TICK_WIDTH = 36;
+const TICK_WIDTH = 40;
 const TICK_STEPS_MS = [1, 2, 3, 6].map((hours) => hours * MS_PER_HOUR);
 const MAX_TICK_COUNT = 6;
-/** The part of the axis that keeps tick labels clear of the labels at both ends. */
-const TICK_RANGE = { min: 0.18, max: 0.85 };
+/** Keeps the centre of a tick label clear of the labels at both ends, also with large text. */
+const TICK_MARGINS = { left: 60, right: 50 };
 
 type Props = { taf: DecodedTaf; now: EpochMs };
 
@@ -45,7 +45,7 @@ export function ForecastBar({ taf, now }: Props): ReactElement | null {
   const { startAt } = prevailing[0];
   const getFraction = (time: EpochMs): number => (time - startAt) / (taf.endAt - startAt);
   const ticks = listTicks(startAt, taf.endAt).filter(
-    (time) => getFraction(time) >= TICK_RANGE.min && getFraction(time) <= TICK_RANGE.max
+    (time) => { const x = getFraction(time) * barWidth; return x >= TICK_MARGINS.left && x <= barWidth - TICK_MARGINS.right; }
   );
 
   function renderSegment(segment: TimelineSegment): ReactElement {

@@ -48,7 +48,7 @@ export function MetarSummary({ conditions, runways, isStale }: Props): ReactElem
         <View style={styles.column}>
           <Readout
             label={t('weather.label.wind')}
-            quantity={formatWind(context, wind)}
+            quantity={formatWind(context, wind, 'VRB')}
             {...readoutProps}
           />
           <Readout

@@ -31,22 +31,21 @@ const NO_CLOUD_KEYS = {
   CLR: 'notDetected',
   NCD: 'notDetected',
 } as const;
+const NO_BREAK_SPACE = '\u00A0';
 const MAX_VISIBILITY_IN_METERS = 5000;
 
 export type TextContext = { t: TFunction; formatter: Formatter };
 
-/** The end repeats the day only if it is another. */
-export function formatPeriod(
-  formatter: Formatter,
-  startAt: EpochMs,
-  endAt: EpochMs | null
-): string {
+/** The end repeats the day only if it is another. A line may break only between the two. */
+export function formatPeriod(formatter: Formatter, startAt: EpochMs, endAt: EpochMs | null): string {
   const day = formatter.formatDate(startAt, 'day');
   const start = formatter.formatTime(startAt);
   if (endAt === null || endAt === startAt) return `${day} · ${start.text}`;
   const endDay = formatter.formatDate(endAt, 'day');
   const end = formatter.formatTime(endAt).text;
-  return `${day} · ${start.value} – ${endDay === day ? end : `${endDay} · ${end}`}`;
+  return [`${day} · ${start.value} –`, endDay === day ? end : `${endDay} · ${end}`]
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' ');
 }
 
 export function formatAge(t: TFunction, ageMs: number): string {
@@ -56,13 +55,13 @@ export function formatAge(t: TFunction, ageMs: number): string {
   return t('weather.age.hours', { hours: age.hours(), minutes: age.minutes() });
 }
 
-export function formatWind({ t, formatter }: TextContext, wind: ReportedWind | null): Quantity {
+export function formatWind({ t, formatter }: TextContext, wind: ReportedWind | null, variableText: string = t('weather.wind.variable')): Quantity {
   if (!wind) return UNKNOWN_QUANTITY;
   if (wind.speedKt === 0) return createQuantity(t('weather.wind.calm'));
   const speed = formatter.formatSpeed(wind.speedKt);
   const direction =
     wind.fromTrueDeg === null
-      ? t('weather.wind.variable')
+      ? variableText
       : formatter.formatBearing(wind.fromTrueDeg, 'true').text;
   return createQuantity(`${direction} ${speed.value}`, speed.unit);
 }

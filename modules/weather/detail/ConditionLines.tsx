@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Conditions, WeatherGroup } from '@/services/weather/Conditions';
 
 import { IconLine } from './IconLine';
@@ -63,8 +64,9 @@ function listLines(context: TextContext, conditions: Conditions): Line[] {
 /** One line for each element that `conditions` state. */
 export function ConditionLines({ conditions }: Props): ReactElement {
   const lines = listLines(useTextContext(), conditions);
+  const { isWide } = useWindowLayout();
   return (
-    <View style={styles.lines}>
+    <View style={[styles.lines, isWide && styles.wideLines]}>
       {lines.map((line, index) => (
         <IconLine key={index} {...line} />
       ))}
@@ -74,4 +76,5 @@ export function ConditionLines({ conditions }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   lines: { gap: 3 },
+  wideLines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 18 },
 });

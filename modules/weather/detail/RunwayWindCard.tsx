@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 import type { ReportedWind } from '@/services/weather/Conditions';
 import type { Runway } from '@/types/airport';
@@ -21,7 +22,8 @@ export function RunwayWindCard({ runways, wind }: Props): ReactElement | null {
   const context = useTextContext();
   const { t } = context;
   const { colors, isNight } = useTheme();
-  const backgroundColor = isNight ? colors.divider : colors.instrument;
+  const backgroundColor = isNight ? colors.instrumentDivider : colors.instrument;
+  const { isWide } = useWindowLayout();
   const steadyWind = toSteadyWind(wind);
   const knownRunways = runways.filter(({ trueHdg }) => trueHdg !== null);
   if (knownRunways.length === 0) return null;
@@ -41,19 +43,13 @@ export function RunwayWindCard({ runways, wind }: Props): ReactElement | null {
             {runway.endIdent}
           </AppText>
         </View>
-        <View style={styles.wind}>
-          {isBest && <Badge label={t('weather.runway.intoWind')} tone="normal" icon="checkmark" />}
-          <View style={styles.components}>
-            {components.map((component, componentIndex) => (
-              <IconLine
-                key={component.text}
-                {...component}
-                isCaution={isTailwind && componentIndex === 0}
-              />
-            ))}
-          </View>
-          {maxCrosswind && <IconLine icon="swap-horizontal" text={maxCrosswind} />}
-        </View>
+<View style={[styles.wind, isWide && styles.wideWind]}>
+{components.map((component, componentIndex) => (
+<IconLine key={component.text} {...component} isCaution={isTailwind && componentIndex === 0} />
+))}
+{maxCrosswind && <IconLine icon="swap-horizontal" text={maxCrosswind} />}
+{isBest && <Badge label={t('weather.runway.intoWind')} tone="normal" icon="checkmark" />}
+</View>
       </View>
     );
   }
@@ -82,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: 8,
   },
   wind: { flex: 1, alignItems: 'flex-start', gap: 3 },
-  components: { maxWidth: '100%', gap: 3 },
+  wideWind: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 18 },
 });

@@ -128,6 +128,8 @@ export const scenes: Scene[] = [
       await capture('stale');
       await page.evaluate(() => window.preview.services.network.setOnline(false));
       await capture('offline');
+      await scrollTo(page, 'station-EDDS');
+      await capture('offline-list');
       await page.getByTestId('open-briefing').click();
       await capture('offline-detail');
     },
@@ -179,6 +181,9 @@ export const scenes: Scene[] = [
         temperature: '-4',
       });
       await capture('airspeed');
+      await calculate(page, 'heading', {});
+      await scrollTo(page, 'fill-result');
+      await capture('fill-sources');
       await calculate(page, 'trip', { distance: '142' });
       await capture('trip');
       await calculate(page, 'fuel', { fuelFlow: '32,5', fuelOnBoard: '60' });
@@ -193,6 +198,7 @@ export const scenes: Scene[] = [
       });
       await capture('runway');
       await calculate(page, 'conversion', { amount: '120' });
+      await capture('conversion-speed');
       await page.getByTestId('dimension-fuel').click();
       await capture('conversion');
     },
