@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { WeatherView } from '@/modules/weather/list/WeatherView';
 import { useStationList } from '@/modules/weather/stationListStore';
 
 import { PrefilledFlightComputer } from './planning/PrefilledFlightComputer';
-import { useIsKeyboardOpen } from './planning/useIsKeyboardOpen';
 import type { TabScreenProps } from '../navigation/routes';
 
 const VIEWS = ['weather', 'flightComputer'] as const;

@@ -11,7 +11,6 @@ import type { FillSource } from './Calculation';
 import type { FieldName, FieldValues } from './fields';
 import { useFields } from './useFields';
 
-
 type Props = { names: FieldName[]; sources: FillSource[] };
 
 /** One button for each source that has a value for one of the fields in `names`. */

@@ -2,7 +2,9 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 
@@ -32,8 +34,8 @@ const CALCULATIONS: Record<CalculatorName, (context: CalculatorContext) => Calcu
 };
 
 const CARD_GAP = 10;
-/** From the top of the result card to the middle of its first value. */
-const MAIN_RESULT_OFFSET = 44;
+/** From the top of the result card to its first label. */
+const MAIN_RESULT_OFFSET = 20;
 
 type Props = { fillSources: FillSource[] };
 
@@ -43,6 +45,7 @@ export function FlightComputerView({ fillSources }: Props): ReactElement {
   const fields = useFields();
   const state = useFlightComputer((wholeState) => wholeState);
   const { isWide, isShort } = useWindowLayout();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const scrollRef = useRef<ScrollView>(null);
   const [cardsTop, setCardsTop] = useState(0);
   const [isResultHidden, setIsResultHidden] = useState(false);
@@ -51,6 +54,12 @@ export function FlightComputerView({ fillSources }: Props): ReactElement {
   const { results, diagram, problem, selector, fieldNames, resultSource, extraInputs } =
     calculation;
   const isSideBySide = isWide && isShort;
+  const notice = problem && (
+    <Notice tone="caution" icon="warning" title={problem} testID="calculator-problem" />
+  );
+  // Half-typed numbers cause problems, and a notice above would push the field under the keyboard.
+  const stackedPosition = isKeyboardOpen ? 'belowFields' : 'belowResults';
+  const noticePosition = isSideBySide ? 'aboveResults' : stackedPosition;
   return (
     <View style={styles.fill}>
       <ScrollContent
@@ -74,8 +83,10 @@ export function FlightComputerView({ fillSources }: Props): ReactElement {
           key={state.calculator}
           onLayout={({ nativeEvent }) => setCardsTop(nativeEvent.layout.y)}
           style={[styles.cards, isSideBySide && styles.row]}>
-          <View style={isSideBySide && styles.fill}>
-            <ResultCard results={results} diagram={diagram} problem={problem} />
+          <View style={[styles.cards, isSideBySide && styles.fill]}>
+            {noticePosition === 'aboveResults' && notice}
+            <ResultCard results={results} diagram={diagram} />
+            {noticePosition === 'belowResults' && notice}
           </View>
           <View style={isSideBySide && styles.fill}>
             <InputCard
@@ -85,6 +96,7 @@ export function FlightComputerView({ fillSources }: Props): ReactElement {
             </InputCard>
           </View>
         </View>
+        {noticePosition === 'belowFields' && notice}
       </ScrollContent>
       {isResultHidden && (
         <PinnedResults

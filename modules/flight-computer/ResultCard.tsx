@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Readout } from '@/components/Readout';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import type { Calculation } from './Calculation';
 
-type Props = Pick<Calculation, 'results' | 'diagram' | 'problem'>;
+type Props = Pick<Calculation, 'results' | 'diagram'>;
 
-export function ResultCard({ results, diagram, problem }: Props): ReactElement {
+export function ResultCard({ results, diagram }: Props): ReactElement {
   const { isWide, isShort } = useWindowLayout();
   const isTablet = isWide && !isShort;
   const isGrid = isTablet || !diagram;
@@ -31,9 +30,6 @@ export function ResultCard({ results, diagram, problem }: Props): ReactElement {
           ))}
         </View>
       </View>
-      {problem && (
-        <Notice tone="caution" icon="warning" title={problem} testID="calculator-problem" />
-      )}
     </Card>
   );
 }

@@ -28,7 +28,10 @@ function AirportReports({ airport }: Props): ReactElement {
     <View style={styles.container} testID="airport-weather">
       <View>
         <AppText variant="label">{t('weather.title')}</AppText>
-        <StationHeader title={shownIdent === airport.ident ? t('weather.metar') : shownIdent} weather={weather} />
+        <StationHeader
+          title={shownIdent === airport.ident ? t('weather.metar') : shownIdent}
+          weather={weather}
+        />
         {station && shownIdent !== airport.ident && (
           <AppText variant="caption">
             {`${station.name} · ${formatter.formatDistance(getDistanceNm(airport, station), 0).text}`}

@@ -44,9 +44,10 @@ export function ForecastBar({ taf, now }: Props): ReactElement | null {
 
   const { startAt } = prevailing[0];
   const getFraction = (time: EpochMs): number => (time - startAt) / (taf.endAt - startAt);
-  const ticks = listTicks(startAt, taf.endAt).filter(
-    (time) => { const x = getFraction(time) * barWidth; return x >= TICK_MARGINS.left && x <= barWidth - TICK_MARGINS.right; }
-  );
+  const ticks = listTicks(startAt, taf.endAt).filter((time) => {
+    const x = getFraction(time) * barWidth;
+    return x >= TICK_MARGINS.left && x <= barWidth - TICK_MARGINS.right;
+  });
 
   function renderSegment(segment: TimelineSegment): ReactElement {
     const fraction = getFraction(segment.endAt) - getFraction(segment.startAt);

@@ -37,7 +37,11 @@ const MAX_VISIBILITY_IN_METERS = 5000;
 export type TextContext = { t: TFunction; formatter: Formatter };
 
 /** The end repeats the day only if it is another. A line may break only between the two. */
-export function formatPeriod(formatter: Formatter, startAt: EpochMs, endAt: EpochMs | null): string {
+export function formatPeriod(
+  formatter: Formatter,
+  startAt: EpochMs,
+  endAt: EpochMs | null
+): string {
   const day = formatter.formatDate(startAt, 'day');
   const start = formatter.formatTime(startAt);
   if (endAt === null || endAt === startAt) return `${day} · ${start.text}`;
@@ -55,7 +59,11 @@ export function formatAge(t: TFunction, ageMs: number): string {
   return t('weather.age.hours', { hours: age.hours(), minutes: age.minutes() });
 }
 
-export function formatWind({ t, formatter }: TextContext, wind: ReportedWind | null, variableText: string = t('weather.wind.variable')): Quantity {
+export function formatWind(
+  { t, formatter }: TextContext,
+  wind: ReportedWind | null,
+  variableText: string = t('weather.wind.variable')
+): Quantity {
   if (!wind) return UNKNOWN_QUANTITY;
   if (wind.speedKt === 0) return createQuantity(t('weather.wind.calm'));
   const speed = formatter.formatSpeed(wind.speedKt);

@@ -61,22 +61,41 @@ test('the answer stays in view when the result card has scrolled away', async ()
   expect(screen.getByTestId('pinned-results')).toHaveTextContent(/076°.*88/);
 });
 
-test('a short screen gives its header to the keyboard', async () => {
-  const window = Dimensions.get('window');
-  await renderApp();
-  await openCalculator('heading');
+describe('with the keyboard open', () => {
+  const portraitWindow = Dimensions.get('window');
 
-  act(() => {
-    Dimensions.set({ window: { ...window, width: 844, height: 390 } });
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 180, height: 210 } });
-  });
-  const header = screen.queryByTestId('planning-view-weather');
-  act(() => {
-    DeviceEventEmitter.emit('keyboardDidHide', {});
-    Dimensions.set({ window });
+  function openKeyboard() {
+    act(() => {
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 180, height: 210 } });
+    });
+  }
+
+  afterEach(() => {
+    act(() => {
+      DeviceEventEmitter.emit('keyboardDidHide', {});
+      Dimensions.set({ window: portraitWindow });
+    });
   });
 
-  expect(header).toBeNull();
+  test('a short screen hides its header', async () => {
+    Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } });
+    await renderApp();
+    await openCalculator('heading');
+
+    openKeyboard();
+
+    expect(screen.queryByTestId('planning-view-weather')).toBeNull();
+  });
+
+  test('a problem appears below the fields, so that they do not move', async () => {
+    await renderApp();
+    await openCalculator('heading', { course: '90', tas: '1', windFrom: '360', windSpeed: '20' });
+
+    openKeyboard();
+
+    const elements = screen.getAllByTestId(/^(field-tas|calculator-problem)$/);
+    expect(elements.map(({ props }) => props.testID)).toEqual(['field-tas', 'calculator-problem']);
+  });
 });
 
 test('one tap carries the calculated ground speed to the fuel calculator', async () => {

@@ -43,13 +43,17 @@ export function RunwayWindCard({ runways, wind }: Props): ReactElement | null {
             {runway.endIdent}
           </AppText>
         </View>
-<View style={[styles.wind, isWide && styles.wideWind]}>
-{components.map((component, componentIndex) => (
-<IconLine key={component.text} {...component} isCaution={isTailwind && componentIndex === 0} />
-))}
-{maxCrosswind && <IconLine icon="swap-horizontal" text={maxCrosswind} />}
-{isBest && <Badge label={t('weather.runway.intoWind')} tone="normal" icon="checkmark" />}
-</View>
+        <View style={[styles.wind, isWide && styles.wideWind]}>
+          {components.map((component, componentIndex) => (
+            <IconLine
+              key={component.text}
+              {...component}
+              isCaution={isTailwind && componentIndex === 0}
+            />
+          ))}
+          {maxCrosswind && <IconLine icon="swap-horizontal" text={maxCrosswind} />}
+          {isBest && <Badge label={t('weather.runway.intoWind')} tone="normal" icon="checkmark" />}
+        </View>
       </View>
     );
   }
