@@ -6,8 +6,8 @@ import { findAirportsAlongTrack } from './findAirportsAlongTrack';
 import type { AviationRepository } from '../aviation-data/AviationRepository';
 import { getStageOptions, runSteps, type TaskOptions } from '../longTask';
 
-/** The share of the time that cleaning the points takes. */
-const CLEANING_SHARE = 0.45;
+/** The fraction that is done after each stage. Finding the flights takes the rest. */
+const PROGRESS = { cleaned: 0.35, airportsFound: 0.55 };
 
 /** Returns the flights in a track, in time order, each with its own points. */
 export async function analyzeTrack(
@@ -17,11 +17,15 @@ export async function analyzeTrack(
 ): Promise<AnalyzedFlight[]> {
   const cleanPoints = await runSteps(
     cleanTrack(points),
-    getStageOptions(options, 0, CLEANING_SHARE)
+    getStageOptions(options, 0, PROGRESS.cleaned)
   );
-  const airports = await findAirportsAlongTrack(cleanPoints, aviation);
+  const airports = await findAirportsAlongTrack(
+    cleanPoints,
+    aviation,
+    getStageOptions(options, PROGRESS.cleaned, PROGRESS.airportsFound)
+  );
   return runSteps(
     analyzeFlights(cleanPoints, airports),
-    getStageOptions(options, CLEANING_SHARE, 1)
+    getStageOptions(options, PROGRESS.airportsFound, 1)
   );
 }
