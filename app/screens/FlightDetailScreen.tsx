@@ -26,6 +26,7 @@ import type { TrackPoint } from '@/types/track';
 import type { StackScreenProps } from '../navigation/routes';
 
 const NO_POINTS: TrackPoint[] = [];
+const NO_BREAK_SPACE = '\u00A0';
 
 export function FlightDetailScreen({
   navigation,
@@ -51,11 +52,12 @@ export function FlightDetailScreen({
 
   const points = track.data ?? NO_POINTS;
   const dateText = formatDate(flight.departedAt, 'dayWithYear');
+  const sourceText = t(`logbook.source.${flight.source}`).replaceAll(' ', NO_BREAK_SPACE);
   const openEditor = (): void => navigation.navigate('FlightEdit', { flightId });
   const header = (
     <ScreenHeader
       title={getFlightTitle(flight, t)}
-      subtitle={joinDetails(dateText, !isNarrow && t(`logbook.source.${flight.source}`))}
+      subtitle={joinDetails(dateText, !isNarrow && sourceText)}
       onBack={navigation.goBack}
       action={
         <RoundButton
@@ -83,8 +85,8 @@ export function FlightDetailScreen({
           flight={flight}
           onOpenFlight={(id) => navigation.replace('FlightDetail', { flightId: id })}
         />
-        <PartialRecordingNotice flight={flight} onEdit={openEditor} />
         <TimesCard flight={flight} />
+        <PartialRecordingNotice flight={flight} onEdit={openEditor} />
         <FlightActions
           flight={flight}
           onReplay={() => navigation.navigate('Replay', { flightId })}

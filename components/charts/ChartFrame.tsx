@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native'
 import Svg, { Line } from 'react-native-svg';
 
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 
 import type { Axis } from './axes';
@@ -11,6 +12,7 @@ import { type ChartAxes, createPlot, LABEL_GAP, type Plot, selectVisibleTicks } 
 
 const UNIT_Y = 7;
 const X_LABEL_OFFSET = 14;
+const TABLET_HEIGHT_FACTOR = 1.35;
 
 type VerticalLabelsProps = {
   axis: Axis;
@@ -32,6 +34,7 @@ function UnitLabel({ axis: { unit, color }, ...position }: UnitLabelProps): Reac
 }
 
 type Props = ChartAxes & {
+  /** On a phone. The chart is taller on a tablet. */
   height: number;
   /** What a screen reader says in place of the drawing. */
   summary: string;
@@ -44,8 +47,11 @@ type Props = ChartAxes & {
 
 /** Draws the grid, axes and units around its series, as wide as its parent. */
 export function ChartFrame(props: Props): ReactElement {
-  const { xAxis, yAxis, rightYAxis, height, summary, children, renderOverlay, testID } = props;
+  const { xAxis, yAxis, rightYAxis, summary, children, renderOverlay, testID } = props;
   const { colors } = useTheme();
+  const { isWide, isShort } = useWindowLayout();
+  const height =
+    isWide && !isShort ? Math.round(props.height * TABLET_HEIGHT_FACTOR) : props.height;
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   // Until the first layout, the chart assumes that it fills a card.

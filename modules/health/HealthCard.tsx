@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { PrivacyPolicyButton } from '@/modules/settings/privacy/PrivacyPolicyButton';
 import { useTheme } from '@/providers/ThemeContext';
 import { HEALTH_KINDS } from '@/services/health/HealthReading';
@@ -59,13 +59,18 @@ function HealthContent({ flight, points }: Props): ReactElement {
     <>
       {hasReadings && <ReadingsView readings={readings} window={window} points={points} />}
       {hasFailed && (
-        <Notice
-          tone="accent"
-          icon="alert-circle-outline"
-          title={hasFailedEntirely ? t('health.failedAll') : t('health.failedSome')}
-          action={{ label: t('common.retry'), onPress: retry }}
-          testID="health-failed"
-        />
+        <>
+          <AppText variant="captionStrong" aria-live="polite" testID="health-failed">
+            {hasFailedEntirely ? t('health.failedAll') : t('health.failedSome')}
+          </AppText>
+          <Button
+            variant="tinted"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={retry}
+            testID="retry-health"
+          />
+        </>
       )}
       {access === 'granted' && !hasReadings && !hasFailed && (
         <>

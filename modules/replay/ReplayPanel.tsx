@@ -38,7 +38,7 @@ export function ReplayPanel({ title, track, events, onLayout }: Props): ReactEle
     <BottomPanel onLayout={onLayout} testID="replay-panel">
       <View style={styles.content}>
         <View style={styles.header}>
-          <AppText variant="bodyStrong" role="heading" numberOfLines={1} style={styles.title}>
+          <AppText variant="bodyStrong" role="heading" style={styles.title}>
             {title}
           </AppText>
           <CursorTime />

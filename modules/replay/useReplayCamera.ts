@@ -10,6 +10,8 @@ import { usePlaybackStore } from './playbackStore';
 import { getFinalPoints, type ReplayTrack } from './replayTrack';
 
 const FIT_MARGIN = { top: BALLOON_REACH + 6, side: 36, bottom: 48 };
+/** The fit button is shown beside a fitted final, and must not cover it. */
+const FIT_BUTTON_CLEARANCE = 48;
 
 export type ReplayCamera = {
   viewport: MapViewport;
@@ -51,7 +53,7 @@ export function useReplayCamera(
     () =>
       fitCamera(finalPoints ?? track.corners, size, {
         top: insets.top + FIT_MARGIN.top,
-        right: insets.right + FIT_MARGIN.side,
+        right: insets.right + FIT_MARGIN.side + (finalPoints ? FIT_BUTTON_CLEARANCE : 0),
         bottom: insets.bottom + FIT_MARGIN.bottom,
         left: insets.left + FIT_MARGIN.side,
       }),

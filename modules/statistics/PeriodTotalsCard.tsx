@@ -48,6 +48,7 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
             label={label}
             quantity={quantity}
             fontSize={isNarrow || hasLongAmounts ? 22 : 26}
+            style={isNarrow && hasLongAmounts && styles.halfWidth}
             color={name === 'flightMin' ? 'accent' : 'text'}
             testID={`statistics-${name}`}
           />
@@ -60,7 +61,7 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
             label={label}
             quantity={formatNumber(totals[name])}
             fontSize={20}
-            style={isNarrow && styles.narrowCount}
+            style={isNarrow && styles.halfWidth}
             testID={`statistics-${name}`}
           />
         ))}
@@ -80,6 +81,6 @@ export function PeriodTotalsCard({ totals }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 10 },
-  narrowCount: { width: '47%' },
+  halfWidth: { width: '47%' },
   counts: { paddingTop: 12, borderTopWidth: 1 },
 });

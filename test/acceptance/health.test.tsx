@@ -98,7 +98,7 @@ describe('readings', () => {
   it('adds a kind that failed after a retry', async () => {
     const { health } = await openFlight({ failingKinds: ['spo2'] });
     health.setState({ failingKinds: [] });
-    await pressByTestId('health-failed-action');
+    await pressByTestId('retry-health');
     expect(await screen.findByTestId('health-spo2')).toBeOnTheScreen();
   });
 

@@ -68,15 +68,19 @@ export function BackupImportSection(): ReactElement {
         />
       </ListSection>
       {importing.status !== 'idle' && (
-        <Dialog title={t(`backup.report.title.${importing.status}`)} onDismiss={closeDialog}>
+        <Dialog
+          title={t(`backup.report.title.${importing.status}`)}
+          onDismiss={closeDialog}
+          footer={
+            importing.isPending ? undefined : (
+              <Button label={t('common.done')} onPress={closeDialog} testID="close-report" />
+            )
+          }>
           {importing.isPending && (
             <ProgressBar fraction={progress} label={t('backup.report.title.pending')} />
           )}
           {importing.isError && <FieldError message={t('backup.report.interrupted')} />}
           {importing.isSuccess && <ImportReportView report={importing.data} />}
-          {!importing.isPending && (
-            <Button label={t('common.done')} onPress={closeDialog} testID="close-report" />
-          )}
         </Dialog>
       )}
     </>

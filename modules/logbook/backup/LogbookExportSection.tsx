@@ -22,7 +22,7 @@ export function LogbookExportSection(): ReactElement {
     async mutationFn(format: ExportFormat) {
       await files.shareFile(
         format === 'csv'
-          ? await createCsvFile(userDatabase, clock.now())
+          ? await createCsvFile(userDatabase, clock.now(), setProgress)
           : createArchiveFile(userDatabase, clock.now(), setProgress)
       );
     },

@@ -120,10 +120,31 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
     );
   }
 
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        variant="tinted"
+        label={t('common.cancel')}
+        onPress={onClose}
+        style={styles.button}
+        testID="cancel-fuel"
+      />
+      <Button
+        label={t('common.save')}
+        isBusy={saving.isPending}
+        onPress={submitForm}
+        style={styles.button}
+        testID="save-fuel"
+      />
+    </View>
+  );
+
   return (
     <Dialog
       title={t('logbook.fuel.title')}
+      footer={buttons}
       onDismiss={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}>
+      {saving.isError && <FieldError message={t('common.saveFailed')} />}
       <AmountFields control={control} />
       <Controller
         control={control}
@@ -138,23 +159,6 @@ export function FuelDialog({ flight: { id, fuel }, defaultType, onClose }: Props
           />
         )}
       />
-      {saving.isError && <FieldError message={t('common.saveFailed')} />}
-      <View style={styles.buttons}>
-        <Button
-          variant="tinted"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={styles.button}
-          testID="cancel-fuel"
-        />
-        <Button
-          label={t('common.save')}
-          isBusy={saving.isPending}
-          onPress={submitForm}
-          style={styles.button}
-          testID="save-fuel"
-        />
-      </View>
       {fuel && (
         <Button
           variant="plain"
@@ -173,6 +177,6 @@ const styles = StyleSheet.create({
   amountInRow: { flex: 1 },
   // The margin is the height of the amount's label.
   unitInRow: { width: 170, marginTop: 21 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   button: { flexGrow: 1, minWidth: '40%' },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/Button';
+import { InfoCard } from '@/components/ui/InfoCard';
 import type { Flight } from '@/types/flight';
 
 /** A track that ends in the air after a touch-and-go has a landing time, but no on-block time. */
@@ -19,13 +20,12 @@ export function PartialRecordingNotice({ flight, onEdit }: Props): ReactElement 
   const { t } = useTranslation();
   if (!isPartial(flight)) return null;
   return (
-    <Notice
-      tone="caution"
+    <InfoCard
       icon="time-outline"
       title={t('logbook.detail.partialTitle')}
       message={t('logbook.detail.partialMessage')}
-      action={{ label: t('logbook.detail.addTimes'), onPress: onEdit }}
-      testID="partial-recording"
-    />
+      testID="partial-recording">
+      <Button variant="tinted" label={t('logbook.detail.addTimes')} onPress={onEdit} />
+    </InfoCard>
   );
 }

@@ -24,11 +24,12 @@ function formatDayOffset(time: EpochMs | null, { departedAt }: Flight): string {
 }
 
 /** Taxi out, flight and taxi in, to scale. */
-function PhaseBar({ flight: { blockOff, takeoffAt, landingAt, blockOn } }: Props): ReactElement {
+function PhaseBar({ flight }: Props): ReactElement {
+  const { blockOff, takeoffAt, landingAt, blockOn, startedAt, endedAt } = flight;
   const { colors } = useTheme();
   const phases = [
     { from: blockOff, to: takeoffAt, color: colors.divider },
-    { from: takeoffAt, to: landingAt, color: colors.accent },
+    { from: takeoffAt ?? startedAt, to: landingAt ?? endedAt, color: colors.accent },
     { from: landingAt, to: blockOn, color: colors.divider },
   ];
   return (

@@ -3,7 +3,6 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { RecentAircraft } from '@/services/logbook/logbookQueries';
 import { PILOT_ROLES } from '@/types/flight';
 
@@ -54,7 +53,7 @@ export function AircraftFields({ recentAircraft }: Props): ReactElement {
           testID="edit-aircraft"
         />
       )}
-      <SegmentedControl
+      <ChoiceChips
         label={t('logbook.field.role')}
         options={PILOT_ROLES.map((value) => ({ value, label: t(`logbook.role.${value}`) }))}
         value={role.value}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
@@ -10,13 +11,15 @@ type Props = { onRecord(): void; onPairWatch(): void; onRestore(): void };
 export function EmptyLogbook({ onRecord, onPairWatch, onRestore }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <StateView
-        icon="book-outline"
-        title={t('logbook.empty.title')}
-        message={t('logbook.empty.message')}
-        testID="logbook-empty"
-      />
+    <View style={styles.container}>
+      <View>
+        <StateView
+          icon="book-outline"
+          title={t('logbook.empty.title')}
+          message={t('logbook.empty.message')}
+          testID="logbook-empty"
+        />
+      </View>
       <ListSection>
         <ListRow
           icon="watch-outline"
@@ -40,6 +43,10 @@ export function EmptyLogbook({ onRecord, onPairWatch, onRestore }: Props): React
           testID="empty-restore"
         />
       </ListSection>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 10 },
+});

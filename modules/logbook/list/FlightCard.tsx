@@ -15,8 +15,6 @@ import type { LogbookEntry } from '@/services/logbook/logbookQueries';
 import { getFlightTitle, joinDetails, SOURCE_ICONS } from '../flightLabels';
 import { TrackThumbnail } from './TrackThumbnail';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 type Props = { entry: LogbookEntry; onPress(): void; onDelete(): void };
 
 export function FlightCard({ entry, onPress, onDelete }: Props): ReactElement {
@@ -27,7 +25,7 @@ export function FlightCard({ entry, onPress, onDelete }: Props): ReactElement {
   const hasDistance = entry.distanceNm !== null && !isNarrow;
   const details = joinDetails(
     formatDate(entry.departedAt, 'day'),
-    hasDistance && formatDistance(entry.distanceNm, 0).text.replace(' ', NO_BREAK_SPACE)
+    hasDistance && formatDistance(entry.distanceNm, 0).text
   );
   return (
     <Touchable
@@ -49,11 +47,13 @@ export function FlightCard({ entry, onPress, onDelete }: Props): ReactElement {
             {formatHoursMinutes(entry.flightMin)}
           </AppText>
         </View>
-        <View style={styles.line}>
-          <Icon name={SOURCE_ICONS[entry.source]} size={14} color="secondaryText" />
-          <AppText variant="caption" style={styles.fill}>
-            {details}
-          </AppText>
+        <View style={styles.wrappingLine}>
+          <View style={[styles.line, styles.shrinking]}>
+            <Icon name={SOURCE_ICONS[entry.source]} size={14} color="secondaryText" />
+            <AppText variant="caption" style={styles.shrinking}>
+              {details}
+            </AppText>
+          </View>
           <AppText variant="caption">
             {t('logbook.list.landingCount', { count: entry.landings })}
           </AppText>
@@ -78,6 +78,13 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  wrappingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
+  shrinking: { flexShrink: 1 },
   fill: { flex: 1 },
   duration: { fontVariant: ['tabular-nums'] },
   badgeLine: { flexDirection: 'row', marginTop: 4 },
