@@ -24,6 +24,8 @@ type Props = PropsWithChildren<{
   subtitle?: ReactNode;
   /** Shown beside the title. */
   badge?: ReactNode;
+  /** Stays at the bottom in a wide window. */
+  isFullWidth?: boolean;
   /** Applies to a panel at the bottom. */
   maxHeight?: DimensionValue;
   onClose?(): void;
@@ -36,6 +38,7 @@ export function BottomPanel({
   title,
   subtitle,
   badge,
+  isFullWidth = false,
   maxHeight = `${MAX_PANEL_HEIGHT_PERCENT}%`,
   onClose,
   onLayout,
@@ -53,7 +56,9 @@ export function BottomPanel({
       onLayout={onLayout}
       style={[
         styles.panel,
-        isWide ? [styles.side, { left: insets.left + 12 }] : [styles.bottom, { maxHeight }],
+        isWide && !isFullWidth
+          ? [styles.side, { left: insets.left + 12 }]
+          : [styles.bottom, { maxHeight }],
         { backgroundColor: colors.surface },
       ]}
       testID={testID}>
@@ -96,7 +101,8 @@ const styles = StyleSheet.create({
     gap: 12,
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
-    boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.18)',
+    // The light outline sets the panel off from the map at night.
+    boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.18), 0 0 0 1px rgba(255, 255, 255, 0.12)',
   },
   bottom: { left: 0, right: 0 },
   side: { width: SIDE_PANEL_WIDTH, maxWidth: '55%', maxHeight: '92%' },
