@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type LayoutRectangle,
@@ -42,6 +42,8 @@ type Props = {
   coveredAreas?: LayoutRectangle[];
   /** Labels keep clear of it. The caller draws it. */
   ownship?: OwnshipFootprint | null;
+  /** Views over the map, beneath the scale and the credits. */
+  children?: ReactNode;
   /** `waypoint` is the symbol under the press, if there is one. */
   onPress?(position: LatLon, waypoint: Waypoint | null): void;
   onLongPress?(position: LatLon): void;
@@ -63,6 +65,7 @@ export function AviationMap({
   insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   coveredAreas = [],
   ownship = null,
+  children,
   onPress,
   onLongPress,
   onGestureStart,
@@ -112,6 +115,7 @@ export function AviationMap({
         onGestureStart={onGestureStart}
         onCameraChange={onCameraChange}
       />
+      {children}
       <MapFooter camera={camera} insets={insets} credits={credits} chartGap={chartGap} />
     </View>
   );

@@ -6,8 +6,9 @@ import type { EdgeInsets, MapLayer, MapMarker } from '@/types/mapScene';
 
 import { useAirspaceLayer } from './airspace/useAirspaceLayer';
 import { declutterLabels } from './symbols/declutterLabels';
-import { areLabelsStale, listPlacedLabels } from './symbols/labelView';
-import type { LabelView, SymbolLayout } from './symbols/layoutSymbols';
+import type { SymbolLayout } from './symbols/layoutSymbols';
+import type { LabelView } from './symbols/obstacles';
+import { areLabelsStale, listPlacedLabels } from './symbols/placedLabels';
 import { createSelectionMarker, createSymbolMarkers } from './symbols/symbolMarkers';
 import { useRunwayLayer } from './symbols/useRunwayLayer';
 import { useSymbolLayout } from './symbols/useSymbolLayout';

@@ -43,7 +43,7 @@ type Props = {
 export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isWide, isShort } = useWindowLayout();
+  const { isWide, isShort, isNarrow } = useWindowLayout();
   const isSideBySide = isWide && isShort;
   const { airport, ends } = field;
   const declinationDeg = useDeclination(airport);
@@ -113,7 +113,9 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
 
   const header = (
     <ScreenHeader
-      title={t('approach.setup.airportTitle', { airport: airport.ident })}
+      title={
+        isNarrow ? airport.ident : t('approach.setup.airportTitle', { airport: airport.ident })
+      }
       subtitle={airport.name}
       onBack={onBack}
       action={
@@ -149,7 +151,7 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
       ) : (
         <ScrollContent>
           <View style={[styles.sections, isSideBySide && styles.row]}>
-            <Card style={[styles.card, isSideBySide && styles.column]}>
+            <Card style={[styles.card, isSideBySide && styles.diagramColumn]}>
               <FieldDiagram ends={ends} {...selection} />
               <RunwayValues end={selectedEnd} declinationDeg={declinationDeg} />
               {selectedEnd?.source === 'confirmed' && (
@@ -162,7 +164,7 @@ export function RunwayPicker({ field, onChangeAirport, onStart, onBack }: Props)
                 />
               )}
             </Card>
-            <View style={[styles.sections, isSideBySide && styles.column]}>
+            <View style={[styles.sections, isSideBySide && styles.listColumn]}>
               <RunwayEndList field={field} declinationDeg={declinationDeg} {...selection} />
               {airport.runways.length === 0 && addButton}
               <Card style={styles.card}>
@@ -187,6 +189,7 @@ const styles = StyleSheet.create({
   sections: { gap: 12 },
   card: { padding: 12 },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  column: { flex: 1 },
+  diagramColumn: { flex: 2 },
+  listColumn: { flex: 3 },
   advisory: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_SIZE, SIDE_PANEL_WIDTH } from '@/constants/theme';
@@ -11,6 +11,7 @@ import {
   getButtonGroupWidth,
   getOverlayGeometry,
   getPanelMaxHeight,
+  getStackMargin,
   MAX_STACK_WIDTH,
   OVERLAY_GAP,
   type OverlayFrames,
@@ -47,15 +48,14 @@ export function MapOverlayLayout(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useWindowLayout();
   const [frames, setFrames] = useState<OverlayFrames>({});
-  const [lastPanelFrame, setPanelFrame] = useState<LayoutRectangle | null>(null);
   const hasPanel = renderPanel !== null;
-  const panelFrame = hasPanel ? lastPanelFrame : null;
+  const panelFrame = hasPanel ? frames.panel : undefined;
   const hasSideColumn = isWide && isShort && !hasPanel;
 
   useEffect(() => {
-    const geometry = getOverlayGeometry(frames, hasSideColumn);
+    const geometry = getOverlayGeometry(frames, { hasSideColumn, hasPanel });
     if (geometry) onGeometryChange(geometry);
-  }, [frames, hasSideColumn, onGeometryChange]);
+  }, [frames, hasSideColumn, hasPanel, onGeometryChange]);
 
   function recordFrame(name: OverlayName): (event: LayoutChangeEvent) => void {
     return ({ nativeEvent: { layout } }) => setFrames((others) => ({ ...others, [name]: layout }));
@@ -67,6 +67,10 @@ export function MapOverlayLayout(props: Props): ReactElement {
     paddingLeft: (isWide && panelFrame ? panelFrame.x + panelFrame.width : insets.left) + MARGIN,
     paddingBottom: !isWide && panelFrame ? panelFrame.height : 0,
   };
+  const panelProps = {
+    maxHeight: getPanelMaxHeight(frames, screenHeight),
+    onLayout: recordFrame('panel'),
+  };
   const buttonsWidth = getButtonGroupWidth(hasPanel ? Infinity : (frames.body?.height ?? Infinity));
 
   return (
@@ -75,7 +79,7 @@ export function MapOverlayLayout(props: Props): ReactElement {
         {hasSideColumn && (
           <View onLayout={recordFrame('sideColumn')} style={styles.sideColumn}>
             <View onLayout={recordFrame('sideInstruments')}>{instruments}</View>
-            <View onLayout={recordFrame('sideBars')} style={styles.bars}>
+            <View onLayout={recordFrame('sideBars')} style={[styles.bars, styles.sideBars]}>
               {bars}
             </View>
           </View>
@@ -90,7 +94,10 @@ export function MapOverlayLayout(props: Props): ReactElement {
               <View style={styles.column}>
                 <View
                   onLayout={recordFrame('messages')}
-                  style={styles.messages}
+                  style={[
+                    styles.messages,
+                    { marginLeft: getStackMargin(frames.column?.width ?? 0) },
+                  ]}
                   testID="map-overlay-messages">
                   {!search && messages}
                 </View>
@@ -109,13 +116,14 @@ export function MapOverlayLayout(props: Props): ReactElement {
               </View>
             )}
           </View>
-          {!hasSideColumn && !hasPanel && <View style={[styles.stack, styles.bars]}>{bars}</View>}
+          {!hasSideColumn && !hasPanel && (
+            <View style={[styles.stack, styles.bars]} testID="map-overlay-bars">
+              {bars}
+            </View>
+          )}
         </View>
       </View>
-      {renderPanel?.({
-        maxHeight: getPanelMaxHeight(frames, screenHeight),
-        onLayout: ({ nativeEvent }) => setPanelFrame(nativeEvent.layout),
-      })}
+      {renderPanel?.(panelProps)}
     </>
   );
 }
@@ -153,5 +161,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   search: { flex: 1, gap: OVERLAY_GAP, paddingBottom: FOOTER_HEIGHT },
+  // Content that is too tall overflows upwards, so that the toolbar stays in view.
+  sideBars: { flexShrink: 1, justifyContent: 'flex-end' },
   bars: { gap: OVERLAY_GAP, paddingBottom: MARGIN, pointerEvents: 'box-none' },
 });

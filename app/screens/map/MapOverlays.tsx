@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RoundButton } from '@/components/ui/RoundButton';
 import { ToastOutlet } from '@/components/ui/ToastOutlet';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ApproachBar } from '@/modules/guidance/approach/ApproachBar';
 import { DirectToBar } from '@/modules/guidance/direct-to/DirectToBar';
 import { useDirectToRequest } from '@/modules/guidance/direct-to/useDirectToRequest';
@@ -38,10 +39,13 @@ export function MapOverlays({ mode, onChangeMode, ...layoutProps }: Props): Reac
   const { t } = useTranslation();
   const navigation = useMapNavigation();
   const { aviation } = useStorage();
+  const { isShort } = useWindowLayout();
   const followOwnship = useCamera((state) => state.followOwnship);
   const hasWarning = useAirspaceStatus(selectHasWarning);
   const isFlightMode = mode.kind === 'flight';
   const hasPanel = !isFlightMode && mode.kind !== 'search';
+  // In a short window the buttons may wrap, which leaves no room beside them.
+  const hasToastAboveBars = isShort && isFlightMode;
 
   const closeOverlay = (): void => onChangeMode(FLIGHT_MODE);
   const { requestDirectTo, confirmDialog } = useDirectToRequest(() => {
@@ -94,13 +98,14 @@ export function MapOverlays({ mode, onChangeMode, ...layoutProps }: Props): Reac
         messages={
           <>
             {!isFlightMode && <AirspaceCoverageChip />}
-            <ToastOutlet />
+            {!hasToastAboveBars && <ToastOutlet />}
           </>
         }
         buttons={renderButtons()}
         bars={
           isFlightMode && (
             <>
+              {hasToastAboveBars && <ToastOutlet />}
               <DirectToBar onShowTarget={showTarget} />
               <ApproachBar onOpen={() => navigation.navigate('Approach')} />
               <MapToolbar onOpenDirectTo={() => onChangeMode(DIRECT_TO_SEARCH_MODE)} />

@@ -37,22 +37,20 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
   const insets = useMemo(() => getCoveredInsets(frame), [frame]);
 
   return (
-    <>
-      <AviationMap
-        isLive
-        camera={camera}
-        layers={[approach.layer, ownshipLayer, directToLayer]}
-        labels={approach.distanceMarks}
-        selectedPosition={selectedPosition}
-        targetPosition={targetPosition}
-        insets={insets}
-        coveredAreas={frame.coveredAreas}
-        ownship={ownship}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        onGestureStart={() => beginGesture(camera)}
-        onCameraChange={endGesture}
-      />
+    <AviationMap
+      isLive
+      camera={camera}
+      layers={[approach.layer, ownshipLayer, directToLayer]}
+      labels={approach.distanceMarks}
+      selectedPosition={selectedPosition}
+      targetPosition={targetPosition}
+      insets={insets}
+      coveredAreas={frame.coveredAreas}
+      ownship={ownship}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      onGestureStart={() => beginGesture(camera)}
+      onCameraChange={endGesture}>
       {ownship?.roseRadius != null && (
         <CompassRose
           frame={frame}
@@ -60,6 +58,6 @@ export function MovingMap({ mode, frame, onPress, onLongPress }: Props): ReactEl
           mapHeadingTrueDeg={camera.headingTrueDeg}
         />
       )}
-    </>
+    </AviationMap>
   );
 }

@@ -13,12 +13,24 @@ const BUTTON_COUNT = 3;
 const BUTTON_PITCH = CONTROL_SIZE + OVERLAY_GAP;
 
 export type OverlayName =
-  'column' | 'body' | 'buttons' | 'messages' | 'sideColumn' | 'sideInstruments' | 'sideBars';
+  | 'column'
+  | 'body'
+  | 'buttons'
+  | 'messages'
+  | 'panel'
+  | 'sideColumn'
+  | 'sideInstruments'
+  | 'sideBars';
 
 /** Each frame is relative to its parent, and absent until it has been measured. */
 export type OverlayFrames = Partial<Record<OverlayName, LayoutRectangle>>;
 
 export type OverlayGeometry = Pick<MapFrame, 'clearArea' | 'coveredAreas'>;
+
+/** Returns the space on each side of the banners and the bars, which are centred in their column. */
+export function getStackMargin(columnWidth: number): number {
+  return Math.max(0, columnWidth - MAX_STACK_WIDTH) / 2;
+}
 
 /** The buttons form one column, and wrap into more where `bodyHeight` is too small for that. */
 export function getButtonGroupWidth(bodyHeight: number): number {
@@ -50,13 +62,13 @@ function getSideAreas({ sideColumn, sideInstruments, sideBars }: OverlayFrames):
 /** Returns the parts of the map that the overlays cover and leave clear, in screen coordinates. */
 export function getOverlayGeometry(
   frames: OverlayFrames,
-  hasSideColumn: boolean
+  { hasSideColumn, hasPanel }: { hasSideColumn: boolean; hasPanel: boolean }
 ): OverlayGeometry | null {
-  const { column, body, buttons, messages } = frames;
+  const { column, body, buttons, messages, panel } = frames;
   if (!column || !body) return null;
   const clearArea = { ...column, y: column.y + body.y, height: body.height };
-  const stackWidth = Math.min(column.width, MAX_STACK_WIDTH);
-  const stack = { x: column.x + (column.width - stackWidth) / 2, width: stackWidth };
+  const stackMargin = getStackMargin(column.width);
+  const stack = { x: column.x + stackMargin, width: column.width - 2 * stackMargin };
   const header = { ...stack, y: column.y, height: body.y - OVERLAY_GAP };
   const bars = {
     ...stack,
@@ -67,7 +79,8 @@ export function getOverlayGeometry(
     header,
     bars,
     buttons && { ...buttons, x: column.x + column.width - buttons.width, y: clearArea.y },
-    messages && { ...messages, x: column.x, y: clearArea.y },
+    messages && { ...messages, x: stack.x, y: clearArea.y },
+    hasPanel ? panel : undefined,
     ...(hasSideColumn ? getSideAreas(frames) : []),
   ].filter((area): area is LayoutRectangle => area !== undefined && area.height > 0);
   return { clearArea, coveredAreas };

@@ -5,10 +5,16 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { DeviationBar } from './DeviationBar';
 
+const SIZES = {
+  short: { length: 176, thickness: 30 },
+  phone: { length: 228, thickness: 36 },
+  tablet: { length: 360, thickness: 46 },
+};
+
 /** Both bars, along the right and bottom edges of the parent. */
 export function DeviationBars(): ReactElement {
-  const { isShort } = useWindowLayout();
-  const size = isShort ? { length: 176, thickness: 30 } : { length: 228, thickness: 36 };
+  const { isShort, isWide } = useWindowLayout();
+  const size = isShort ? SIZES.short : SIZES[isWide ? 'tablet' : 'phone'];
   return (
     <>
       <View style={styles.vertical}>

@@ -11,8 +11,10 @@ import { useGuidance } from './guidanceStore';
 import { useGuidanceQuantities } from './useGuidanceQuantities';
 
 const VERTICAL_SPEED_STEP_FPM = 10;
-/** With text at 130%, the first column holds the longest label and the last the longest value. */
-const COLUMN_WIDTHS = ['35%', '30.5%', '34%'] as const;
+/** The first column holds the longest label, and the others the longest values. */
+const COLUMN_WIDTHS = ['34.5%', '32%', '33.4%'] as const;
+const COMPACT_COLUMN_WIDTHS = ['25%', '37%', '37.9%'] as const;
+const COMPACT_MIN_FONT_SCALE = 1.15;
 
 function selectActualVsFpm({ guidanceFix, verticalSpeedFpm }: PositionState): number | null {
   if (guidanceFix === null || verticalSpeedFpm === null) return null;
@@ -23,15 +25,19 @@ export function GuidanceReadouts(): ReactElement {
   const { t } = useTranslation();
   const { formatVerticalSpeed } = useFormatter();
   const window = useWindowDimensions();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isWide } = useWindowLayout();
   const { distance, height, path, requiredVs, speed } = useGuidanceQuantities();
   const isLowPathAlert = useGuidance((guidance) => guidance.isLowPathAlert);
   const actualVs = formatVerticalSpeed(usePosition(selectActualVsFpm));
   const isLandscape = window.width > window.height;
+  const isCompact = isNarrow || (!isWide && window.fontScale >= COMPACT_MIN_FONT_SCALE);
+  const columnWidths = isCompact ? COMPACT_COLUMN_WIDTHS : COLUMN_WIDTHS;
+  const phoneFontSize = isNarrow ? 23 : 25;
+  const wideFontSize = isLandscape ? 30 : 38;
   const readouts = [
     {
       testID: 'threshold-distance',
-      label: t(isNarrow ? 'approach.distanceShort' : 'approach.distance'),
+      label: t(isCompact ? 'approach.distanceShort' : 'approach.distance'),
       quantity: distance,
     },
     { testID: 'threshold-height', label: t('approach.height'), quantity: height },
@@ -55,8 +61,8 @@ export function GuidanceReadouts(): ReactElement {
       {readouts.map((readoutProps, index) => (
         <Readout
           key={readoutProps.testID}
-          fontSize={isNarrow ? 22 : 26}
-          style={{ width: isLandscape ? '50%' : COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }}
+          fontSize={isWide ? wideFontSize : phoneFontSize}
+          style={{ width: isLandscape ? '50%' : columnWidths[index % columnWidths.length] }}
           {...readoutProps}
         />
       ))}

@@ -18,7 +18,8 @@ import { formatCategory, formatLimit } from './formatAirspace';
 export function AirspaceWarningBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
+  const isCompact = isNarrow || isShort;
   const formatter = useFormatter();
   const warning = useAirspaceStatus((state) => state.warning);
   const acknowledgeWarning = useAirspaceStatus((state) => state.acknowledgeWarning);
@@ -29,7 +30,7 @@ export function AirspaceWarningBanner(): ReactElement | null {
   const { airspace, minutesToEntry, isUncertain } = warning;
   const hasEntered = minutesToEntry === 0;
   const foreground = hasEntered ? 'onWarning' : 'onCaution';
-  const titleVariant = isNarrow ? 'captionStrong' : 'bodyStrong';
+  const titleVariant = isCompact ? 'captionStrong' : 'bodyStrong';
   const limits = `${formatLimit(airspace.floor, formatter)} – ${formatLimit(airspace.ceiling, formatter)}`;
   const time = hasEntered
     ? t(isUncertain ? 'airspace.warning.possiblyInside' : 'airspace.warning.inside')
@@ -55,7 +56,7 @@ export function AirspaceWarningBanner(): ReactElement | null {
             {time}
           </AppText>
         </View>
-        <AppText variant="caption" color={foreground} style={isNarrow && styles.narrowDetails}>
+        <AppText variant="caption" color={foreground} style={isCompact && styles.compactDetails}>
           {[formatCategory(airspace, t), limits].join(' · ')}
         </AppText>
       </View>
@@ -81,5 +82,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   name: { flexShrink: 1 },
-  narrowDetails: { fontSize: 13, lineHeight: 17 },
+  compactDetails: { fontSize: 13, lineHeight: 17 },
 });

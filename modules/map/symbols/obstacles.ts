@@ -1,6 +1,6 @@
 import type { LayoutRectangle } from 'react-native';
 
-import type { ScreenPoint } from '@/types/mapScene';
+import type { MapViewport, ScreenPoint } from '@/types/mapScene';
 
 import type { ScreenBox } from './CollisionIndex';
 
@@ -9,6 +9,9 @@ type Ring = ScreenPoint & { shape: 'ring'; innerRadius: number; outerRadius: num
 
 /** Something that is drawn over the map, and that labels keep clear of. */
 export type Obstacle = (ScreenBox & { shape: 'box' }) | Ring;
+
+/** A viewport, and what is drawn over the map in it. */
+export type LabelView = { viewport: MapViewport; obstacles: Obstacle[] };
 
 /** Labels are placed this far from obstacles, so that they stay clear for several fixes. */
 export const LABEL_CLEARANCE_PT = 4;

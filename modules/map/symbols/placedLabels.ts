@@ -2,8 +2,8 @@ import { toScreenPoint } from '@/aviation/mercator';
 import type { LatLon } from '@/types/geo';
 import type { MapMarker, MapViewport, ScreenPoint, ViewSize } from '@/types/mapScene';
 
-import type { LabelView, SymbolLayout } from './layoutSymbols';
-import { isObstructed, type Obstacle } from './obstacles';
+import type { SymbolLayout } from './layoutSymbols';
+import { isObstructed, type LabelView, type Obstacle } from './obstacles';
 import { hasDrifted, MAX_DRIFT_PT } from '../useSettledViewport';
 
 /** An upright label whose centre is `offset` points from `position`. */

@@ -10,8 +10,9 @@ import type { MapMarker, ScreenPoint } from '@/types/mapScene';
 import type { ScreenBox } from './CollisionIndex';
 import { estimateTextWidth } from './estimateTextWidth';
 import { HaloText } from './HaloText';
-import { LABEL_FONT_SIZE, type PlacedSymbol, SELECTION_RING_SIZE } from './layoutSymbols';
+import { type PlacedSymbol, SELECTION_RING_SIZE } from './layoutSymbols';
 import type { MapSymbol } from './mapSymbols';
+import { LABEL_FONT_SIZE } from './placeLabel';
 import { AirportIcon, ICON_SIZE, NdbIcon, SelectionRing, VorIcon } from './SymbolIcons';
 
 const TEXT_LINE_HEIGHT = 18;

@@ -6,14 +6,10 @@ import { useStorage } from '@/providers/ServicesContext';
 import type { LatLon } from '@/types/geo';
 import type { MapViewport } from '@/types/mapScene';
 
-import {
-  type LabelView,
-  layoutSymbols,
-  SYMBOL_MARGIN_PT,
-  type SymbolLayout,
-} from './layoutSymbols';
+import { layoutSymbols, SYMBOL_MARGIN_PT, type SymbolLayout } from './layoutSymbols';
 import { loadSymbolAt, loadSymbols } from './loadSymbols';
 import { createAirportSymbol, type MapSymbol, MIN_SYMBOL_ZOOM } from './mapSymbols';
+import type { LabelView } from './obstacles';
 import { useMapLayers } from '../mapLayersStore';
 
 function useSymbolAt(position: LatLon | null): MapSymbol | null {

@@ -55,8 +55,11 @@ export const scenes: Scene[] = [
       await page.getByTestId('airspace-warning').waitFor();
       await capture('warning');
       await page.getByTestId('airspace-warning').click();
-      await zoomBy(page, -4);
-      await page.getByTestId('airspace-zoom-in').waitFor();
+      await holdFix(page, CLEAR_OF_AIRSPACE);
+      await page.getByTestId('toggle-orientation').click();
+      await zoomBy(page, -3.6);
+      // In landscape the centre of the map is then beyond the demo airspace.
+      await page.getByTestId(/^airspace-(zoom-in|coverage)$/).waitFor();
       await capture('zoomed-out');
     },
   },

@@ -5,6 +5,9 @@ import type { LatLon } from '@/types/geo';
 import { zoomBy } from '../mapSteps';
 import type { Scene } from '../Scene';
 
+/** The map turns to the compass heading, which arrives after the first fix. */
+const CAMERA_SETTLING_MS = 1500;
+
 async function parkAt(page: Page, position: LatLon): Promise<void> {
   await page.evaluate(
     (center) =>
@@ -28,6 +31,7 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await parkAt(page, { lat: 47.4565, lon: 8.5665 });
       await page.getByTestId('marker-airport-LSZH').waitFor();
+      await page.waitForTimeout(CAMERA_SETTLING_MS);
       await capture('area');
       await zoomBy(page, -2);
       await capture('overview');
@@ -44,6 +48,7 @@ export const scenes: Scene[] = [
       await parkAt(page, { lat: 48.505, lon: 9.147 });
       await page.getByTestId('marker-airport-EDDS').waitFor();
       await page.getByTestId('open-layers').click();
+      await page.getByTestId('airspace-loading').waitFor({ state: 'detached' });
       await capture('panel');
       await page.getByTestId('layer-chart').click();
       await page.evaluate(() => window.preview.services.network.setOnline(false));

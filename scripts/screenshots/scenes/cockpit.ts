@@ -16,6 +16,7 @@ export const scenes: Scene[] = [
     name: 'cockpit-direct',
     async run(page, capture) {
       await page.getByTestId('open-cockpit').click();
+      await page.getByTestId('moving-scene').getByText('EDTQ').waitFor({ state: 'attached' });
       await capture('no-target');
       await page.getByTestId('cockpit-direct-to').click();
       await page.getByTestId('search-input').fill('EDDS');

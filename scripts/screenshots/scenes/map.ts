@@ -69,9 +69,11 @@ export const scenes: Scene[] = [
       await page.getByTestId('close-panel').click();
       await showDetails(page, 'LBU');
       await page.getByTestId('navaid-panel').waitFor();
+      await page.getByTestId('marker-airport-EDTQ').waitFor({ state: 'attached' });
       await capture('navaid');
       await page.getByTestId('close-panel').click();
       await showDetails(page, 'DE-0686');
+      await page.getByTestId('airport-panel').getByTestId('loading').waitFor({ state: 'detached' });
       await capture('airstrip');
       await page.getByTestId('close-panel').click();
       const rose = page.getByTestId('compass-rose');

@@ -36,6 +36,7 @@ export const scenes: Scene[] = [
         Promise.reject(new Error('Background updates refused'))`);
       await page.getByTestId('start-recording').click();
       await page.getByTestId('recording-problem').waitFor();
+      await page.getByTestId('marker-airport-EDTY').waitFor({ state: 'attached' });
       await capture('background');
     },
   },

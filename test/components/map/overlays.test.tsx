@@ -133,6 +133,14 @@ describe('a toast', () => {
     expect(getToastIn('map-overlay-messages')).toBeOnTheScreen();
   });
 
+  test('appears above the toolbar in a short window', async () => {
+    setWindowSize(320, 568);
+
+    await renderWithToast();
+
+    expect(getToastIn('map-overlay-bars')).toBeOnTheScreen();
+  });
+
   test('appears above the 3D view, not over its panel', async () => {
     await renderWithToast();
 

@@ -7,7 +7,6 @@ import { DAY_THEME } from '@/constants/theme';
 import { getOwnshipObstacles } from '@/modules/map/ownship/ownshipObstacles';
 import { areBoxesOverlapping } from '@/modules/map/symbols/CollisionIndex';
 import { declutterLabels, MAX_LABEL_COUNT } from '@/modules/map/symbols/declutterLabels';
-import { areLabelsStale, listPlacedLabels } from '@/modules/map/symbols/labelView';
 import {
   findWaypointAt,
   getOccupiedBoxes,
@@ -17,6 +16,7 @@ import {
 } from '@/modules/map/symbols/layoutSymbols';
 import { createAirportSymbol, type MapSymbol } from '@/modules/map/symbols/mapSymbols';
 import { createBoxObstacle, isObstructed, type Obstacle } from '@/modules/map/symbols/obstacles';
+import { areLabelsStale, listPlacedLabels } from '@/modules/map/symbols/placedLabels';
 import { createSymbolMarkers } from '@/modules/map/symbols/symbolMarkers';
 import { ThemeProvider } from '@/providers/ThemeContext';
 import { assertProperty } from '@/test/support/assertProperty';
@@ -110,6 +110,11 @@ describe('layoutSymbols', () => {
   it('keeps the label of a symbol at the edge in view', () => {
     const layout = createLayout([createSymbol('EDXA', 392, 400)]);
     expect(layout.symbols[0].labelBox?.x).toBeLessThan(375);
+  });
+
+  it('does not bring the label of a symbol beyond the edge into view', () => {
+    const layout = createLayout([createSymbol('EDXA', 410, 400)]);
+    expect(layout.symbols[0].labelBox?.x).toBeGreaterThan(400);
   });
 
   it('labels an airstrip that has no code with its shortened municipality', () => {

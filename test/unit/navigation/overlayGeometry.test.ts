@@ -12,11 +12,21 @@ const FRAMES = {
 };
 
 test('the banners, the bars and the buttons cover the map', () => {
-  expect(getOverlayGeometry(FRAMES, false)?.coveredAreas).toEqual([
+  expect(
+    getOverlayGeometry(FRAMES, { hasSideColumn: false, hasPanel: false })?.coveredAreas
+  ).toEqual([
     { x: 12, y: 50, width: 366, height: 122 },
     { x: 12, y: 630, width: 366, height: 120 },
     { x: 328, y: 180, width: 50, height: 166 },
   ]);
+});
+
+test.each([true, false])('a measured panel covers the map if it is open: %s', (hasPanel) => {
+  const panel = { x: 0, y: 400, width: 390, height: 350 };
+
+  const geometry = getOverlayGeometry({ ...FRAMES, panel }, { hasSideColumn: false, hasPanel });
+
+  expect(geometry?.coveredAreas.includes(panel)).toBe(hasPanel);
 });
 
 test('a side column covers the map at its top and its bottom only', () => {
@@ -27,7 +37,9 @@ test('a side column covers the map at its top and its bottom only', () => {
     sideBars: { x: 0, y: 232, width: 368, height: 80 },
   };
 
-  expect(getOverlayGeometry(frames, true)?.coveredAreas.slice(-2)).toEqual([
+  expect(
+    getOverlayGeometry(frames, { hasSideColumn: true, hasPanel: false })?.coveredAreas.slice(-2)
+  ).toEqual([
     { x: 59, y: 8, width: 368, height: 60 },
     { x: 59, y: 240, width: 368, height: 80 },
   ]);

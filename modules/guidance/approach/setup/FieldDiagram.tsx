@@ -7,7 +7,7 @@ import type { RunwayEnd } from '@/aviation/approach/runwayEnds';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 import type { ScreenPoint } from '@/types/mapScene';
@@ -40,12 +40,13 @@ export function FieldDiagram({ ends, selectedIdent, onSelect }: Props): ReactEle
   const selected = diagramEnds.find(isSelected);
   const taggedEnds = diagramEnds.filter((item) => !item.isTagCrowded && !isSelected(item));
   const runwayWidth = isDense ? 7 : 14;
+  const ground = isNight ? colors.background : colors.mapGround;
   const pavement = isNight ? colors.secondaryText : colors.instrumentDivider;
 
   return (
     <View
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.diagram, { height, backgroundColor: colors.mapGround }]}
+      style={[styles.diagram, { height, backgroundColor: ground }]}
       testID="field-diagram">
       <Svg width={width} height={height} aria-hidden>
         {diagramEnds.map(({ end, start, finish, tag, isTagCrowded }) => (
@@ -67,7 +68,7 @@ export function FieldDiagram({ ends, selectedIdent, onSelect }: Props): ReactEle
             <Line
               key={end.runway.endIdent}
               {...toLine(threshold, { x: (start.x + finish.x) / 2, y: (start.y + finish.y) / 2 })}
-              stroke={colors.mapGround}
+              stroke={ground}
               strokeWidth={1.2}
               strokeDasharray="7 6"
             />
@@ -138,6 +139,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.25)',
+    boxShadow: FLOATING_SHADOW,
   },
 });

@@ -14,11 +14,11 @@ type Props = { end: RunwayEnd | null; declinationDeg: number | null };
 export function RunwayValues({ end, declinationDeg }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const cell = {
     fontSize: 20,
     color: end?.source === 'estimated' ? 'secondaryText' : 'text',
-    style: isNarrow ? styles.halfRowCell : styles.cell,
+    style: isNarrow || isShort ? styles.halfRowCell : styles.cell,
   } as const;
   return (
     <View style={styles.row}>
