@@ -29,13 +29,14 @@ type Props = {
   title: string;
   track: ReplayTrack;
   events: FlightEvent[];
+  isFullWidth: boolean;
   onLayout(event: LayoutChangeEvent): void;
 };
 
-export function ReplayPanel({ title, track, events, onLayout }: Props): ReactElement {
+export function ReplayPanel({ title, track, events, isFullWidth, onLayout }: Props): ReactElement {
   const { isShort } = useWindowLayout();
   return (
-    <BottomPanel onLayout={onLayout} testID="replay-panel">
+    <BottomPanel isFullWidth={isFullWidth} onLayout={onLayout} testID="replay-panel">
       <View style={styles.content}>
         <View style={styles.header}>
           <AppText variant="bodyStrong" role="heading" style={styles.title}>

@@ -5,7 +5,13 @@ import { writeFlightBackup } from '@/services/backup/backupFormat';
 
 import { createTestFlight } from '../support/createTestFlight';
 import { renderLogbook } from '../support/logbook';
-import { createTestServices, pressByTestId, pressByText, restartApp } from '../support/renderApp';
+import {
+  createTestServices,
+  flushPendingWork,
+  pressByTestId,
+  pressByText,
+  restartApp,
+} from '../support/renderApp';
 
 const FLIGHT = createTestFlight({ id: 'a' });
 const BACKUP_TEXT = runWithoutPause(writeFlightBackup({ record: FLIGHT, points: [] }));
@@ -90,6 +96,8 @@ test('reports what was imported and what was refused', async () => {
   ]);
 
   await pressByTestId('import-backups');
+  await screen.findByTestId('flight-a', { includeHiddenElements: true });
+  await flushPendingWork();
 
   expect(await screen.findByTestId('report-added')).toHaveTextContent(/Flights added\s*1/);
   expect(screen.getByText(/^new.json comes from a newer Flarepath/)).toBeOnTheScreen();

@@ -93,6 +93,7 @@ export function ReplayView({ flight, track, startAt, onBack }: Props): ReactElem
         title={getFlightTitle(flight, t)}
         track={track}
         events={flight.events}
+        isFullWidth={!isLandscape}
         onLayout={({ nativeEvent }) => setPanelSize(nativeEvent.layout)}
       />
     </View>

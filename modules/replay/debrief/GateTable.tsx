@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   table: { gap: 10 },
   figure: { gap: 2, paddingTop: 10, borderTopWidth: 1 },
   row: { flexDirection: 'row' },
-  cell: { width: '33.3%' },
+  cell: { width: '33.3%', flexShrink: 0 },
   // It may reach into the card's padding, since a single word cannot wrap.
-  lastHeading: { width: '38%' },
+  lastHeading: { width: '38%', flexShrink: 0 },
 });
