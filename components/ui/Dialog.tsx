@@ -53,19 +53,16 @@ export function Dialog({
           onAccessibilityEscape={onDismiss}
           style={[styles.card, isWide && styles.wideCard, { backgroundColor: colors.surface }]}
           testID={testID}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              footer !== undefined && styles.contentAboveFooter,
-            ]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
             {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
             {children}
           </ScrollView>
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          {footer !== undefined && (
+            <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -77,6 +74,10 @@ const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 420, maxHeight: '86%', borderRadius: RADIUS.panel },
   wideCard: { maxWidth: 500 },
   content: { gap: 12, padding: 20 },
-  contentAboveFooter: { paddingBottom: 4 },
-  footer: { gap: 8, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingVertical: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });
