@@ -32,7 +32,10 @@ export function CalculatorField({ name }: Props): ReactElement {
 
   function getError(): string | undefined {
     if (problem === 'notANumber') return t('common.notANumber');
-    // The first digits of a valid QNH are out of range.
+    // The first digits of a valid runway heading or QNH are not valid by themselves.
+    if (problem === 'runwayNumber') {
+      return isFocused ? undefined : t('flightComputer.problem.runwayNumber');
+    }
     if (problem === null || (isFocused && name === 'qnh')) return undefined;
     return t('flightComputer.problem.range', {
       min: formatTypedNumber(Math.ceil(toDisplayedUnit(min) * 10) / 10, locale),

@@ -17,7 +17,7 @@ export type FieldReading = {
   text: string;
   /** In the base unit; `null` unless the text is a number within the limits. */
   value: number | null;
-  problem: 'notANumber' | 'outOfRange' | null;
+  problem: 'notANumber' | 'outOfRange' | 'runwayNumber' | null;
 };
 
 export type FieldCodec = {
@@ -28,6 +28,7 @@ export type FieldCodec = {
 };
 
 const INCOMPLETE_NUMBER = /^\s*[-−+]?[.,]?$/;
+const RUNWAY_NUMBER = /^(0?[1-9]|[12]\d|3[0-6])$/;
 
 /** An empty field and a lone sign are incomplete, not invalid. */
 export function isInvalidNumber(text: string, locale: string): boolean {
@@ -42,7 +43,7 @@ function hasUnitSetting(
 
 /** Converts between the text of a field and its value. */
 export function createFieldCodec(
-  { measure, min, max, fractionDigits = 0 }: FieldSpec,
+  { measure, min, max, fractionDigits = 0, isRunwayHeading = false }: FieldSpec,
   { units, locale, fuelType }: FieldContext
 ): FieldCodec {
   const dimension = hasUnitSetting(measure) ? measure : null;
@@ -59,7 +60,8 @@ export function createFieldCodec(
 
   function formatValue(baseValue: number | null): string {
     if (baseValue === null) return '';
-    return formatTypedNumber(toDisplayedUnit(baseValue), locale, fractionDigits);
+    const text = formatTypedNumber(toDisplayedUnit(baseValue), locale, fractionDigits);
+    return isRunwayHeading ? text.padStart(3, '0') : text;
   }
 
   function readEntry(entry: Entry | undefined): FieldReading {
@@ -68,6 +70,9 @@ export function createFieldCodec(
     if (!entry || typedValue === null) {
       const problem = isInvalidNumber(typedText, locale) ? 'notANumber' : null;
       return { text: typedText, value: null, problem };
+    }
+    if (isRunwayHeading && RUNWAY_NUMBER.test(typedText.trim())) {
+      return { text: typedText, value: null, problem: 'runwayNumber' };
     }
     const value = convert(typedValue, entry.unit, baseUnit);
     const text = entry.unit === unit && entry.locale === locale ? typedText : formatValue(value);

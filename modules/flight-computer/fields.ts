@@ -7,6 +7,8 @@ export type FieldSpec = {
   max: number;
   /** How many decimals a filled or converted value shows. */
   fractionDigits?: number;
+  /** `25` could be runway 25 or 025°, so the field refuses it. */
+  isRunwayHeading?: boolean;
 };
 
 const TRUE_BEARING = { measure: 'trueBearing', min: 0, max: 360 } as const;
@@ -20,7 +22,7 @@ export const FIELDS = {
   track: TRUE_BEARING,
   windFrom: TRUE_BEARING,
   surfaceWindFrom: MAGNETIC_BEARING,
-  runwayHeading: MAGNETIC_BEARING,
+  runwayHeading: { ...MAGNETIC_BEARING, isRunwayHeading: true },
   variation: { measure: 'angle', min: -180, max: 180 },
   tas: AIRCRAFT_SPEED,
   cas: AIRCRAFT_SPEED,

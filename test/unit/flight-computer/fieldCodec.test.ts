@@ -50,3 +50,24 @@ test.each([
     problem,
   });
 });
+
+test.each(['7', '07', '25', '36'])('the runway number %s is refused as a heading', (text) => {
+  expect(readEntry('runwayHeading', { text, unit: null, locale: 'en' })).toMatchObject({
+    value: null,
+    problem: 'runwayNumber',
+  });
+});
+
+test.each([
+  ['025', 25],
+  ['70', 70],
+  ['250', 250],
+])('the runway heading %s is %d degrees', (text, expectedDeg) => {
+  expect(readEntry('runwayHeading', { text, unit: null, locale: 'en' }).value).toBe(expectedDeg);
+});
+
+test('a filled runway heading has three digits', () => {
+  const context = { units: UNITS, locale: 'en', fuelType: '100LL' } as const;
+
+  expect(createFieldCodec(FIELDS.runwayHeading, context).formatValue(25)).toBe('025');
+});
