@@ -13,8 +13,14 @@ function flattenTexts(node: object, prefix = ''): [string, string][] {
 
 const englishTexts = new Map(flattenTexts(TRANSLATIONS.en));
 
-function getExpectedKeys(language: Language) {
+/** Intl counts 0 as singular in Portuguese, where pilots write "0 pousos". */
+function getPluralCategories(language: Language) {
   const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  return language === 'pt' ? [...pluralCategories, 'zero'] : pluralCategories;
+}
+
+function getExpectedKeys(language: Language) {
+  const pluralCategories = getPluralCategories(language);
   const keys = [...englishTexts.keys()].flatMap((key) =>
     PLURAL_SUFFIX.test(key)
       ? pluralCategories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`))
@@ -56,6 +62,10 @@ test('Polish uses different plural forms for 1, 2 and 5', () => {
   const texts = [1, 2, 5].map((count) => t('common.startup.restored', { count }).replace(/\d/, ''));
 
   expect(new Set(texts).size).toBe(3);
+});
+
+test('Portuguese uses the plural for 0', () => {
+  expect(createI18n('pt').t('logbook.list.landingCount', { count: 0 })).toBe('0 pousos');
 });
 
 test.each([
