@@ -2,7 +2,12 @@ import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileStore, PickedFile } from '@/services/files/FileStore';
+import type {
+  FileStore,
+  LargeSharedFile,
+  PickedFile,
+  SharedFile,
+} from '@/services/files/FileStore';
 
 import { createBackupDirectory } from './createBackupDirectory';
 
@@ -26,14 +31,42 @@ function convertToPickedFile({ name, uri }: DocumentPickerAsset): PickedFile {
   };
 }
 
-/** The receiving app may read a shared file after the sheet has closed, so it stays until the next. */
-function createSharedFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
-  directory.create();
-  const file = new File(directory, name);
-  file.create();
-  return file;
+async function writeSharedFile(
+  directory: Directory,
+  content: SharedFile | LargeSharedFile
+): Promise<File> {
+  directory.create({ intermediates: true });
+  try {
+    const file = new File(directory, content.name);
+    file.create();
+    if ('text' in content) file.write(content.text);
+    else await content.writeParts((text) => file.write(text, { append: true }));
+    return file;
+  } catch (error) {
+    // The partial file may be what filled the disk.
+    directory.delete();
+    throw error;
+  }
+}
+
+/** An export continues after its screen closes, so shares can overlap. Each has its own directory. */
+function createFileSharer(): FileStore['shareFile'] {
+  let startedShareCount = 0;
+  let activeShareCount = 0;
+  return async (content) => {
+    const parentDirectory = new Directory(Paths.cache, 'shared');
+    // The receiving app may read a file after the sheet has closed, so it stays until the next share.
+    if (activeShareCount === 0 && parentDirectory.exists) parentDirectory.delete();
+    startedShareCount++;
+    activeShareCount++;
+    try {
+      const directory = new Directory(parentDirectory, String(startedShareCount));
+      const file = await writeSharedFile(directory, content);
+      await shareAsync(file.uri, { mimeType: content.mimeType });
+    } finally {
+      activeShareCount--;
+    }
+  };
 }
 
 export function createFileStore(): FileStore {
@@ -46,12 +79,7 @@ export function createFileStore(): FileStore {
       });
       return result.canceled ? [] : result.assets.map(convertToPickedFile);
     },
-    async shareFile(content) {
-      const file = createSharedFile(content.name);
-      if ('text' in content) file.write(content.text);
-      else await content.writeParts((text) => file.write(text, { append: true }));
-      await shareAsync(file.uri, { mimeType: content.mimeType });
-    },
+    shareFile: createFileSharer(),
     backupDirectory: createBackupDirectory(),
   };
 }

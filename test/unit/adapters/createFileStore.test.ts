@@ -60,7 +60,8 @@ jest.mock('expo-file-system', () => {
     get exists() {
       return mockDirectories.has(this.uri);
     }
-    create() {
+    create({ intermediates = false } = {}) {
+      if (intermediates) mockDirectories.add(this.uri.slice(0, this.uri.lastIndexOf('/')));
       mockDirectories.add(this.uri);
     }
     createFile(name: string) {
@@ -152,10 +153,10 @@ describe('shareFile', () => {
   test('shares a file URI with its extension and MIME type', async () => {
     await createFileStore().shareFile(gpxFile);
 
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/flight.gpx', {
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/1/flight.gpx', {
       mimeType: 'application/gpx+xml',
     });
-    expect(mockFiles.get('file:///cache/shared/flight.gpx')).toBe('<gpx/>');
+    expect(mockFiles.get('file:///cache/shared/1/flight.gpx')).toBe('<gpx/>');
   });
 
   test('appends the parts of a large file', async () => {
@@ -165,14 +166,47 @@ describe('shareFile', () => {
       writeParts: async (appendText) => ['1', '2'].forEach(appendText),
     });
 
-    expect(mockFiles.get('file:///cache/shared/a.jsonl')).toBe('12');
+    expect(mockFiles.get('file:///cache/shared/1/a.jsonl')).toBe('12');
   });
 
   test('deletes the previously shared file', async () => {
     await createFileStore().shareFile(gpxFile);
     await createFileStore().shareFile({ ...gpxFile, name: 'second.gpx' });
 
-    expect([...mockFiles.keys()]).toEqual(['file:///cache/shared/second.gpx']);
+    expect([...mockFiles.keys()]).toEqual(['file:///cache/shared/1/second.gpx']);
+  });
+
+  test.each(['flight.gpx', 'a.jsonl'])(
+    'shares a large file whole when %s is shared between its parts',
+    async (name) => {
+      const fileStore = createFileStore();
+
+      await fileStore.shareFile({
+        name: 'a.jsonl',
+        mimeType: 'text/plain',
+        async writeParts(appendText) {
+          appendText('1');
+          await fileStore.shareFile({ ...gpxFile, name });
+          appendText('2');
+        },
+      });
+
+      expect(mockFiles.get(jest.mocked(shareAsync).mock.lastCall![0])).toBe('12');
+    }
+  );
+
+  test('keeps no partial file after a failed write', async () => {
+    const sharing = createFileStore().shareFile({
+      name: 'a.jsonl',
+      mimeType: 'text/plain',
+      async writeParts(appendText) {
+        appendText('1');
+        throw new Error('ENOSPC');
+      },
+    });
+
+    await expect(sharing).rejects.toThrow('ENOSPC');
+    expect([...mockFiles.keys()]).toEqual([]);
   });
 });
 
