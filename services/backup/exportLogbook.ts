@@ -30,6 +30,10 @@ export function createArchiveFile(
       appendText(`${writeArchiveHeader({ flightCount: flights.length, deletedFlightIds })}\n`);
       for (const [index, record] of flights.entries()) {
         const points = await selectTrack(database, record.id);
+        // The header has counted the flight, and an import never adds a track to a stored one.
+        if (points.length < record.pointCount) {
+          throw new Error(`Flight ${record.id} was deleted during the export`);
+        }
         appendText(`${await runSteps(writeFlightBackup({ record, points }))}\n`);
         reportProgress((index + 1) / flights.length);
       }
