@@ -52,6 +52,8 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
   const repository = createRecordingRepository(database);
   const writes = createEmitter<boolean>();
   const writeMutex = new Mutex();
+  // A stopped recording is read in several queries, and must not be deleted between two of them.
+  const saveMutex = new Mutex();
   const automaticStops = createEmitter();
   let unwrittenPoints: TrackPoint[] = [];
   /** The first point of the present stay within `PARKING_RADIUS_NM`. */
@@ -87,6 +89,22 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
     if (outcome?.status === 'added') result.flights.push(...outcome.flights);
     if (outcome?.status === 'noFlight') result.idsWithoutFlight.push(id);
     else await repository.delete(id);
+  }
+
+  async function saveStoppedRecordings(): Promise<SaveResult> {
+    const result: SaveResult = { flights: [], idsWithoutFlight: [] };
+    const errors: unknown[] = [];
+    // A recording that cannot be saved must not hold up the later ones.
+    for (const id of await repository.getStoppedIds()) {
+      await saveRecording(id, result).catch((error: unknown) => errors.push(error));
+    }
+    if (errors.length > 0) throw errors[0];
+    return result;
+  }
+
+  async function keepRecording(id: string): Promise<void> {
+    await logbook.addTrackWithoutFlight(await readTrack(id));
+    await repository.delete(id);
   }
 
   return {
@@ -130,22 +148,9 @@ export function createRecorder({ database, logbook, clock }: Dependencies): Reco
       return null;
     },
 
-    async saveStopped() {
-      const result: SaveResult = { flights: [], idsWithoutFlight: [] };
-      const errors: unknown[] = [];
-      // A recording that cannot be saved must not hold up the later ones.
-      for (const id of await repository.getStoppedIds()) {
-        await saveRecording(id, result).catch((error: unknown) => errors.push(error));
-      }
-      if (errors.length > 0) throw errors[0];
-      return result;
-    },
-
-    async keep(id) {
-      await logbook.addTrackWithoutFlight(await readTrack(id));
-      await repository.delete(id);
-    },
-    discard: repository.delete,
+    saveStopped: () => saveMutex.runExclusive(saveStoppedRecordings),
+    keep: (id) => saveMutex.runExclusive(() => keepRecording(id)),
+    discard: (id) => saveMutex.runExclusive(() => repository.delete(id)),
     onWrite: writes.subscribe,
     onAutomaticStop: automaticStops.subscribe,
   };
