@@ -1,4 +1,7 @@
-/** One frame. Without a timeout, a busy thread could hold an idle callback back indefinitely. */
+/**
+ * One frame. React Native 0.86 ignores it, and runs the callback as soon as its task queue is
+ * otherwise empty, also in the background. A browser needs it on a busy or hidden page.
+ */
 const IDLE_TIMEOUT_MS = 16;
 
 /**
