@@ -6,6 +6,7 @@ import type { TrackPoint } from '@/types/track';
 
 import { BackupError } from './BackupError';
 import { flightRecordSchema, MAX_TIME, MIN_TIME } from './flightRecordSchema';
+import { hasValidTimeAndPosition } from '../files/hasValidTimeAndPosition';
 import { parseLargeJson } from '../files/parseLargeJson';
 
 /** Raise it for any change that an older app would misread, and keep reading the old versions. */
@@ -23,8 +24,16 @@ const TRACK_COLUMNS = [
   'trackTrueDeg',
 ];
 
-type Optional = number | null;
-type TrackRow = [number, number, number, Optional, Optional, Optional, Optional];
+type NullableNumber = number | null;
+type TrackRow = [
+  number,
+  number,
+  number,
+  NullableNumber,
+  NullableNumber,
+  NullableNumber,
+  NullableNumber,
+];
 
 export type FlightBackup = { record: FlightRecord; points: TrackPoint[] };
 
@@ -44,17 +53,11 @@ const archiveHeaderSchema = z.object({
   deletedFlightIds: z.array(z.string()),
 });
 
-function isInRange(value: unknown, min: number, max: number): boolean {
-  return typeof value === 'number' && value >= min && value <= max;
-}
-
 function isTrackRow(row: unknown): row is TrackRow {
   return (
     Array.isArray(row) &&
     row.length === TRACK_COLUMNS.length &&
-    isInRange(row[0], MIN_TIME, MAX_TIME) &&
-    isInRange(row[1], -90, 90) &&
-    isInRange(row[2], -180, 180) &&
+    hasValidTimeAndPosition(row, MIN_TIME, MAX_TIME) &&
     row.every((value) => value === null || typeof value === 'number')
   );
 }

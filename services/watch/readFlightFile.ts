@@ -10,6 +10,7 @@ import type { Fix } from '@/types/position';
 import type { EpochMs } from '@/types/time';
 import type { TrackPoint } from '@/types/track';
 
+import { hasValidTimeAndPosition } from '../files/hasValidTimeAndPosition';
 import { parseLargeJson } from '../files/parseLargeJson';
 
 export const FLIGHT_FILE_VERSION = 1;
@@ -47,10 +48,6 @@ export type FlightFileResult =
   | { status: 'complete'; id: string; points: TrackPoint[] }
   | { status: 'partial' | 'invalid' | 'newerVersion' };
 
-function isInRange(value: unknown, min: number, max: number): boolean {
-  return typeof value === 'number' && value >= min && value <= max;
-}
-
 function isOptionalNumber(value: unknown): boolean {
   return value === null || Number.isFinite(value);
 }
@@ -59,9 +56,7 @@ function isFilePoint(point: unknown): point is FilePoint {
   return (
     Array.isArray(point) &&
     point.length === POINT_FIELD_COUNT &&
-    isInRange(point[0], 0, MAX_POINT_TIME) &&
-    isInRange(point[1], -90, 90) &&
-    isInRange(point[2], -180, 180) &&
+    hasValidTimeAndPosition(point, 0, MAX_POINT_TIME) &&
     point.slice(3).every(isOptionalNumber)
   );
 }
