@@ -21,7 +21,10 @@ import { createTestFlight, createTestPoints } from '../../support/createTestFlig
 import { TEST_TIME } from '../../support/openTestStorage';
 
 type TestStorage = Awaited<ReturnType<typeof openStorageWithWriter>>;
-type Process = Pick<TestStorage, 'logbook' | 'writer' | 'userDatabase' | 'aviationDatabase'>;
+type Process = Pick<
+  TestStorage,
+  'logbook' | 'writer' | 'directory' | 'userDatabase' | 'aviationDatabase'
+>;
 
 /**
  * Runs `work` in a process that dies after `stepCount` database or file operations, and returns
@@ -60,7 +63,9 @@ async function runUntilDeath(
   };
 
   const writer = createBackupWriter({ database, logbook, directory });
-  await work({ ...storage, userDatabase: database, logbook, writer }).catch(() => undefined);
+  await work({ ...storage, userDatabase: database, logbook, writer, directory }).catch(
+    () => undefined
+  );
   await connection.execute('ROLLBACK').catch(() => undefined);
   return remainingStepCount < 0;
 }
@@ -166,6 +171,29 @@ describe('when the process dies at any step', () => {
     });
   });
 
+  test('of a restore, the backups remain, and restoring again gives each flight once', async () => {
+    const earlierInstallation = await openStorageWithWriter();
+    await addFlight(earlierInstallation);
+    await earlierInstallation.logbook.putFlight(
+      createTestFlight({ id: 'b', blockOff: TEST_TIME }),
+      createTestPoints(5)
+    );
+    await earlierInstallation.writer.writePendingBackups();
+    await verifyEveryDeath({
+      async prepare({ files }) {
+        earlierInstallation.files.backupFiles.forEach((text, name) =>
+          files.backupFiles.set(name, text)
+        );
+      },
+      work: ({ logbook, directory }) => restoreFromBackupDirectory(logbook, directory),
+      async verify(storage) {
+        await restoreFromBackupDirectory(storage.logbook, storage.directory);
+        expect(await storage.getFlights()).toMatchObject([{ pointCount: 5 }, { pointCount: 5 }]);
+        await expectBackupsToMatchLogbook(storage);
+      },
+    });
+  });
+
   test('of a track import, importing again gives each flight once, with its backup', async () => {
     const files = [1, 2].map((index) => {
       const points = generateCircuitFlight({
@@ -226,6 +254,16 @@ describe('when the disk is full', () => {
     const { getFlights } = await failSave();
 
     expect(await getFlights()).toEqual([]);
+  });
+
+  test('a backup import stops with the error, and does not call the file damaged', async () => {
+    const { logbook } = await failSave();
+    const backup = { record: createTestFlight(), points: createTestPoints(5000) };
+    const text = runWithoutPause(writeFlightBackup(backup));
+
+    const importing = importBackupFiles(logbook, [createPickedFile({ name: 'backup.json', text })]);
+
+    await expect(importing).rejects.toThrow(/full/);
   });
 
   test('the save succeeds once there is space', async () => {

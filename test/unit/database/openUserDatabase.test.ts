@@ -29,6 +29,17 @@ async function countNotes(database: SqlDatabase) {
   return (await database.getAll('SELECT text FROM notes')).length;
 }
 
+/** Returns the files as a process that dies now would leave them. */
+async function copyFiles(
+  source: ReturnType<typeof createDiskDatabaseFiles>,
+  destination = createDiskDatabaseFiles()
+) {
+  for (const name of await source.listFileNames()) {
+    copyFileSync(source.getPath(name), destination.getPath(name));
+  }
+  return destination;
+}
+
 function overwritePage(filePath: string, pageIndex: number) {
   const start = pageIndex * PAGE_SIZE;
   writeFileSync(filePath, readFileSync(filePath).fill(0xff, start, start + PAGE_SIZE));
@@ -62,9 +73,7 @@ describe('migration', () => {
     const filesAtCrash = createDiskDatabaseFiles();
     async function execute(sql: string) {
       if (sql !== 'COMMIT') return connection.execute(sql);
-      for (const name of await files.listFileNames()) {
-        copyFileSync(files.getPath(name), filesAtCrash.getPath(name));
-      }
+      await copyFiles(files, filesAtCrash);
       throw new Error('crash');
     }
     const crashingFiles = { ...files, open: async () => ({ ...connection, execute }) };
@@ -72,6 +81,22 @@ describe('migration', () => {
     expect(readFileSync(filesAtCrash.getPath('user.db-wal')).length).toBeGreaterThan(PAGE_SIZE);
 
     expect(await countNotes(await openUserDatabase(filesAtCrash, VERSION_2))).toBe(2 * NOTE_COUNT);
+  });
+
+  test('after a crash before any statement, each step takes effect exactly once', async () => {
+    const files = createDiskDatabaseFiles();
+    const connection = await files.open(USER_DATABASE_NAME);
+    const snapshots: DatabaseFiles[] = [];
+    async function execute(sql: string) {
+      snapshots.push(await copyFiles(files));
+      return connection.execute(sql);
+    }
+    await openUserDatabase({ ...files, open: async () => ({ ...connection, execute }) }, VERSION_2);
+
+    expect(snapshots.length).toBeGreaterThan(5);
+    for (const snapshot of snapshots) {
+      expect(await countNotes(await openUserDatabase(snapshot, VERSION_2))).toBe(2 * NOTE_COUNT);
+    }
   });
 
   test('a full disk postpones the step and loses nothing', async () => {

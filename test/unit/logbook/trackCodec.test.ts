@@ -27,6 +27,15 @@ test('decodes any track to the points that were encoded', () => {
   );
 });
 
+test('decodes arbitrary bytes without throwing, to at most one point for every seven', () => {
+  assertProperty(
+    fc.property(fc.uint8Array({ maxLength: 200 }), (bytes) => {
+      const { length: pointCount } = runWithoutPause(decodeTrack(bytes));
+      expect(pointCount).toBeLessThanOrEqual(Math.ceil(bytes.length / 7));
+    })
+  );
+});
+
 test('stores a non-finite value as unknown, and keeps the values after it', () => {
   const points = createTestPoints(3);
   points[1].altMsl = Infinity;

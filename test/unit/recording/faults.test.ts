@@ -1,4 +1,5 @@
 import { toTrackPoint } from '@/aviation/fixes';
+import { splitIntoBatches } from '@/aviation/steps';
 import { MS_PER_HOUR } from '@/constants/time';
 import { generateCircuitFlight } from '@/dev/simulation/generateFlight';
 import { USER_DATABASE_NAME } from '@/services/database/openUserDatabase';
@@ -61,6 +62,39 @@ describe('when the process dies at any step', () => {
     }
   });
 
+  test('of recording, fixes that are delivered again are stored once', async () => {
+    const batches = splitIntoBatches(fixes.slice(0, 30), 10);
+    async function appendBatches(recorder: Recorder) {
+      for (const batch of batches) await recorder.appendFixes(batch);
+    }
+    for (let writeCount = 0, hasDied = true; hasDied; writeCount++) {
+      const storage = await openTestStorage();
+      await storage.recorder.start('recording');
+
+      hasDied = await runUntilDeath(storage, writeCount, appendBatches);
+      expect(await getStoredPoints(storage)).toHaveLength(writeCount * 10);
+      await appendBatches(storage.recorder);
+
+      expect(await getStoredPoints(storage)).toHaveLength(30);
+    }
+  });
+
+  test('of keeping a recording without a flight, it ends in the logbook once', async () => {
+    const taxiPoints = fixes.slice(0, 30).map(toTrackPoint);
+    for (let writeCount = 0, hasDied = true; hasDied; writeCount++) {
+      const storage = await openTestStorage();
+      await storage.recorder.start('recording', taxiPoints);
+      await storage.recorder.stop('recording');
+
+      hasDied = await runUntilDeath(storage, writeCount, (recorder) => recorder.keep('recording'));
+      const { idsWithoutFlight } = await storage.recorder.saveStopped();
+      for (const id of idsWithoutFlight) await storage.recorder.keep(id);
+
+      expect(await getAllFlights(storage.userDatabase)).toMatchObject([{ pointCount: 30 }]);
+      expect(await getStoredPoints(storage)).toEqual([]);
+    }
+  });
+
   test('of stopping and saving, the next launch logs the flight once', async () => {
     for (let writeCount = 0, hasDied = true; hasDied; writeCount++) {
       const storage = await openTestStorage();
@@ -106,6 +140,36 @@ describe('when the disk fills in flight', () => {
     expect(await logbook.getTrack('recording')).toHaveLength(fixes.length);
   });
 });
+
+test('a recording that cannot be saved on a full disk is saved once there is space', async () => {
+  const { recorder, logbook, userDatabase } = await openTestStorage();
+  await recorder.start('recording', fixes.map(toTrackPoint));
+  await userDatabase.execute('PRAGMA max_page_count = 1');
+  await expect(stopAndSave(recorder)).rejects.toThrow(/full/);
+  await userDatabase.execute('PRAGMA max_page_count = 100000');
+
+  await recorder.saveStopped();
+
+  expect(await logbook.getTrack('recording')).toHaveLength(fixes.length);
+});
+
+test.each([MS_PER_HOUR, -MS_PER_HOUR])(
+  'a clock that jumps by %d ms while the app restarts in flight loses no fix',
+  async (jumpMs) => {
+    const { recorder, clock, databaseFiles } = await openTestStorage();
+    await recorder.start('recording');
+    await recorder.appendFixes(fixes.slice(0, DOWNWIND_INDEX));
+    clock.setTime(fixes[DOWNWIND_INDEX].t + jumpMs);
+
+    const relaunched = await openTestStorage({ clock, databaseFiles });
+    await relaunched.recorder.resume();
+    await stopAndSave(relaunched.recorder);
+
+    expect(await getAllFlights(relaunched.userDatabase)).toMatchObject([
+      { takeoffs: 1, pointCount: DOWNWIND_INDEX },
+    ]);
+  }
+);
 
 test('a clock that jumps forward in flight does not stop an automatic recording', async () => {
   const { recorder } = await openTestStorage();

@@ -11,6 +11,14 @@ import type { TrackPoint } from '@/types/track';
 
 const POINTS = buildTrack(ONE_CIRCUIT).slice(200, 205);
 const GPX = runWithoutPause(writeGpx({ name: 'Flight', points: POINTS }));
+const GARMIN_LOG = [
+  '#airframe_info, log_version="1.00", airframe_name="Trainer",',
+  '#yyy-mm-dd, hh:mm:ss,   hh:mm,  degrees,   degrees, ft msl,     kt, deg, ft wgs',
+  '  Lcl Date, Lcl Time, UTCOfst, Latitude, Longitude, AltMSL, GndSpd, TRK, AltGPS',
+  '2026-05-31, 23:59:58,  -05:00,  47.5000,   -8.2500, 1234.5,  90.00, 273, 1390.0',
+  '2026-05-31, 23:59:59,  -05:00,  47.5001,   -8.2506, 1240.5,  90.50, 274, 1396.0',
+  '2026-06-01, 00:00:00,  -05:00,  47.5002,   -8.2512,       ,  91.00, 275, 1402.0',
+].join('\n');
 
 function writeCsv(points: TrackPoint[]) {
   const rows = points.map(({ t, lat, lon, altMsl }) =>
@@ -51,6 +59,7 @@ test('a written GPX file reads back as the same points, whatever its name', asyn
 test.each([
   ['GPX', GPX],
   ['CSV', writeCsv(POINTS)],
+  ['Garmin', GARMIN_LOG],
 ])('a corrupted %s file gives valid points or a TrackFileError', async (_name, text) => {
   const insertion = fc.oneof(
     fc.string(),
