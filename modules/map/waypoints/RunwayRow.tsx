@@ -8,7 +8,6 @@ import { useTheme } from '@/providers/ThemeContext';
 import type { Runway } from '@/types/airport';
 
 import { useRunwayText } from './useRunwayText';
-import { joinDetails } from './waypointText';
 
 type Props = PropsWithChildren<{ runway: Runway; declinationDeg: number | null }>;
 
@@ -29,9 +28,11 @@ export function RunwayRow({ runway, declinationDeg, children }: Props): ReactEle
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">
-          {joinDetails([isEstimate ? `≈${heading.text}` : heading.text, formatRunway(runway)])}
-        </AppText>
+        {/* Two texts wrap between them, where one would split a Japanese word. */}
+        <View style={styles.facts}>
+          <AppText variant="bodyStrong">{`${isEstimate ? '≈' : ''}${heading.text} ·\u00A0`}</AppText>
+          <AppText variant="bodyStrong">{formatRunway(runway)}</AppText>
+        </View>
         {children}
       </View>
     </View>
@@ -41,5 +42,6 @@ export function RunwayRow({ runway, declinationDeg, children }: Props): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   designator: { minWidth: 46, alignItems: 'center', padding: 7, borderRadius: 8 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap' },
   texts: { flex: 1 },
 });
