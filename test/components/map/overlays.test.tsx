@@ -1,9 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { anchorCamera } from '@/aviation/mercator';
+import type { ScreenPoint } from '@/types/mapScene';
+
+import { getMapScene, moveMapCamera } from '../../fakes/FakeMapRenderer';
 import { openRunwayPicker, startStuttgartApproach } from '../../support/approachSteps';
 import { createOpenAirRecord, storeAirspace } from '../../support/createAirspace';
-import { reportLayout } from '../../support/mapScreen';
+import { reportLayout, reportMapLayout } from '../../support/mapScreen';
 import { createTestServices, pressByTestId, renderApp, sendFix } from '../../support/renderApp';
 
 const DEFAULT_WINDOW = Dimensions.get('window');
@@ -116,6 +120,30 @@ test.each(['open-layers', 'open-nearest', 'open-direct-to'])(
     expect(await screen.findByText('No airspace data here')).toBeOnTheScreen();
   }
 );
+
+describe('the label of an airport', () => {
+  const STUTTGART = { lat: 48.69, lon: 9.222 };
+
+  async function showStuttgartAt(point: ScreenPoint) {
+    await renderApp();
+    await reportMapLayout();
+    const viewport = { camera: getMapScene().camera, width: 390, height: 750 };
+    await moveMapCamera(anchorCamera(STUTTGART, point, viewport));
+    await screen.findByTestId('marker-airport-EDDS');
+  }
+
+  test('is drawn on open map', async () => {
+    await showStuttgartAt({ x: 150, y: 260 });
+
+    expect(screen.getByTestId('marker-label-airport-EDDS')).toBeOnTheScreen();
+  });
+
+  test('is not drawn under the round buttons', async () => {
+    await showStuttgartAt({ x: 353, y: 260 });
+
+    expect(screen.queryByTestId('marker-label-airport-EDDS')).toBeNull();
+  });
+});
 
 describe('a toast', () => {
   async function renderWithToast() {
