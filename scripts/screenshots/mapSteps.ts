@@ -4,6 +4,9 @@ import type { Fix } from '@/types/position';
 
 const WHEEL_PIXELS_PER_ZOOM = 300;
 
+/** Covers the camera's animation, and the wait for the first compass heading. */
+export const CAMERA_SETTLING_MS = 1500;
+
 /** 11 NM south of Stuttgart, heading for the airport. */
 const CRUISE_FIX: Omit<Fix, 't'> = {
   lat: 48.505,

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CONTROL_SIZE } from '@/constants/theme';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { AirspaceCoverageNotice } from '@/modules/map/airspace/AirspaceCoverageNotice';
 import { selectHasWarning, useAirspaceStatus } from '@/modules/map/airspace/airspaceStatusStore';
 import { AirspaceWarningBanner } from '@/modules/map/airspace/AirspaceWarningBanner';
@@ -18,27 +16,26 @@ import { useMapNavigation } from './useMapNavigation';
 type Props = { mode: MapMode; onChangeMode(mode: MapMode): void };
 
 /**
- * An airspace warning shows in every mode, and replaces the search pill. In a short window a notice
- * does too. The Nearest button then stands where the pill had its chip.
+ * An airspace warning shows in every mode, and replaces the search pill. The Nearest button then
+ * stands where the pill had its chip.
  */
 export function MapBanners({ mode, onChangeMode }: Props): ReactElement {
   const navigation = useMapNavigation();
-  const { isShort } = useWindowLayout();
   const hasWarning = useAirspaceStatus(selectHasWarning);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const isFlightMode = mode.kind === 'flight';
-  const hasNotice = isFlightMode && noticesHeight > 0;
-  const isPillReplaced = hasWarning || (isShort && hasNotice);
-  const hasNearestButton = isPillReplaced && mode.kind !== 'nearest';
   const openNearest = (): void => onChangeMode(NEAREST_MODE);
   return (
-    <View style={[styles.banners, hasNearestButton && styles.bannersWithButton]}>
+    <>
       {hasWarning && (
-        <View style={styles.spaced}>
-          <AirspaceWarningBanner />
+        <View style={[styles.spaced, styles.warningRow]}>
+          <View style={styles.warning}>
+            <AirspaceWarningBanner />
+          </View>
+          {mode.kind !== 'nearest' && <NearestButton onPress={openNearest} />}
         </View>
       )}
-      {isFlightMode && !isPillReplaced && (
+      {isFlightMode && !hasWarning && (
         <View style={styles.spaced}>
           <SearchPill
             onOpenSearch={() => onChangeMode({ kind: 'search', rowAction: 'showDetails' })}
@@ -50,31 +47,22 @@ export function MapBanners({ mode, onChangeMode }: Props): ReactElement {
         <ScrollView alwaysBounceVertical={false} style={styles.scrollArea}>
           <View
             onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}
-            style={[styles.notices, hasNotice && styles.spaced]}
-            testID="map-notices">
+            style={[styles.notices, noticesHeight > 0 && styles.spaced]}>
+            {/* First, since on a small phone the later notices may be scrolled out of view. */}
+            <AirspaceCoverageNotice onImport={() => navigation.navigate('AirspaceSettings')} />
             <GpsStatusNotice />
             <RecordingProblemNotice />
-            <AirspaceCoverageNotice onImport={() => navigation.navigate('AirspaceSettings')} />
           </View>
         </ScrollView>
       )}
-      {hasNearestButton && (
-        <View style={styles.nearest}>
-          <NearestButton onPress={openNearest} />
-        </View>
-      )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  banners: { flexShrink: 1, pointerEvents: 'box-none' },
-  bannersWithButton: {
-    minHeight: CONTROL_SIZE + OVERLAY_GAP,
-    paddingRight: CONTROL_SIZE + OVERLAY_GAP,
-  },
-  nearest: { position: 'absolute', top: 0, right: 0 },
   spaced: { marginBottom: OVERLAY_GAP },
+  warningRow: { flexDirection: 'row', gap: OVERLAY_GAP, pointerEvents: 'box-none' },
+  warning: { flex: 1 },
   // The opposite margins keep the scroll area from clipping the shadows of the notices.
   scrollArea: { flexGrow: 0, flexShrink: 1, marginHorizontal: -OVERLAY_GAP },
   notices: { gap: OVERLAY_GAP, marginHorizontal: OVERLAY_GAP },

@@ -12,8 +12,8 @@ import { useGuidanceQuantities } from './useGuidanceQuantities';
 
 const VERTICAL_SPEED_STEP_FPM = 10;
 /** The first column holds the longest label, and the others the longest values. */
-const COLUMN_WIDTHS = ['34.5%', '32%', '33.4%'] as const;
-const COMPACT_COLUMN_WIDTHS = ['25%', '37%', '37.9%'] as const;
+const COLUMN_WIDTHS = ['34.5%', '31%', '34.4%'] as const;
+const COMPACT_COLUMN_WIDTHS = ['29%', '35.5%', '35.4%'] as const;
 const COMPACT_MIN_FONT_SCALE = 1.15;
 
 function selectActualVsFpm({ guidanceFix, verticalSpeedFpm }: PositionState): number | null {
@@ -32,7 +32,7 @@ export function GuidanceReadouts(): ReactElement {
   const isLandscape = window.width > window.height;
   const isCompact = isNarrow || (!isWide && window.fontScale >= COMPACT_MIN_FONT_SCALE);
   const columnWidths = isCompact ? COMPACT_COLUMN_WIDTHS : COLUMN_WIDTHS;
-  const phoneFontSize = isNarrow ? 23 : 25;
+  const phoneFontSize = isNarrow ? 22 : 25;
   const wideFontSize = isLandscape ? 30 : 38;
   const readouts = [
     {

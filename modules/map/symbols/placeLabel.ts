@@ -65,5 +65,5 @@ export function placeLabel(
   const detourBoxes = DETOUR_DISTANCES_PT.flatMap((distancePt) =>
     DETOUR_DIRECTIONS.map((direction) => createBox(direction, distancePt))
   );
-  return detourBoxes.find(tryPlace) ?? null;
+  return detourBoxes.find((box) => isInView(box, viewport) && tryPlace(box)) ?? null;
 }

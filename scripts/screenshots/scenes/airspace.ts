@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { CLEAR_OF_AIRSPACE, holdFix, zoomBy } from '../mapSteps';
+import { CAMERA_SETTLING_MS, CLEAR_OF_AIRSPACE, holdFix, zoomBy } from '../mapSteps';
 import type { Scene } from '../Scene';
 
 const SQUARE = 'DP 48:00:00 N 009:00:00 E\nDP 48:10:00 N 009:00:00 E\nDP 48:10:00 N 009:10:00 E';
@@ -54,9 +54,15 @@ export const scenes: Scene[] = [
       await holdFix(page, { lat: 48.27, lon: 8.62, trackTrueDeg: 270 });
       await page.getByTestId('airspace-warning').waitFor();
       await capture('warning');
-      await page.getByTestId('airspace-warning').click();
+    },
+  },
+  {
+    name: 'airspace-overview',
+    parameters: 'onboarded&scenario=none',
+    async run(page, capture) {
       await holdFix(page, CLEAR_OF_AIRSPACE);
       await page.getByTestId('toggle-orientation').click();
+      await page.waitForTimeout(CAMERA_SETTLING_MS);
       await zoomBy(page, -3.6);
       // In landscape the centre of the map is then beyond the demo airspace.
       await page.getByTestId(/^airspace-(zoom-in|coverage)$/).waitFor();

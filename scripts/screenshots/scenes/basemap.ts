@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { LatLon } from '@/types/geo';
 
-import { zoomBy } from '../mapSteps';
+import { CAMERA_SETTLING_MS, zoomBy } from '../mapSteps';
 import type { Scene } from '../Scene';
-
-/** The map turns to the compass heading, which arrives after the first fix. */
-const CAMERA_SETTLING_MS = 1500;
 
 async function parkAt(page: Page, position: LatLon): Promise<void> {
   await page.evaluate(
