@@ -46,7 +46,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
       testID={testID}>
-      {isBusy && <ActivityIndicator color={colors[foreground]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} size={19} color={foreground} />}
       <AppText variant="bodyStrong" color={foreground} style={styles.label}>
         {label}

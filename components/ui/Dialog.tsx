@@ -48,7 +48,12 @@ export function Dialog({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
-        <Pressable accessible={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           onAccessibilityEscape={onDismiss}
           style={[styles.card, isWide && styles.wideCard, { backgroundColor: colors.surface }]}

@@ -35,7 +35,7 @@ export function LoadingView({ message }: { message?: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.container} testID="loading">
-      <ActivityIndicator size="large" color={colors.accent} />
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       <AppText variant="caption" style={styles.text}>
         {message ?? t('common.loading')}
       </AppText>

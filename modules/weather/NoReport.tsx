@@ -27,7 +27,7 @@ export function NoReport({ kind, status }: Props): ReactElement {
   return (
     <View style={styles.row} testID={`no-report-${status}`}>
       {status === 'loading' ? (
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
       ) : (
         <Icon name={icon} size={20} color="secondaryText" />
       )}
