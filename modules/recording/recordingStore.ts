@@ -27,7 +27,8 @@ export type RecordingState = {
 };
 
 export function createRecordingStore(recorder: Recorder, device: Device): StoreApi<RecordingState> {
-  // A double tap, or a takeoff detected during a tap, must not start two recordings.
+  // A double tap, or a takeoff detected during a tap, must not start two recordings. Saving
+  // runs outside the mutex, because it can take seconds, and a new recording must not wait for it.
   const mutex = new Mutex();
 
   return createStore<RecordingState>()((set, get) => {
@@ -44,15 +45,16 @@ export function createRecordingStore(recorder: Recorder, device: Device): StoreA
       hasWriteFailed: false,
       idsWithoutFlight: [],
 
-      recover: () =>
-        mutex.runExclusive(async () => {
+      async recover() {
+        await mutex.runExclusive(async () => {
           try {
             set({ recording: await recorder.resume() });
           } finally {
             set({ isRecovered: true });
           }
-          return saveStopped();
-        }),
+        });
+        return saveStopped();
+      },
 
       start: (takeoffPoints) =>
         mutex.runExclusive(async () => {
@@ -60,13 +62,14 @@ export function createRecordingStore(recorder: Recorder, device: Device): StoreA
           set({ recording: await recorder.start(device.createUuid(), takeoffPoints) });
         }),
 
-      stop: () =>
-        mutex.runExclusive(async () => {
+      async stop() {
+        await mutex.runExclusive(async () => {
           const { recording } = get();
           if (recording) await recorder.stop(recording.id);
           set({ recording: null, isBackgroundRefused: false, hasWriteFailed: false });
-          return saveStopped();
-        }),
+        });
+        return saveStopped();
+      },
 
       async resolveRecordingWithoutFlight(id, choice) {
         if (choice !== 'askLater') await recorder[choice](id);
