@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices, pressByTestId, renderApp } from '../support/renderApp';
+import {
+  createTestServices,
+  pressByTestId,
+  renderApp,
+  waitForTabNavigator,
+} from '../support/renderApp';
 
 function renderFirstLaunch() {
   return renderApp(createTestServices({ locationAccess: 'undetermined' }), {
@@ -44,6 +49,7 @@ test('accepting the disclaimers leads to the map, also without location access',
   await goToDisclaimers();
 
   await pressByTestId('accept-disclaimers');
+  await waitForTabNavigator();
 
   expect(await screen.findByText('Location is not on yet')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   pressByText,
   renderApp,
   restartApp,
+  waitForTabNavigator,
 } from '../support/renderApp';
 
 async function renderSettings(services = createTestServices()) {
@@ -66,6 +67,7 @@ test('the running app follows a change of the phone language', async () => {
   const { device } = await renderSettings();
 
   await act(async () => device.changeLanguage('de-DE'));
+  await waitForTabNavigator();
 
   expect(screen.getByText('Sprache')).toBeOnTheScreen();
 });
@@ -81,6 +83,7 @@ test('a change of language applies at once', async () => {
   await pressByTestId('language-row');
 
   await pressByTestId('language-fr');
+  await waitForTabNavigator();
 
   expect(await screen.findByText('Langue')).toBeOnTheScreen();
 });

@@ -34,8 +34,8 @@ export async function flushPendingWork() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
-/** The tab navigator updates its state 32 ms after it has shown a tab. */
-async function waitForTabNavigator() {
+/** The tab navigator updates its state 32 ms after it has shown or retitled a tab. */
+export async function waitForTabNavigator() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 40)));
 }
 
