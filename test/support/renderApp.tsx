@@ -34,9 +34,9 @@ export async function flushPendingWork() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
-/** The tab navigator updates its state 32 ms after it has shown or retitled a tab. */
+/** Showing or retitling a tab updates its navigator after a 16 ms animation and a 32 ms timer. */
 export async function waitForTabNavigator() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 70)));
 }
 
 /** Renders the whole app, past onboarding unless `settings` says otherwise. */
