@@ -1,3 +1,4 @@
+import { version } from '@/package.json';
 import { createEmitter } from '@/services/createEmitter';
 import type { Device } from '@/services/device/Device';
 
@@ -18,7 +19,7 @@ export function createFakeDevice(initialLanguageTag: string): FakeDevice {
   let backListeners: (() => void)[] = [];
   let wakeLockCount = 0;
   return {
-    appVersion: '1.0.0',
+    appVersion: version,
     getLanguageTags: () => [languageTag],
     getRegionCode: () => languageTag.split('-')[1] ?? null,
     createUuid: () => globalThis.crypto.randomUUID(),
