@@ -35,6 +35,18 @@ describe('plain CSV', () => {
     expect(await readTrackFile(text)).toEqual([POINT]);
   });
 
+  test.each([
+    ['31/05/2026 14:30:00', TIME],
+    ['31-05-2026 14:30:00', TIME],
+    ['5/31/2026 2:30:00 PM', TIME],
+    ['5/5/2026 12:30:00 am', '2026-05-05T00:30:00Z'],
+    ['2026-05-31 12:30:00 PM+02:00', '2026-05-31T10:30:00Z'],
+  ])('the time %s is %s', async (timeText, expectedTime) => {
+    const [point] = await readTrackFile(`${HEADER}\n${timeText},${VALUES}`);
+
+    expect(point.t).toBe(Date.parse(expectedTime));
+  });
+
   test('empty and N/A fields are unknown', async () => {
     expect(await readTrackFile(`${HEADER}\n${TIME},47.5,-8.25,,N/A,`)).toEqual([
       { ...POINT, altMsl: null, speedKt: null, trackDeg: null },
@@ -43,6 +55,9 @@ describe('plain CSV', () => {
 
   test.each([
     ['an ambiguous date', `01/02/2026 14:30:00,${VALUES}`, 'ambiguousDate'],
+    ['a two-digit year', `31/05/26 14:30:00,${VALUES}`, 'ambiguousDate'],
+    ['a date without a month', `31/13/2026 14:30:00,${VALUES}`, 'invalidTime'],
+    ['PM with a 24-hour time', `31/05/2026 14:30:00 PM,${VALUES}`, 'invalidTime'],
     ['a time without seconds', `2026-05-31 14:30,${VALUES}`, 'invalidTime'],
     ['a value with a unit', `${TIME},47.5,-8.25,376 m,90,270`, 'invalidNumber'],
     ['degrees and minutes', `${TIME},47°30'N,8°15'W,1234,90,270`, 'invalidPosition'],
