@@ -5,7 +5,8 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { FONTS } from '@/constants/theme';
+import { CONTROL_SIZE, FONTS } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useFormatter } from '@/providers/FormatterContext';
 import { useServices } from '@/providers/ServicesContext';
 import { useTheme } from '@/providers/ThemeContext';
@@ -96,6 +97,9 @@ type Props = {
 
 /** The scale and the tile credits, along the bottom of the uncovered map. */
 export function MapFooter({ camera, insets, credits, chartGap }: Props): ReactElement {
+  const { isWide, isShort } = useWindowLayout();
+  // On a phone in landscape, the map's buttons reach down to a second line.
+  const avoidsButtons = isWide && isShort && (chartGap !== null || credits.length > 1);
   const frame = {
     bottom: insets.bottom,
     left: insets.left + SIDE_MARGIN,
@@ -104,7 +108,7 @@ export function MapFooter({ camera, insets, credits, chartGap }: Props): ReactEl
   return (
     <View style={[styles.footer, frame]}>
       <ScaleBar camera={camera} />
-      <View style={styles.credits}>
+      <View style={[styles.credits, avoidsButtons && styles.besideButtons]}>
         {chartGap && <ChartGapMessage gap={chartGap} />}
         {credits.map((credit) => (
           <CreditLink key={credit.url} credit={credit} />
@@ -134,5 +138,6 @@ const styles = StyleSheet.create({
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
   strongText: { flexShrink: 1, fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 15 },
   credits: { flex: 1, alignItems: 'flex-end', gap: 2, pointerEvents: 'box-none' },
+  besideButtons: { marginRight: CONTROL_SIZE },
   creditText: { fontSize: 10, lineHeight: 15, textAlign: 'right' },
 });
