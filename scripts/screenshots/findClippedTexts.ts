@@ -37,5 +37,14 @@ export function findClippedTexts(): ClippedText[] {
     const crossesEdge = left < -tolerancePx || right > window.innerWidth + tolerancePx;
     if (crossesEdge && !container) clippedTexts.push({ defect: 'offScreen', text });
   }
+
+  // A placeholder has no layout to measure, but the same text as a value has.
+  for (const input of document.querySelectorAll<HTMLInputElement>('input:placeholder-shown')) {
+    if (!input.checkVisibility()) continue;
+    input.value = input.placeholder;
+    const isTruncated = input.scrollWidth > input.clientWidth + tolerancePx;
+    input.value = '';
+    if (isTruncated) clippedTexts.push({ defect: 'truncated', text: input.placeholder });
+  }
   return clippedTexts;
 }
