@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorToken, RADIUS } from '@/constants/theme';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/providers/ThemeContext';
 
 import { AppText } from './ui/AppText';
@@ -16,12 +15,16 @@ const TONES = {
 
 export type FlagTone = keyof typeof TONES;
 
-type Props = { tone: FlagTone; title: string; message: string; testID: string };
+export type FlagProps = {
+  /** Omits the message. */
+  isCompact: boolean;
+};
 
-/** An instrument's flag, in solid colours that read over sky and ground. A short window omits `message`. */
-export function StatusFlag({ tone, title, message, testID }: Props): ReactElement {
+type Props = FlagProps & { tone: FlagTone; title: string; message: string; testID: string };
+
+/** An instrument's flag, in solid colours that read over sky and ground. */
+export function StatusFlag({ tone, title, message, isCompact, testID }: Props): ReactElement {
   const { colors } = useTheme();
-  const { isShort } = useWindowLayout();
   const { background, foreground, icon } = TONES[tone];
   return (
     <View role="alert" style={[styles.flag, { backgroundColor: colors[background] }]}>
@@ -30,7 +33,7 @@ export function StatusFlag({ tone, title, message, testID }: Props): ReactElemen
         <AppText variant="bodyStrong" color={foreground} testID={testID}>
           {title}
         </AppText>
-        {!isShort && (
+        {!isCompact && (
           <AppText variant="caption" color={foreground} style={styles.message}>
             {message}
           </AppText>

@@ -46,7 +46,7 @@ function ApproachGuidance({ approach }: Props): ReactElement {
       route={route}
       pitchDeg={MAX_PITCH_DEG}
       zoom={ZOOM}
-      flag={<GuidanceFlag />}
+      Flag={GuidanceFlag}
       instruments={<DeviationBars />}
       testID="approach-screen">
       <GuidanceReadouts />

@@ -1,4 +1,5 @@
 import {
+  type ComponentType,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_PITCH_DEG } from '@/aviation/perspective/frame';
 import type { Route } from '@/aviation/perspective/scenery';
+import type { FlagProps } from '@/components/StatusFlag';
 import { Button } from '@/components/ui/Button';
 import { BoxAltitudeControl } from '@/modules/cockpit/BoxAltitudeControl';
 import { CockpitFlag } from '@/modules/cockpit/CockpitFlag';
@@ -45,7 +47,7 @@ export function CockpitScreen({ navigation }: StackScreenProps<'Cockpit'>): Reac
       title={t('cockpit.title')}
       subtitle={t('cockpit.noTarget')}
       route={NO_ROUTE}
-      flag={<CockpitFlag />}>
+      Flag={CockpitFlag}>
       <Button
         label={t('cockpit.chooseTarget')}
         icon="navigate"
@@ -63,7 +65,7 @@ function ApproachCockpit({ approach, navigation }: ApproachProps): ReactElement 
   const titles = useApproachTitles(approach);
   const route = useApproachRoute(approach);
   return (
-    <Cockpit {...titles} route={route} flag={<GuidanceFlag />}>
+    <Cockpit {...titles} route={route} Flag={GuidanceFlag}>
       <Button
         label={t('approach.openGuidance')}
         variant="tinted"
@@ -94,7 +96,7 @@ function DirectToCockpit({ target }: DirectToProps): ReactElement {
       title={title}
       subtitle={<LegSummary target={target} />}
       route={route}
-      flag={<CockpitFlag />}>
+      Flag={CockpitFlag}>
       <BoxAltitudeControl altitudeFt={altitudeFt} onChange={setAltitudeFt} />
     </Cockpit>
   );
@@ -104,7 +106,7 @@ type CockpitProps = PropsWithChildren<{
   title: string;
   subtitle: ReactNode;
   route: Route;
-  flag: ReactNode;
+  Flag: ComponentType<FlagProps>;
 }>;
 
 function Cockpit({ children, ...displayProps }: CockpitProps): ReactElement {

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import {
+  type ComponentType,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -19,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Lens } from '@/aviation/perspective/projection';
 import type { Route } from '@/aviation/perspective/scenery';
+import type { FlagProps } from '@/components/StatusFlag';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { CONTROL_SIZE, MAX_CONTENT_WIDTH, NIGHT_THEME, RADIUS } from '@/constants/theme';
@@ -44,7 +46,7 @@ type Props = PropsWithChildren<{
   /** The focal length, in units of the shorter side of the uncovered area. */
   zoom: number;
   /** Stacked under the title and any airspace warning. */
-  flag: ReactNode;
+  Flag: ComponentType<FlagProps>;
   /** Positioned within the uncovered area. */
   instruments?: ReactNode;
   testID: string;
@@ -68,7 +70,7 @@ function createLens(
 
 /** The 3D view under a title, with `children` in an instrument panel below or beside it. */
 export function FlightDisplay(props: Props): ReactElement {
-  const { title, subtitle, action, route, pitchDeg, zoom, flag, instruments } = props;
+  const { title, subtitle, action, route, pitchDeg, zoom, Flag, instruments } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -147,7 +149,7 @@ export function FlightDisplay(props: Props): ReactElement {
           onLayout={(event) => setUncovered(event.nativeEvent.layout)}
           style={styles.fill}
           testID="flight-display-uncovered">
-          <DisplayNotices flag={flag} hasDeviationBar={instruments !== undefined} />
+          <DisplayNotices Flag={Flag} hasDeviationBar={instruments !== undefined} />
           {instruments}
           <View style={styles.nearest}>
             <NearestButton

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Guidance, GuidanceStatus } from '@/aviation/approach/guidance';
-import { type FlagTone, StatusFlag } from '@/components/StatusFlag';
+import { type FlagProps, type FlagTone, StatusFlag } from '@/components/StatusFlag';
 
 import { useGuidance } from './guidanceStore';
 
@@ -22,7 +22,7 @@ export function selectFlag({ status, isLowPathAlert }: Guidance): Flag | null {
   return status === 'onFinal' ? null : status;
 }
 
-export function GuidanceFlag(): ReactElement | null {
+export function GuidanceFlag({ isCompact }: FlagProps): ReactElement | null {
   const { t } = useTranslation();
   const flag = useGuidance(selectFlag);
   if (flag === null) return null;
@@ -31,6 +31,7 @@ export function GuidanceFlag(): ReactElement | null {
       tone={FLAG_TONES[flag]}
       title={t(`approach.status.${flag}`)}
       message={t(`approach.hint.${flag}`)}
+      isCompact={isCompact}
       testID="guidance-flag"
     />
   );

@@ -112,6 +112,16 @@ test('the approach screen shows an airspace warning', async () => {
   expect(approachScreen.getByTestId('airspace-warning')).toBeOnTheScreen();
 });
 
+test('below an airspace warning the guidance flag has only its title', async () => {
+  await renderWithWarning();
+
+  await startStuttgartApproach();
+
+  const approachScreen = within(screen.getByTestId('approach-screen'));
+  expect(approachScreen.getByTestId('guidance-flag')).toHaveTextContent('Not on final');
+  expect(approachScreen.queryByText('Line up with the centreline.')).toBeNull();
+});
+
 test.each(['open-layers', 'open-nearest', 'open-direct-to'])(
   'missing airspace data is still stated after %s',
   async (testId) => {
