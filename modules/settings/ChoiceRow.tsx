@@ -6,7 +6,12 @@ import type { ChoiceProps } from '@/components/ui/choice';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
-type Props<Value> = ChoiceProps<Value> & { title: string; icon?: IconName; controlWidth: number };
+type Props<Value> = ChoiceProps<Value> & {
+  title: string;
+  icon?: IconName;
+  controlWidth: number;
+  isProportional?: boolean;
+};
 
 /** A title beside a segmented control, which moves below it where both do not fit. */
 export function ChoiceRow<Value extends string>({

@@ -9,7 +9,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { LanguageRow } from './LanguageRow';
 import { useSettings } from './settingsStore';
 
-const THEME_CONTROL_WIDTH = 210;
+const THEME_CONTROL_WIDTH = 222;
 
 export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +24,7 @@ export function DisplaySection(): ReactElement {
         value={theme}
         onChange={(value) => updateSettings({ theme: value })}
         controlWidth={THEME_CONTROL_WIDTH}
+        isProportional
         testID="theme"
       />
       <LanguageRow />
